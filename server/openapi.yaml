@@ -1,0 +1,1133 @@
+openapi: 3.0.3
+info:
+  title: Wellies API
+  version: 1.0.0
+  description: |
+    The source of the server's and the app's types. Records travel through `/sync`; `RecordCatalog` and
+    `ParentRecordCatalog` name the schema of each entity for each role. A `readOnly` property is set by the server, is
+    absent until then, and is refused in a mutation.
+security:
+  - bearerAuth: []
+paths:
+  /health/live:
+    get:
+      operationId: getLiveness
+      tags: [health]
+      summary: 'Reports that the process is running.'
+      security: []
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+  /health/ready:
+    get:
+      operationId: getReadiness
+      tags: [health]
+      summary: 'Reports that PostgreSQL is reachable.'
+      security: []
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/signup:
+    post:
+      operationId: signUp
+      tags: [auth]
+      summary: 'Creates an account. Its token can only create a setting or redeem an invitation.'
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/Credentials' } } }
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/login:
+    post:
+      operationId: logIn
+      tags: [auth]
+      summary: "Returns a token for the account's most recently used membership."
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/Credentials' } } }
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/renew:
+    post:
+      operationId: renewSession
+      tags: [auth]
+      summary: 'Returns a new token, optionally for another membership. Accepts an expired token that was not revoked.'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/RenewSessionRequest' } } }
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/logout:
+    post:
+      operationId: logOut
+      tags: [auth]
+      summary: 'Revokes the token.'
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+  /settings:
+    post:
+      operationId: createSetting
+      tags: [auth]
+      summary: 'Creates a setting owned by the caller. Repeating the same id returns the same membership.'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CreateSettingRequest' } } }
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/invite:
+    post:
+      operationId: inviteGuardian
+      tags: [invitations]
+      summary: 'Mails a single-use code to a guardian and cancels any earlier code.'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/GuardianReference' } } }
+      responses:
+        '200': { $ref: '#/components/responses/ChangedRecords' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/revoke-invite:
+    post:
+      operationId: revokeGuardian
+      tags: [invitations]
+      summary: "Cancels a guardian's code and revokes their membership."
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/GuardianReference' } } }
+      responses:
+        '200': { $ref: '#/components/responses/ChangedRecords' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/accept-invite:
+    post:
+      operationId: acceptInvitation
+      tags: [invitations]
+      summary: "Redeems a code for the caller's account. A retry by the same account returns the same membership."
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AcceptInvitationRequest' } } }
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/request-password-reset:
+    post:
+      operationId: requestPasswordReset
+      tags: [account]
+      summary: 'Mails a reset code. The reply is the same for an unknown address.'
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PasswordResetRequest' } } }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/reset-password:
+    post:
+      operationId: resetPassword
+      tags: [account]
+      summary: 'Sets a password with a reset code and revokes every other token.'
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ResetPasswordRequest' } } }
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/change-password:
+    post:
+      operationId: changePassword
+      tags: [account]
+      summary: 'Changes the password and revokes every other token.'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ChangePasswordRequest' } } }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/delete-account:
+    post:
+      operationId: deleteAccount
+      tags: [account]
+      summary: 'Erases the account and any setting that it owns.'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/DeleteAccountRequest' } } }
+      responses:
+        '204': { description: No content }
+        default: { $ref: '#/components/responses/Error' }
+  /export.zip:
+    get:
+      operationId: exportSetting
+      tags: [export]
+      summary: 'Streams every record, photo and invoice PDF of the setting.'
+      responses:
+        '200':
+          description: OK
+          content: { application/zip: { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Error' }
+  /sync:
+    get:
+      operationId: pullChanges
+      tags: [sync]
+      summary: 'Returns the next page of changes that the caller may see.'
+      parameters:
+        - {
+            name: since,
+            in: query,
+            description: The cursor of the previous page.,
+            schema: { type: string, maxLength: 512 },
+          }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/PullResponse' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: pushMutations
+      tags: [sync]
+      summary: 'Applies ordered mutations and returns one result for each.'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PushRequest' } } }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/PushResponse' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /invoices/{id}/send:
+    post:
+      operationId: sendInvoice
+      tags: [invoices]
+      summary: 'Sends a draft. A retry sends no second mail.'
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+      responses:
+        '200': { $ref: '#/components/responses/ChangedRecords' }
+        default: { $ref: '#/components/responses/Error' }
+  /invoices/{id}/resend:
+    post:
+      operationId: resendInvoice
+      tags: [invoices]
+      summary: 'Mails a sent invoice again, once for each requestId.'
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/IdempotentRequest' } } }
+      responses:
+        '200': { $ref: '#/components/responses/ChangedRecords' }
+        default: { $ref: '#/components/responses/Error' }
+  /invoices/{id}/void:
+    post:
+      operationId: voidInvoice
+      tags: [invoices]
+      summary: 'Voids an invoice without payments and releases its attendance.'
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+      responses:
+        '200': { $ref: '#/components/responses/ChangedRecords' }
+        default: { $ref: '#/components/responses/Error' }
+  /invoices/{id}/pdf:
+    get:
+      operationId: getInvoicePdf
+      tags: [invoices]
+      summary: 'Renders the invoice.'
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+      responses:
+        '200':
+          description: OK
+          content: { application/pdf: { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Error' }
+  /invoices/{id}/pay:
+    post:
+      operationId: createCheckout
+      tags: [payments]
+      summary: "Returns the invoice's open card checkout, creating one if needed."
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Checkout' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /checkouts/{id}:
+    get:
+      operationId: getCheckout
+      tags: [payments]
+      summary: 'Returns the state of a card checkout.'
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/components/schemas/Checkout' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /payments/{id}/receipt:
+    get:
+      operationId: getReceiptPdf
+      tags: [payments]
+      summary: 'Renders the receipt of a payment.'
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+      responses:
+        '200':
+          description: OK
+          content: { application/pdf: { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Error' }
+  /photos:
+    post:
+      operationId: uploadPhoto
+      tags: [photos]
+      summary: 'Stores a JPEG or PNG for a record that lists its id. A retry stores nothing twice.'
+      parameters:
+        - { name: id, in: query, required: true, schema: { $ref: '#/components/schemas/Id' } }
+        - { name: ownerEntity, in: query, required: true, schema: { $ref: '#/components/schemas/PhotoOwnerEntity' } }
+        - { name: ownerId, in: query, required: true, schema: { $ref: '#/components/schemas/Id' } }
+      requestBody:
+        required: true
+        content: { application/octet-stream: { schema: { type: string, format: binary } } }
+      responses:
+        '200': { $ref: '#/components/responses/ChangedRecords' }
+        default: { $ref: '#/components/responses/Error' }
+  /photos/{id}:
+    get:
+      operationId: downloadPhoto
+      tags: [photos]
+      summary: 'Returns a photo if the caller may see its record.'
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+        - { name: size, in: query, schema: { $ref: '#/components/schemas/PhotoSize' } }
+      responses:
+        '200':
+          description: OK
+          content: { image/jpeg: { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Error' }
+components:
+  securitySchemes:
+    bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
+  parameters:
+    RecordId: { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+  responses:
+    Error:
+      description: The request was refused or failed.
+      content: { application/json: { schema: { $ref: '#/components/schemas/ErrorBody' } } }
+    Session:
+      description: OK
+      content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
+    ChangedRecords:
+      description: OK
+      content: { application/json: { schema: { $ref: '#/components/schemas/ChangedRecords' } } }
+  schemas:
+    # Scalars
+    Id: { type: string, format: uuid }
+    LocalDate: { type: string, format: date, description: A date in Europe/London. }
+    LocalTime: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$', description: 'HH:mm in Europe/London.' }
+    Timestamp:
+      { type: string, format: date-time, description: 'UTC with milliseconds, so that timestamps sort as text.' }
+    Name: { type: string, minLength: 1, maxLength: 60 }
+    ShortText: { type: string, maxLength: 200 }
+    FreeText: { type: string, maxLength: 5000 }
+    Email: { type: string, minLength: 3, maxLength: 254 }
+    Phone: { type: string, maxLength: 30 }
+    Password: { type: string, minLength: 8, maxLength: 72, description: At most 72 bytes of UTF-8. }
+    Pence: { type: integer, minimum: -100000000, maximum: 100000000 }
+    RatePence: { type: integer, minimum: 0, maximum: 10000 }
+    FeePence: { type: integer, minimum: 0, maximum: 100000 }
+    PaymentTermsDays: { type: integer, minimum: 0, maximum: 90 }
+    Capacity: { type: integer, minimum: 1, maximum: 12 }
+    Weekday: { type: integer, minimum: 1, maximum: 7 }
+    Nation: { type: string, enum: [england, scotland, wales, northernIreland] }
+    Role: { type: string, enum: [childminder, parent] }
+
+    # Errors
+    ErrorCode:
+      {
+        type: string,
+        enum:
+          [
+            internal_error,
+            service_unavailable,
+            invalid_request,
+            request_too_large,
+            not_found,
+            forbidden,
+            field_forbidden,
+            record_deleted,
+            record_exists,
+            record_in_use,
+            missing_reference,
+            invalid_cursor,
+            unauthenticated,
+            token_expired,
+            membership_revoked,
+            membership_required,
+            invalid_credentials,
+            email_taken,
+            too_many_attempts,
+            invalid_code,
+            already_member,
+            child_is_in,
+            child_has_records,
+            attendance_already_open,
+            attendance_overlap,
+            attendance_in_future,
+            attendance_invoiced,
+            check_out_before_check_in,
+            invoice_not_draft,
+            invoice_not_sent,
+            invoice_paid,
+            invoice_has_payments,
+            invoice_empty,
+            invoice_negative,
+            invoice_outdated,
+            invoice_no_recipients,
+            payment_exceeds_balance,
+            card_unavailable,
+            provider_unavailable,
+            invalid_signature,
+            observation_shared,
+            photo_consent_required,
+            photo_limit_reached,
+            photo_too_large,
+            photo_unsupported,
+          ],
+      }
+    ErrorBody:
+      type: object
+      additionalProperties: false
+      required: [code, message]
+      properties:
+        code: { $ref: '#/components/schemas/ErrorCode' }
+        message: { type: string, description: For developers. The app maps code to text for users. }
+        fields:
+          { type: object, description: The reason for each refused field., additionalProperties: { type: string } }
+        conflictingRecordId: { $ref: '#/components/schemas/Id' }
+
+    # Accounts
+    Credentials:
+      type: object
+      additionalProperties: false
+      required: [email, password]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+        password: { $ref: '#/components/schemas/Password' }
+    User:
+      type: object
+      additionalProperties: false
+      required: [id, email]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        email: { $ref: '#/components/schemas/Email' }
+    Membership:
+      type: object
+      additionalProperties: false
+      required: [id, settingId, settingName, role, displayName]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        settingId: { $ref: '#/components/schemas/Id' }
+        settingName: { $ref: '#/components/schemas/Name' }
+        role: { $ref: '#/components/schemas/Role' }
+        displayName: { $ref: '#/components/schemas/Name' }
+    Session:
+      type: object
+      additionalProperties: false
+      required: [token, user, membership, memberships]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+        membership: { allOf: [{ $ref: '#/components/schemas/Membership' }], nullable: true }
+        memberships: { type: array, items: { $ref: '#/components/schemas/Membership' } }
+    RenewSessionRequest:
+      type: object
+      additionalProperties: false
+      properties:
+        membershipId: { $ref: '#/components/schemas/Id' }
+    CreateSettingRequest:
+      type: object
+      additionalProperties: false
+      required: [id, name, ownerName, regNumber, nation, defaultRatePence, lateFeePence, paymentTermsDays, capacity]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { $ref: '#/components/schemas/Name' }
+        ownerName: { $ref: '#/components/schemas/Name' }
+        regNumber: { $ref: '#/components/schemas/ShortText' }
+        nation: { $ref: '#/components/schemas/Nation' }
+        defaultRatePence: { $ref: '#/components/schemas/RatePence' }
+        lateFeePence: { $ref: '#/components/schemas/FeePence' }
+        paymentTermsDays: { $ref: '#/components/schemas/PaymentTermsDays' }
+        capacity: { $ref: '#/components/schemas/Capacity' }
+    GuardianReference:
+      type: object
+      additionalProperties: false
+      required: [guardianId]
+      properties:
+        guardianId: { $ref: '#/components/schemas/Id' }
+    SingleUseCode:
+      { type: string, minLength: 1, maxLength: 40, description: 'Letter case, spaces and hyphens are ignored.' }
+    AcceptInvitationRequest:
+      type: object
+      additionalProperties: false
+      required: [code]
+      properties:
+        code: { $ref: '#/components/schemas/SingleUseCode' }
+    PasswordResetRequest:
+      type: object
+      additionalProperties: false
+      required: [email]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+    ResetPasswordRequest:
+      type: object
+      additionalProperties: false
+      required: [email, code, password]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+        code: { $ref: '#/components/schemas/SingleUseCode' }
+        password: { $ref: '#/components/schemas/Password' }
+    ChangePasswordRequest:
+      type: object
+      additionalProperties: false
+      required: [currentPassword, newPassword]
+      properties:
+        currentPassword: { $ref: '#/components/schemas/Password' }
+        newPassword: { $ref: '#/components/schemas/Password' }
+    DeleteAccountRequest:
+      type: object
+      additionalProperties: false
+      required: [password]
+      properties:
+        password: { $ref: '#/components/schemas/Password' }
+    IdempotentRequest:
+      type: object
+      additionalProperties: false
+      required: [requestId]
+      properties:
+        requestId: { $ref: '#/components/schemas/Id' }
+
+    # Sync
+    RecordCatalog:
+      type: object
+      description: 'The schema of each entity that a childminder receives.'
+      additionalProperties: false
+      required:
+        [
+          setting,
+          child,
+          guardian,
+          guardianLink,
+          attendance,
+          auditEntry,
+          invoice,
+          payment,
+          observation,
+          comment,
+          acknowledgement,
+          photo,
+          message,
+          readMark,
+        ]
+      properties:
+        setting: { $ref: '#/components/schemas/Setting' }
+        child: { $ref: '#/components/schemas/Child' }
+        guardian: { $ref: '#/components/schemas/Guardian' }
+        guardianLink: { $ref: '#/components/schemas/GuardianLink' }
+        attendance: { $ref: '#/components/schemas/Attendance' }
+        auditEntry: { $ref: '#/components/schemas/AuditEntry' }
+        invoice: { $ref: '#/components/schemas/Invoice' }
+        payment: { $ref: '#/components/schemas/Payment' }
+        observation: { $ref: '#/components/schemas/Observation' }
+        comment: { $ref: '#/components/schemas/Comment' }
+        acknowledgement: { $ref: '#/components/schemas/Acknowledgement' }
+        photo: { $ref: '#/components/schemas/Photo' }
+        message: { $ref: '#/components/schemas/Message' }
+        readMark: { $ref: '#/components/schemas/ReadMark' }
+    ParentRecordCatalog:
+      type: object
+      description: 'The schema of each entity that a parent receives.'
+      additionalProperties: false
+      required:
+        [
+          setting,
+          child,
+          guardian,
+          guardianLink,
+          attendance,
+          invoice,
+          payment,
+          observation,
+          comment,
+          acknowledgement,
+          photo,
+          message,
+          readMark,
+        ]
+      properties:
+        setting: { $ref: '#/components/schemas/ParentSetting' }
+        child: { $ref: '#/components/schemas/ParentChild' }
+        guardian: { $ref: '#/components/schemas/ParentGuardian' }
+        guardianLink: { $ref: '#/components/schemas/ParentGuardianLink' }
+        attendance: { $ref: '#/components/schemas/ParentAttendance' }
+        invoice: { $ref: '#/components/schemas/ParentInvoice' }
+        payment: { $ref: '#/components/schemas/ParentPayment' }
+        observation: { $ref: '#/components/schemas/Observation' }
+        comment: { $ref: '#/components/schemas/Comment' }
+        acknowledgement: { $ref: '#/components/schemas/Acknowledgement' }
+        photo: { $ref: '#/components/schemas/Photo' }
+        message: { $ref: '#/components/schemas/Message' }
+        readMark: { $ref: '#/components/schemas/ReadMark' }
+    RecordFields: { type: object, additionalProperties: true }
+    SyncRecord:
+      type: object
+      additionalProperties: false
+      required: [entity, id, revision, fields]
+      properties:
+        entity: { type: string }
+        id: { $ref: '#/components/schemas/Id' }
+        revision: { type: integer, format: int64 }
+        fields:
+          {
+            allOf: [{ $ref: '#/components/schemas/RecordFields' }],
+            nullable: true,
+            description: 'The whole record, including its id. Null if it was deleted or is no longer visible.',
+          }
+    ChangedRecords:
+      type: object
+      additionalProperties: false
+      required: [records]
+      properties:
+        records: { type: array, items: { $ref: '#/components/schemas/SyncRecord' } }
+    MutationOperation: { type: string, enum: [create, update, delete] }
+    Mutation:
+      type: object
+      additionalProperties: false
+      required: [mutationId, entity, recordId, operation, fields]
+      properties:
+        mutationId: { $ref: '#/components/schemas/Id' }
+        entity: { type: string, maxLength: 60 }
+        recordId: { $ref: '#/components/schemas/Id' }
+        operation: { $ref: '#/components/schemas/MutationOperation' }
+        fields: { $ref: '#/components/schemas/RecordFields' }
+    PushRequest:
+      type: object
+      additionalProperties: false
+      required: [mutations]
+      properties:
+        mutations: { type: array, items: { $ref: '#/components/schemas/Mutation' }, minItems: 1, maxItems: 200 }
+    MutationStatus: { type: string, enum: [applied, rejected, blocked] }
+    MutationResult:
+      type: object
+      additionalProperties: false
+      required: [mutationId, status]
+      properties:
+        mutationId: { $ref: '#/components/schemas/Id' }
+        status: { $ref: '#/components/schemas/MutationStatus' }
+        record: { $ref: '#/components/schemas/SyncRecord' }
+        error: { $ref: '#/components/schemas/ErrorBody' }
+    PushResponse:
+      type: object
+      additionalProperties: false
+      required: [results]
+      properties:
+        results: { type: array, items: { $ref: '#/components/schemas/MutationResult' } }
+    ResetReason: { type: string, enum: [accessChanged, databaseRestored] }
+    PullResponse:
+      type: object
+      additionalProperties: false
+      required: [records, cursor, hasMore, hasRecentRecords]
+      properties:
+        records: { type: array, items: { $ref: '#/components/schemas/SyncRecord' } }
+        cursor: { type: string }
+        hasMore: { type: boolean }
+        hasRecentRecords:
+          {
+            type: boolean,
+            description: False until a full pull has delivered the undated records and the last 60 days.,
+          }
+        totalCount: { type: integer, description: The number of records in a full pull. Sent with its first page. }
+        reset:
+          {
+            allOf: [{ $ref: '#/components/schemas/ResetReason' }],
+            description: The cursor was stale and this is the first page of a full pull.,
+          }
+
+    # Setting
+    Setting:
+      type: object
+      additionalProperties: false
+      required:
+        [
+          id,
+          name,
+          ownerName,
+          regNumber,
+          nation,
+          defaultRatePence,
+          lateFeePence,
+          paymentTermsDays,
+          capacity,
+          address,
+          phone,
+          bankAccountName,
+          bankSortCode,
+          bankAccountNumber,
+          merchantId,
+          remindersEnabled,
+          invoiceCounter,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { $ref: '#/components/schemas/Name' }
+        ownerName: { $ref: '#/components/schemas/Name' }
+        regNumber: { $ref: '#/components/schemas/ShortText' }
+        nation: { $ref: '#/components/schemas/Nation' }
+        defaultRatePence: { $ref: '#/components/schemas/RatePence' }
+        lateFeePence: { $ref: '#/components/schemas/FeePence' }
+        paymentTermsDays: { $ref: '#/components/schemas/PaymentTermsDays' }
+        capacity: { $ref: '#/components/schemas/Capacity' }
+        address: { type: string, maxLength: 300 }
+        phone: { $ref: '#/components/schemas/Phone' }
+        bankAccountName: { $ref: '#/components/schemas/ShortText' }
+        bankSortCode: { type: string, pattern: '^([0-9]{6})?$' }
+        bankAccountNumber: { type: string, pattern: '^([0-9]{8})?$' }
+        merchantId: { $ref: '#/components/schemas/ShortText' }
+        remindersEnabled: { type: boolean }
+        invoiceCounter:
+          {
+            type: integer,
+            minimum: 0,
+            maximum: 9999999,
+            description: The last invoice number used. An update can only raise it.,
+          }
+        ownerUserId: { allOf: [{ $ref: '#/components/schemas/Id' }], readOnly: true }
+        createdAt: { allOf: [{ $ref: '#/components/schemas/Timestamp' }], readOnly: true }
+    ParentSetting:
+      type: object
+      additionalProperties: false
+      required:
+        [
+          id,
+          name,
+          ownerName,
+          ownerUserId,
+          regNumber,
+          nation,
+          address,
+          phone,
+          bankAccountName,
+          bankSortCode,
+          bankAccountNumber,
+          acceptsCards,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { $ref: '#/components/schemas/Name' }
+        ownerName: { $ref: '#/components/schemas/Name' }
+        ownerUserId: { $ref: '#/components/schemas/Id' }
+        regNumber: { $ref: '#/components/schemas/ShortText' }
+        nation: { $ref: '#/components/schemas/Nation' }
+        address: { type: string, maxLength: 300 }
+        phone: { $ref: '#/components/schemas/Phone' }
+        bankAccountName: { $ref: '#/components/schemas/ShortText' }
+        bankSortCode: { type: string, pattern: '^([0-9]{6})?$' }
+        bankAccountNumber: { type: string, pattern: '^([0-9]{8})?$' }
+        acceptsCards: { type: boolean }
+    AuditAction: { type: string, enum: [capacityOverride, attendanceEdited, attendanceRemoved, paymentReversed] }
+    AuditEntry:
+      type: object
+      description: 'Append-only. The app creates overrides; the server creates the rest.'
+      additionalProperties: false
+      required: [id, action, childId, date, occurredAt, actorName, details]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        action: { $ref: '#/components/schemas/AuditAction' }
+        childId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true }
+        date: { $ref: '#/components/schemas/LocalDate' }
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
+        actorName: { $ref: '#/components/schemas/Name' }
+        details: { $ref: '#/components/schemas/AuditDetails' }
+    AuditDetails:
+      type: object
+      additionalProperties: false
+      properties:
+        childName: { $ref: '#/components/schemas/ShortText' }
+        headCount: { type: integer }
+        capacity: { type: integer }
+        previousCheckIn: { $ref: '#/components/schemas/Timestamp' }
+        previousCheckOut: { $ref: '#/components/schemas/Timestamp' }
+        checkIn: { $ref: '#/components/schemas/Timestamp' }
+        checkOut: { $ref: '#/components/schemas/Timestamp' }
+        invoiceNumber: { $ref: '#/components/schemas/ShortText' }
+        amountPence: { $ref: '#/components/schemas/Pence' }
+
+    # Children
+    TimeRange:
+      type: object
+      additionalProperties: false
+      required: [start, end]
+      properties:
+        start: { $ref: '#/components/schemas/LocalTime' }
+        end: { $ref: '#/components/schemas/LocalTime' }
+    Booking:
+      type: object
+      additionalProperties: false
+      required: [weekday, start, end]
+      properties:
+        weekday: { $ref: '#/components/schemas/Weekday' }
+        start: { $ref: '#/components/schemas/LocalTime' }
+        end: { $ref: '#/components/schemas/LocalTime' }
+    Child:
+      type: object
+      additionalProperties: false
+      required:
+        [id, firstName, lastName, dob, allergies, medicalNotes, photoConsent, ratePenceOverride, bookings, archived]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        firstName: { $ref: '#/components/schemas/Name' }
+        lastName: { $ref: '#/components/schemas/Name' }
+        dob: { $ref: '#/components/schemas/LocalDate' }
+        allergies: { $ref: '#/components/schemas/FreeText' }
+        medicalNotes: { $ref: '#/components/schemas/FreeText' }
+        photoConsent: { type: boolean }
+        ratePenceOverride: { allOf: [{ $ref: '#/components/schemas/RatePence' }], nullable: true }
+        bookings: { type: array, items: { $ref: '#/components/schemas/Booking' }, maxItems: 42 }
+        archived: { type: boolean }
+        updatedAt: { allOf: [{ $ref: '#/components/schemas/Timestamp' }], readOnly: true }
+    ParentChild:
+      type: object
+      additionalProperties: false
+      required: [id, firstName, lastName, dob, allergies, photoConsent, bookings, archived]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        firstName: { $ref: '#/components/schemas/Name' }
+        lastName: { $ref: '#/components/schemas/Name' }
+        dob: { $ref: '#/components/schemas/LocalDate' }
+        allergies: { $ref: '#/components/schemas/FreeText' }
+        photoConsent: { type: boolean }
+        bookings: { type: array, items: { $ref: '#/components/schemas/Booking' } }
+        archived: { type: boolean }
+    InviteStatus: { type: string, enum: [none, invited, joined] }
+    Guardian:
+      type: object
+      additionalProperties: false
+      required: [id, name, email, phone, relationship]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { $ref: '#/components/schemas/Name' }
+        email: { $ref: '#/components/schemas/Email' }
+        phone: { $ref: '#/components/schemas/Phone' }
+        relationship: { type: string, maxLength: 60 }
+        userId: { allOf: [{ $ref: '#/components/schemas/Id' }], readOnly: true }
+        inviteStatus: { allOf: [{ $ref: '#/components/schemas/InviteStatus' }], readOnly: true }
+        inviteExpiresAt: { allOf: [{ $ref: '#/components/schemas/Timestamp' }], readOnly: true }
+    PaymentReference:
+      type: object
+      additionalProperties: false
+      required: [childId, reference]
+      properties:
+        childId: { $ref: '#/components/schemas/Id' }
+        reference: { $ref: '#/components/schemas/ShortText' }
+    ParentGuardian:
+      type: object
+      description: "The caller's own guardian record."
+      additionalProperties: false
+      required: [id, name, email, phone, paymentReferences]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { $ref: '#/components/schemas/Name' }
+        email: { $ref: '#/components/schemas/Email' }
+        phone: { $ref: '#/components/schemas/Phone' }
+        paymentReferences: { type: array, items: { $ref: '#/components/schemas/PaymentReference' } }
+    GuardianLink:
+      type: object
+      additionalProperties: false
+      required: [id, childId, guardianId, receivesInvoices, paymentReference]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        guardianId: { $ref: '#/components/schemas/Id' }
+        receivesInvoices: { type: boolean }
+        paymentReference:
+          { type: string, maxLength: 40, description: The guardian's Tax-Free Childcare reference for this child. }
+    ParentGuardianLink:
+      type: object
+      description: "A reader of the child's thread. Sent only while that guardian has joined."
+      additionalProperties: false
+      required: [id, childId, userId, name]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        userId: { $ref: '#/components/schemas/Id' }
+        name: { $ref: '#/components/schemas/Name' }
+
+    # Attendance
+    Attendance:
+      type: object
+      description: 'ratePence, lateFeePence and bookings are copies of the terms that applied on date.'
+      additionalProperties: false
+      required: [id, childId, date, checkIn, checkOut, late, collectedBy, ratePence, lateFeePence, bookings]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        date: { $ref: '#/components/schemas/LocalDate' }
+        checkIn: { $ref: '#/components/schemas/Timestamp' }
+        checkOut: { allOf: [{ $ref: '#/components/schemas/Timestamp' }], nullable: true }
+        late: { type: boolean }
+        collectedBy: { $ref: '#/components/schemas/ShortText' }
+        ratePence: { $ref: '#/components/schemas/RatePence' }
+        lateFeePence: { $ref: '#/components/schemas/FeePence' }
+        bookings: { type: array, items: { $ref: '#/components/schemas/TimeRange' }, maxItems: 42 }
+        recordedBy: { allOf: [{ $ref: '#/components/schemas/Id' }], readOnly: true }
+        invoiceId: { allOf: [{ $ref: '#/components/schemas/Id' }], readOnly: true }
+    ParentAttendance:
+      type: object
+      additionalProperties: false
+      required: [id, childId, date, checkIn, checkOut, bookings]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        date: { $ref: '#/components/schemas/LocalDate' }
+        checkIn: { $ref: '#/components/schemas/Timestamp' }
+        checkOut: { allOf: [{ $ref: '#/components/schemas/Timestamp' }], nullable: true }
+        bookings: { type: array, items: { $ref: '#/components/schemas/TimeRange' } }
+
+    # Invoices
+    InvoiceStatus: { type: string, enum: [draft, sent, paid, void] }
+    InvoiceLineCategory:
+      { type: string, enum: [fundedHours, paidHours, lateFee, food, consumables, activities, deduction, other] }
+    InvoiceLineSource: { type: string, enum: [attendance, manual] }
+    QuantityUnit: { type: string, enum: [hours, items] }
+    BilledAttendance:
+      type: object
+      description: 'The record that a line bills, with the times that were priced.'
+      additionalProperties: false
+      required: [id, date, checkIn, checkOut]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        date: { $ref: '#/components/schemas/LocalDate' }
+        checkIn: { $ref: '#/components/schemas/Timestamp' }
+        checkOut: { $ref: '#/components/schemas/Timestamp' }
+    InvoiceLine:
+      type: object
+      additionalProperties: false
+      required: [category, source, label, detail, quantityHundredths, unit, unitPence, amountPence]
+      properties:
+        category: { $ref: '#/components/schemas/InvoiceLineCategory' }
+        source: { $ref: '#/components/schemas/InvoiceLineSource' }
+        label: { type: string, minLength: 1, maxLength: 200 }
+        detail: { $ref: '#/components/schemas/ShortText' }
+        quantityHundredths: { type: integer, minimum: -1000000, maximum: 1000000 }
+        unit: { $ref: '#/components/schemas/QuantityUnit' }
+        unitPence: { $ref: '#/components/schemas/Pence' }
+        amountPence: { $ref: '#/components/schemas/Pence' }
+        attendance: { $ref: '#/components/schemas/BilledAttendance' }
+    InvoiceProvider:
+      type: object
+      description: "The setting's details when the invoice was sent."
+      additionalProperties: false
+      required: [name, ownerName, regNumber, email, address, phone, bankAccountName, bankSortCode, bankAccountNumber]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        ownerName: { $ref: '#/components/schemas/Name' }
+        regNumber: { $ref: '#/components/schemas/ShortText' }
+        email: { $ref: '#/components/schemas/Email' }
+        address: { type: string, maxLength: 300 }
+        phone: { $ref: '#/components/schemas/Phone' }
+        bankAccountName: { $ref: '#/components/schemas/ShortText' }
+        bankSortCode: { type: string, pattern: '^([0-9]{6})?$' }
+        bankAccountNumber: { type: string, pattern: '^([0-9]{8})?$' }
+    InvoiceEventKind: { type: string, enum: [sent, resent, reminded, deliveryFailed, voided] }
+    InvoiceEvent:
+      type: object
+      additionalProperties: false
+      required: [kind, occurredAt, recipientNames]
+      properties:
+        kind: { $ref: '#/components/schemas/InvoiceEventKind' }
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
+        recipientNames: { type: array, items: { $ref: '#/components/schemas/Name' } }
+    Invoice:
+      type: object
+      description: 'A mutation can only write the status draft, and only to a draft.'
+      additionalProperties: false
+      required: [id, childId, status, periodStart, periodEnd, lines, totalPence]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        status: { $ref: '#/components/schemas/InvoiceStatus' }
+        periodStart: { $ref: '#/components/schemas/LocalDate' }
+        periodEnd: { $ref: '#/components/schemas/LocalDate' }
+        lines: { type: array, items: { $ref: '#/components/schemas/InvoiceLine' }, maxItems: 500 }
+        totalPence: { $ref: '#/components/schemas/Pence' }
+        number: { allOf: [{ $ref: '#/components/schemas/ShortText' }], readOnly: true }
+        childName: { allOf: [{ $ref: '#/components/schemas/ShortText' }], readOnly: true }
+        provider: { allOf: [{ $ref: '#/components/schemas/InvoiceProvider' }], readOnly: true }
+        sentAt: { allOf: [{ $ref: '#/components/schemas/Timestamp' }], readOnly: true }
+        dueDate: { allOf: [{ $ref: '#/components/schemas/LocalDate' }], readOnly: true }
+        paidPence: { allOf: [{ $ref: '#/components/schemas/Pence' }], readOnly: true }
+        paidAt: { allOf: [{ $ref: '#/components/schemas/Timestamp' }], readOnly: true }
+        paymentMethod: { allOf: [{ $ref: '#/components/schemas/PaymentMethod' }], readOnly: true }
+        events: { type: array, items: { $ref: '#/components/schemas/InvoiceEvent' }, readOnly: true }
+    ParentInvoice:
+      type: object
+      additionalProperties: false
+      required:
+        [
+          id,
+          childId,
+          status,
+          periodStart,
+          periodEnd,
+          lines,
+          totalPence,
+          number,
+          childName,
+          provider,
+          sentAt,
+          dueDate,
+          paidPence,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        status: { $ref: '#/components/schemas/InvoiceStatus' }
+        periodStart: { $ref: '#/components/schemas/LocalDate' }
+        periodEnd: { $ref: '#/components/schemas/LocalDate' }
+        lines: { type: array, items: { $ref: '#/components/schemas/InvoiceLine' } }
+        totalPence: { $ref: '#/components/schemas/Pence' }
+        number: { $ref: '#/components/schemas/ShortText' }
+        childName: { $ref: '#/components/schemas/ShortText' }
+        provider: { $ref: '#/components/schemas/InvoiceProvider' }
+        sentAt: { $ref: '#/components/schemas/Timestamp' }
+        dueDate: { $ref: '#/components/schemas/LocalDate' }
+        paidPence: { $ref: '#/components/schemas/Pence' }
+
+    # Payments
+    PaymentMethod: { type: string, enum: [card, cash, transfer, taxFreeChildcare, voucher] }
+    Payment:
+      type: object
+      description: 'date is the day the money was received. After creation, a mutation can only set reversedAt or refundedOn.'
+      additionalProperties: false
+      required: [id, invoiceId, childId, date, amountPence, method, reference, reversedAt, refundedOn]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        invoiceId: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        date: { $ref: '#/components/schemas/LocalDate' }
+        amountPence: { type: integer, minimum: 1, maximum: 100000000 }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+        reference: { $ref: '#/components/schemas/ShortText' }
+        reversedAt: { allOf: [{ $ref: '#/components/schemas/Timestamp' }], nullable: true }
+        refundedOn: { allOf: [{ $ref: '#/components/schemas/LocalDate' }], nullable: true }
+        refundDuePence:
+          {
+            allOf: [{ $ref: '#/components/schemas/Pence' }],
+            readOnly: true,
+            description: 'The part of amountPence that the invoice did not need.',
+          }
+    ParentPayment:
+      type: object
+      additionalProperties: false
+      required: [id, invoiceId, childId, date, amountPence, method]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        invoiceId: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        date: { $ref: '#/components/schemas/LocalDate' }
+        amountPence: { $ref: '#/components/schemas/Pence' }
+        method: { $ref: '#/components/schemas/PaymentMethod' }
+    CheckoutStatus: { type: string, enum: [open, paid, failed, cancelled, expired] }
+    Checkout:
+      type: object
+      additionalProperties: false
+      required: [id, status, url]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        status: { $ref: '#/components/schemas/CheckoutStatus' }
+        url: { type: string }
+
+    # Observations
+    ObservationStatus: { type: string, enum: [draft, shared] }
+    Observation:
+      type: object
+      additionalProperties: false
+      required: [id, childId, date, note, areas, nextStep, photoIds, status, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        date: { $ref: '#/components/schemas/LocalDate' }
+        note: { $ref: '#/components/schemas/FreeText' }
+        areas: { type: array, items: { $ref: '#/components/schemas/Name' }, maxItems: 10 }
+        nextStep: { $ref: '#/components/schemas/FreeText' }
+        photoIds: { type: array, items: { $ref: '#/components/schemas/Id' }, maxItems: 6 }
+        status: { $ref: '#/components/schemas/ObservationStatus' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+    Comment:
+      type: object
+      additionalProperties: false
+      required: [id, childId, observationId, authorUserId, authorName, text, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        observationId: { $ref: '#/components/schemas/Id' }
+        authorUserId: { $ref: '#/components/schemas/Id' }
+        authorName: { $ref: '#/components/schemas/Name' }
+        text: { type: string, minLength: 1, maxLength: 5000 }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+    Acknowledgement:
+      type: object
+      additionalProperties: false
+      required: [id, childId, observationId, authorUserId, authorName, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        observationId: { $ref: '#/components/schemas/Id' }
+        authorUserId: { $ref: '#/components/schemas/Id' }
+        authorName: { $ref: '#/components/schemas/Name' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+
+    # Photos
+    PhotoOwnerEntity: { type: string, enum: [observation, message] }
+    PhotoSize: { type: string, enum: [thumbnail, full] }
+    Photo:
+      type: object
+      description: 'Created by POST /photos.'
+      additionalProperties: false
+      required: [id, childId, ownerEntity, ownerId, width, height]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true }
+        ownerEntity: { $ref: '#/components/schemas/PhotoOwnerEntity' }
+        ownerId: { $ref: '#/components/schemas/Id' }
+        width: { type: integer }
+        height: { type: integer }
+
+    # Messages
+    Message:
+      type: object
+      additionalProperties: false
+      required: [id, childId, senderUserId, senderName, text, photoId, sentAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        senderUserId: { $ref: '#/components/schemas/Id' }
+        senderName: { $ref: '#/components/schemas/Name' }
+        text: { $ref: '#/components/schemas/FreeText' }
+        photoId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true }
+        sentAt: { $ref: '#/components/schemas/Timestamp' }
+        sequence:
+          { type: integer, format: int64, readOnly: true, description: The order in which the server received it. }
+    ReadMark:
+      type: object
+      description: "The last message that one user has read in one child's thread."
+      additionalProperties: false
+      required: [id, childId, userId, sequence]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        userId: { $ref: '#/components/schemas/Id' }
+        sequence: { type: integer, format: int64, minimum: 0 }

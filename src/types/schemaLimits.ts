@@ -1,0 +1,142 @@
+// Generated from server/openapi.yaml by `npm run generate`. Do not edit.
+
+export const SCHEMA_LIMITS = {
+  "Name": {
+    "minLength": 1,
+    "maxLength": 60
+  },
+  "ShortText": {
+    "maxLength": 200
+  },
+  "FreeText": {
+    "maxLength": 5000
+  },
+  "Email": {
+    "minLength": 3,
+    "maxLength": 254
+  },
+  "Phone": {
+    "maxLength": 30
+  },
+  "Password": {
+    "minLength": 8,
+    "maxLength": 72
+  },
+  "Pence": {
+    "minimum": -100000000,
+    "maximum": 100000000
+  },
+  "RatePence": {
+    "minimum": 0,
+    "maximum": 10000
+  },
+  "FeePence": {
+    "minimum": 0,
+    "maximum": 100000
+  },
+  "PaymentTermsDays": {
+    "minimum": 0,
+    "maximum": 90
+  },
+  "Capacity": {
+    "minimum": 1,
+    "maximum": 12
+  },
+  "Weekday": {
+    "minimum": 1,
+    "maximum": 7
+  },
+  "SingleUseCode": {
+    "minLength": 1,
+    "maxLength": 40
+  },
+  "Mutation": {
+    "entity": {
+      "maxLength": 60
+    }
+  },
+  "PushRequest": {
+    "mutations": {
+      "maxItems": 200
+    }
+  },
+  "Setting": {
+    "address": {
+      "maxLength": 300
+    },
+    "invoiceCounter": {
+      "minimum": 0,
+      "maximum": 9999999
+    }
+  },
+  "ParentSetting": {
+    "address": {
+      "maxLength": 300
+    }
+  },
+  "Child": {
+    "bookings": {
+      "maxItems": 42
+    }
+  },
+  "Guardian": {
+    "relationship": {
+      "maxLength": 60
+    }
+  },
+  "GuardianLink": {
+    "paymentReference": {
+      "maxLength": 40
+    }
+  },
+  "Attendance": {
+    "bookings": {
+      "maxItems": 42
+    }
+  },
+  "InvoiceLine": {
+    "label": {
+      "minLength": 1,
+      "maxLength": 200
+    },
+    "quantityHundredths": {
+      "minimum": -1000000,
+      "maximum": 1000000
+    }
+  },
+  "InvoiceProvider": {
+    "address": {
+      "maxLength": 300
+    }
+  },
+  "Invoice": {
+    "lines": {
+      "maxItems": 500
+    }
+  },
+  "Payment": {
+    "amountPence": {
+      "minimum": 1,
+      "maximum": 100000000
+    }
+  },
+  "Observation": {
+    "areas": {
+      "maxItems": 10
+    },
+    "photoIds": {
+      "maxItems": 6
+    }
+  },
+  "Comment": {
+    "text": {
+      "minLength": 1,
+      "maxLength": 5000
+    }
+  },
+  "ReadMark": {
+    "sequence": {
+      "minimum": 0
+    }
+  }
+} as const;
