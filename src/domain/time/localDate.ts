@@ -1,0 +1,70 @@
+import * as dateFns from 'date-fns';
+import type { LocalDate, Weekday } from '@/types/api';
+
+// Each function parses to midnight in the device's zone and uses calendar arithmetic only, so that zone never matters.
+
+/** Inclusive at both ends. */
+export interface DateRange {
+  start: LocalDate;
+  end: LocalDate;
+}
+
+/** Returns midnight on date in the device's time zone, for date-fns and date pickers. */
+export function toCalendarDate(date: LocalDate): Date {
+  return new Date(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8, 10)));
+}
+
+/** The inverse of toCalendarDate. To find the date of an instant, use toLocalDate. */
+export function fromCalendarDate(calendarDate: Date): LocalDate {
+  return dateFns.formatISO(calendarDate, { representation: 'date' });
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  return fromCalendarDate(dateFns.addDays(toCalendarDate(date), dayCount));
+}
+
+export function addMonths(date: LocalDate, monthCount: number): LocalDate {
+  return fromCalendarDate(dateFns.addMonths(toCalendarDate(date), monthCount));
+}
+
+export function addYears(date: LocalDate, yearCount: number): LocalDate {
+  return fromCalendarDate(dateFns.addYears(toCalendarDate(date), yearCount));
+}
+
+/** Returns the days from start to end; negative if end is earlier. */
+export function countDaysBetween(start: LocalDate, end: LocalDate): number {
+  return dateFns.differenceInCalendarDays(toCalendarDate(end), toCalendarDate(start));
+}
+
+/** Returns the complete months from start to end. */
+export function countMonthsBetween(start: LocalDate, end: LocalDate): number {
+  const monthCount = dateFns.differenceInCalendarMonths(toCalendarDate(end), toCalendarDate(start));
+  return addMonths(start, monthCount) > end ? monthCount - 1 : monthCount;
+}
+
+/** Monday is 1 and Sunday is 7. */
+export function getWeekday(date: LocalDate): Weekday {
+  return dateFns.getISODay(toCalendarDate(date));
+}
+
+/** Returns Monday to Sunday of the week that contains date. */
+export function getWeekRange(date: LocalDate): DateRange {
+  const start = addDays(date, 1 - getWeekday(date));
+  return { start, end: addDays(start, 6) };
+}
+
+export function getMonthRange(date: LocalDate): DateRange {
+  return { start: `${date.slice(0, 7)}-01`, end: fromCalendarDate(dateFns.endOfMonth(toCalendarDate(date))) };
+}
+
+export function listDates({ start, end }: DateRange): LocalDate[] {
+  const dates: LocalDate[] = [];
+  for (let date = start; date <= end; date = addDays(date, 1)) {
+    dates.push(date);
+  }
+  return dates;
+}
+
+export function isInRange(date: LocalDate, { start, end }: DateRange): boolean {
+  return start <= date && date <= end;
+}

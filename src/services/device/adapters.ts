@@ -1,0 +1,72 @@
+import type { SqlConnection } from '@/database/sqlConnection';
+
+export type Unsubscribe = () => void;
+
+export interface DatabaseAdapter {
+  open(name: string): Promise<SqlConnection>;
+  /** The database must exist and be closed. */
+  delete(name: string): Promise<void>;
+}
+
+export interface TokenStoreAdapter {
+  read(): Promise<string | null>;
+  write(value: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface TransferRequest {
+  url: string;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  /** totalBytes is not positive if the size is unknown. */
+  onProgress?: (transferredBytes: number, totalBytes: number) => void;
+}
+
+export interface TransferResponse {
+  status: number;
+  body: string;
+}
+
+/** Every path is relative to the document directory, because iOS moves the app's container between launches. */
+export interface FileAdapter {
+  exists(path: string): Promise<boolean>;
+  /** Returns an address that an image can load. It is valid until the app restarts. */
+  getUri(path: string): Promise<string>;
+  write(path: string, content: string | Uint8Array): Promise<void>;
+  /** Copies a file that a picker returned. */
+  copyFrom(sourceUri: string, path: string): Promise<void>;
+  /** Returns the names in a directory; none if it does not exist. */
+  list(directoryPath: string): Promise<string[]>;
+  /** Deletes a file, or a directory with its contents, if it exists. */
+  delete(path: string): Promise<void>;
+  /** Streams a GET response to path. Rejects, and leaves no file, unless the status is 2xx. */
+  download(path: string, request: TransferRequest): Promise<void>;
+  /** POSTs the file as the request body. Resolves for any status. */
+  upload(path: string, request: TransferRequest): Promise<TransferResponse>;
+}
+
+export interface SharingAdapter {
+  /** Opens the share sheet for a path of the FileAdapter. */
+  shareFile(path: string, mimeType: string): Promise<void>;
+}
+
+export interface ConnectivityAdapter {
+  /** Calls listener with the current state, then on each change. */
+  subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
+}
+
+export interface ClockAdapter {
+  getNow(): Date;
+}
+
+/** Everything that the app needs from the device. The entry point supplies it. */
+export interface Adapters {
+  apiUrl: string;
+  createId(): string;
+  clock: ClockAdapter;
+  connectivity: ConnectivityAdapter;
+  database: DatabaseAdapter;
+  files: FileAdapter;
+  sharing: SharingAdapter;
+  tokenStore: TokenStoreAdapter;
+}

@@ -1,0 +1,35 @@
+import NetInfo from '@react-native-community/netinfo';
+import { randomUUID } from 'expo-crypto';
+import * as SecureStore from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import type { Adapters, TokenStoreAdapter } from './adapters';
+import { fileAdapter, getFile } from './fileAdapter';
+
+const SESSION_KEY = 'session';
+// The background task reads the token while the device is locked.
+const SECURE_STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+const tokenStore: TokenStoreAdapter = {
+  read: () => SecureStore.getItemAsync(SESSION_KEY, SECURE_STORE_OPTIONS),
+  write: (value) => SecureStore.setItemAsync(SESSION_KEY, value, SECURE_STORE_OPTIONS),
+  clear: () => SecureStore.deleteItemAsync(SESSION_KEY, SECURE_STORE_OPTIONS),
+};
+
+export function createDeviceAdapters(apiUrl: string): Adapters {
+  // NetInfo's reachability probe would contact a third party. The sync engine learns reachability from its own requests.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  return {
+    apiUrl,
+    createId: randomUUID,
+    clock: { getNow: () => new Date() },
+    connectivity: {
+      subscribe: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+    },
+    database: { open: openDatabaseAsync, delete: deleteDatabaseAsync },
+    files: fileAdapter,
+    sharing: { shareFile: (path, mimeType) => shareAsync(getFile(path).uri, { mimeType }) },
+    tokenStore,
+  };
+}
