@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { colors, radii, shadows, spacing } from '@/styles/tokens';
+
+import { Text } from './Text';
+
+interface CardProps {
+  children?: ReactNode;
+  /** `lead` is the screen's headline figure; `list` has the smaller padding that ListRow children need. */
+  variant?: 'regular' | 'lead' | 'list';
+  eyebrow?: string;
+  title?: string;
+  /** Rendered at the end of the title row. */
+  action?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Card({ children, variant = 'regular', eyebrow, title, action, style }: CardProps) {
+  return (
+    <View style={[cardStyles.card, styles[variant], style]}>
+      {eyebrow !== undefined && <Text variant="eyebrow">{eyebrow}</Text>}
+      {title !== undefined && (
+        <View style={[styles.titleRow, variant === 'list' && styles.listTitleRow]}>
+          <Text variant="bodyStrong" role="heading" style={styles.title}>
+            {title}
+          </Text>
+          {action}
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+/** Gives a Touchable the look of a Card. */
+export const cardStyles = StyleSheet.create({
+  card: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    boxShadow: shadows.card,
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
+});
+
+const styles = StyleSheet.create({
+  regular: {},
+  lead: { borderColor: colors.leadBorder, padding: spacing.lg + spacing.xs },
+  list: { gap: 0, paddingVertical: spacing.xs },
+  titleRow: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, justifyContent: 'space-between' },
+  listTitleRow: { paddingTop: spacing.md },
+  title: { flexShrink: 1 },
+});

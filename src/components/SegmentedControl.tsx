@@ -1,0 +1,73 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { colors, radii, shadows, sizes, spacing } from '@/styles/tokens';
+
+import type { Option } from './option';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  /** The accessibility label of the group. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+  /** `tab` switches content and scrolls when narrow; `radio` selects a value and wraps. */
+  role?: 'tab' | 'radio';
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  role = 'radio',
+}: SegmentedControlProps<Value>) {
+  const segments = options.map((option) => {
+    const isSelected = option.value === value;
+    return (
+      <Touchable
+        key={String(option.value)}
+        role={role}
+        aria-label={option.label}
+        {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
+        onPress={() => onChange(option.value)}
+        style={styles.target}
+      >
+        <View style={[styles.segment, isSelected && styles.selected]}>
+          <Text
+            variant={isSelected ? 'label' : 'labelMedium'}
+            color={isSelected ? colors.primary : colors.textMuted}
+            align="center"
+          >
+            {option.label}
+          </Text>
+        </View>
+      </Touchable>
+    );
+  });
+
+  if (role === 'radio') {
+    return (
+      <View role="radiogroup" aria-label={label} style={[styles.track, styles.wrapped]}>
+        {segments}
+      </View>
+    );
+  }
+  return (
+    <View role="tablist" aria-label={label} style={styles.track}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.scrollContent}>
+        {segments}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { backgroundColor: colors.border, borderRadius: radii.button, overflow: 'hidden' },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
+  scrollContent: { flexGrow: 1 },
+  target: { flexGrow: 1, maxWidth: '100%', minHeight: sizes.touchTarget, padding: spacing.xs },
+  segment: { borderRadius: radii.field - 1, flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  selected: { backgroundColor: colors.surface, boxShadow: shadows.raised },
+});

@@ -1,0 +1,105 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayout } from '@/hooks/useLayout';
+import { sizes, spacing } from '@/styles/tokens';
+
+import { usePane } from './SplitView';
+
+interface ScreenProps {
+  children: ReactNode;
+  /** A ScreenHeader, or a custom header. It does not scroll. */
+  header?: ReactNode;
+  /** The main actions, pinned to the bottom and above the keyboard; under the side panel with two panes. */
+  footer?: ReactNode;
+  /** Beside the content with two panes, and after it otherwise. */
+  sidePanel?: ReactNode;
+  /** Starts the side panel beside the header instead of under it. */
+  isSidePanelFullHeight?: boolean;
+  /** `scroll` and `form` scroll, and `form` limits the width. `fixed` suits a PagedList; `bare` also has no padding. */
+  variant?: 'scroll' | 'form' | 'fixed' | 'bare';
+}
+
+export function Screen({
+  children,
+  header,
+  footer,
+  sidePanel,
+  isSidePanelFullHeight,
+  variant = 'scroll',
+}: ScreenProps) {
+  const { isPhone, hasTwoPanes } = useLayout();
+  const { backgroundColor, gutter } = usePane();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const hasSideColumn = hasTwoPanes && Boolean(sidePanel);
+  const isHeaderInMainColumn = hasSideColumn && isSidePanelFullHeight;
+  const hasMainFooter = Boolean(footer) && !hasSideColumn;
+  const paddingTop = isPhone || !header ? gutter : spacing.xs;
+  const contentStyle = [styles.content, { paddingHorizontal: gutter, paddingTop }, variant === 'form' && styles.form];
+  const footerStyle = [styles.footer, { paddingBottom: isPhone ? spacing.md : spacing.xl }];
+
+  return (
+    <View style={[styles.fill, { backgroundColor, paddingBottom: insets.bottom }]}>
+      {!isHeaderInMainColumn && header}
+      <View style={styles.columns}>
+        <View style={styles.fill}>
+          {isHeaderInMainColumn && header}
+          {variant === 'scroll' || variant === 'form' ? (
+            <KeyboardAwareScrollView
+              bottomOffset={(hasMainFooter ? footerHeight : 0) + spacing.xxl}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[contentStyle, { paddingBottom: gutter }]}
+            >
+              {children}
+              {!hasSideColumn && sidePanel}
+            </KeyboardAwareScrollView>
+          ) : (
+            <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.fill}>
+              <View style={[styles.fill, variant === 'fixed' && contentStyle]}>{children}</View>
+            </KeyboardAvoidingView>
+          )}
+          {hasMainFooter && (
+            <KeyboardStickyView offset={{ opened: insets.bottom }} style={{ backgroundColor }}>
+              <View
+                onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+                style={[footerStyle, { paddingHorizontal: gutter }, variant === 'form' && styles.form]}
+              >
+                {footer}
+              </View>
+            </KeyboardStickyView>
+          )}
+        </View>
+        {hasSideColumn && (
+          <View style={{ width: sizes.sidePanel + gutter }}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: gutter, paddingRight: gutter, paddingTop: isHeaderInMainColumn ? gutter : paddingTop },
+              ]}
+            >
+              {sidePanel}
+            </ScrollView>
+            {footer ? (
+              <KeyboardStickyView offset={{ opened: insets.bottom }} style={{ backgroundColor }}>
+                <View style={[footerStyle, { paddingRight: gutter }]}>{footer}</View>
+              </KeyboardStickyView>
+            ) : null}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  columns: { flex: 1, flexDirection: 'row' },
+  content: { flexGrow: 1, gap: spacing.lg },
+  form: { alignSelf: 'center', maxWidth: sizes.form + 2 * spacing.xl, width: '100%' },
+  footer: { gap: spacing.md, paddingTop: spacing.md },
+});
