@@ -1,0 +1,47 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'uk.wellies.app';
+const BRAND_BACKGROUND_COLOR = '#96D2D3';
+
+const config: ExpoConfig = {
+  name: 'Wellies',
+  slug: 'wellies',
+  scheme: 'wellies',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'default',
+  userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_BACKGROUND_COLOR },
+  },
+  plugins: [
+    'expo-background-task',
+    'expo-font',
+    'expo-notifications',
+    'expo-sqlite',
+    'expo-web-browser',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Wellies uses the camera so you can add photos to observations, messages and receipts.',
+        photosPermission: 'Wellies uses the photos you choose for observations, messages and receipts.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: BRAND_BACKGROUND_COLOR },
+    ],
+  ],
+  extra: { apiUrl: process.env.API_URL },
+};
+
+export default config;

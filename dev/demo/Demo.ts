@@ -1,0 +1,16 @@
+import type { Attendance, Child, Guardian, LocalDate } from '@/types/api';
+import type { Childminder } from '../api/accounts';
+import type { Inbox } from '../api/Inbox';
+import type { ChildKey, GuardianKey } from './families';
+
+/** The demo setting with its families and register. Each feature's demo data builds on it. */
+export interface Demo {
+  now: Date;
+  today: LocalDate;
+  inbox: Inbox;
+  childminder: Childminder;
+  children: Record<ChildKey, Child>;
+  guardians: Record<GuardianKey, Guardian>;
+  /** Oldest first. */
+  attendance: Attendance[];
+}

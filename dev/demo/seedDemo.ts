@@ -1,0 +1,27 @@
+import { toLocalDate } from '@/domain/time/londonTime';
+import { createChildminder } from '../api/accounts';
+import type { ApiClient } from '../api/ApiClient';
+import type { Inbox } from '../api/Inbox';
+import { seedAttendance } from './attendance';
+import type { Demo } from './Demo';
+import { seedFamilies } from './families';
+
+const SETTING_DETAILS = {
+  address: '14 Orchard Close\nBristol\nBS7 8QT',
+  phone: '07700 900123',
+  bankAccountName: 'Maya Collins',
+  bankSortCode: '200000',
+  bankAccountNumber: '12345678',
+};
+
+/** Creates the demo setting through the API, relative to the time of api. Every login is at emailDomain. */
+export async function seedDemo(api: ApiClient, inbox: Inbox, emailDomain: string): Promise<Demo> {
+  const now = api.getNow();
+  const today = toLocalDate(now);
+  const childminder = await createChildminder(api, SETTING_DETAILS, `maya@${emailDomain}`);
+  const { children, guardians } = await seedFamilies(childminder.api, today, emailDomain);
+  const attendance = await seedAttendance(childminder.api, children, now);
+  const demo = { now, today, childminder, children, guardians, attendance, inbox };
+
+  return demo;
+}

@@ -1,0 +1,7 @@
+/** The ports of `npm run dev`. End-to-end tests choose free ones instead. */
+export const DEV_PORTS = {
+  api: 8080,
+  smtp: 1025,
+  inbox: 1080,
+  expo: 8081,
+};

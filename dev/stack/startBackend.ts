@@ -1,0 +1,82 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { REDIS_URL } from './dataStores';
+import { LOOPBACK_HOST } from './network';
+import { DATA_DIRECTORY, ROOT_DIRECTORY } from './paths';
+import { runCommand } from './runCommand';
+import { startService, type Service, type ServiceDefinition } from './startService';
+
+const SERVER_BINARY_PATH = path.join(DATA_DIRECTORY, 'bin', 'wellies-dev');
+
+export interface BackendOptions {
+  ports: { api: number; smtp: number; inbox: number };
+  databaseUrl: string;
+  redisNamespace: string;
+  /** Receives logs, mail and photos. */
+  dataDirectory: string;
+}
+
+export interface Backend extends Service {
+  apiUrl: string;
+  inboxUrl: string;
+}
+
+function getLoopbackUrl(port: number): string {
+  return `http://${LOOPBACK_HOST}:${port}`;
+}
+
+function defineMailSink({ ports, dataDirectory }: BackendOptions): ServiceDefinition {
+  return {
+    name: 'mail',
+    command: path.join(ROOT_DIRECTORY, 'node_modules/.bin/maildev'),
+    environment: {
+      MAILDEV_IP: LOOPBACK_HOST,
+      MAILDEV_SMTP_PORT: String(ports.smtp),
+      MAILDEV_WEB_IP: LOOPBACK_HOST,
+      MAILDEV_WEB_PORT: String(ports.inbox),
+      MAILDEV_MAIL_DIRECTORY: path.join(dataDirectory, 'mail'),
+    },
+    readinessUrl: `${getLoopbackUrl(ports.inbox)}/api/healthz`,
+  };
+}
+
+/** Defines one process of the Go development server. buildServer must have finished before it starts. */
+export function defineServer({ ports, databaseUrl, redisNamespace, dataDirectory }: BackendOptions): ServiceDefinition {
+  return {
+    name: 'server',
+    command: SERVER_BINARY_PATH,
+    environment: {
+      PORT: String(ports.api),
+      DATABASE_URL: databaseUrl,
+      REDIS_URL,
+      REDIS_NAMESPACE: redisNamespace,
+      SMTP_URL: `smtp://${LOOPBACK_HOST}:${ports.smtp}?tls=off`,
+      PHOTO_STORAGE_URL: `${pathToFileURL(path.join(dataDirectory, 'photos')).href}?create_dir=true`,
+    },
+    readinessUrl: `${getLoopbackUrl(ports.api)}/health/ready`,
+  };
+}
+
+/** Without the Git stamp, Go skips linking when no source file changed. */
+function buildServer(): Promise<void> {
+  return runCommand('go', ['-C', 'server', 'build', '-buildvcs=false', '-o', SERVER_BINARY_PATH, './dev']);
+}
+
+/** Builds and starts everything that the app talks to. The server creates and migrates the database. */
+export async function startBackend(options: BackendOptions): Promise<Backend> {
+  mkdirSync(options.dataDirectory, { recursive: true });
+  await buildServer();
+
+  const definitions = [defineMailSink(options), defineServer(options)];
+  const services = await Promise.all(definitions.map((definition) => startService(definition, options.dataDirectory)));
+
+  return {
+    apiUrl: getLoopbackUrl(options.ports.api),
+    inboxUrl: getLoopbackUrl(options.ports.inbox),
+    exitMessage: Promise.race(services.map((service) => service.exitMessage)),
+    async stop() {
+      await Promise.all(services.map((service) => service.stop()));
+    },
+  };
+}

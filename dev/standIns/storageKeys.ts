@@ -1,0 +1,6 @@
+/** The localStorage keys of the browser preview. End-to-end tests write them to configure a device. */
+export const STORAGE_KEYS = {
+  apiUrl: 'wellies.apiUrl',
+  clockOffsetMilliseconds: 'wellies.clockOffsetMilliseconds',
+  session: 'wellies.session',
+};

@@ -1,0 +1,56 @@
+import { createHash } from 'node:crypto';
+import { once } from 'node:events';
+import { existsSync, readFileSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import type { Server } from 'node:http';
+import path from 'node:path';
+import express from 'express';
+import { LOOPBACK_HOST } from '../../dev/stack/network';
+import { ROOT_DIRECTORY } from '../../dev/stack/paths';
+import { runCommand } from '../../dev/stack/runCommand';
+
+export const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/dist');
+const INPUT_HASH_PATH = path.join(PREVIEW_DIRECTORY, 'input-hash');
+const INPUT_PATHS = [
+  'App.tsx',
+  'assets',
+  'dev/app.json',
+  'dev/index.tsx',
+  'dev/metro.config.js',
+  'dev/ports.ts',
+  'dev/standIns',
+  'package-lock.json',
+  'src',
+];
+
+function listFiles(inputPath: string): string[] {
+  return statSync(inputPath).isDirectory()
+    ? readdirSync(inputPath).flatMap((name) => listFiles(path.join(inputPath, name)))
+    : [inputPath];
+}
+
+function computeInputHash(): string {
+  const hash = createHash('sha256');
+  const filePaths = INPUT_PATHS.flatMap((inputPath) => listFiles(path.join(ROOT_DIRECTORY, inputPath)));
+  for (const filePath of filePaths.filter((candidate) => !candidate.includes('.test.'))) {
+    hash.update(filePath).update(readFileSync(filePath));
+  }
+  return hash.digest('hex');
+}
+
+/** Exports the browser preview, unless the last export had the same inputs. */
+export async function exportPreview(): Promise<void> {
+  const inputHash = computeInputHash();
+  if (existsSync(INPUT_HASH_PATH) && readFileSync(INPUT_HASH_PATH, 'utf8') === inputHash) {
+    return;
+  }
+  await runCommand('npm', ['run', 'export', '--workspace', 'dev']);
+  writeFileSync(INPUT_HASH_PATH, inputHash);
+}
+
+export async function servePreview(): Promise<Server> {
+  const server = express()
+    .use(express.static(PREVIEW_DIRECTORY, { dotfiles: 'allow' }))
+    .listen(0, LOOPBACK_HOST);
+  await once(server, 'listening');
+  return server;
+}

@@ -1,0 +1,75 @@
+import path from 'node:path';
+import type { Page } from '@playwright/test';
+import { ApiClient } from '../../dev/api/ApiClient';
+import { Inbox } from '../../dev/api/Inbox';
+import type { Demo } from '../../dev/demo/Demo';
+import { seedDemo } from '../../dev/demo/seedDemo';
+import { ROOT_DIRECTORY } from '../../dev/stack/paths';
+import { VIEWPORTS, type DeviceSize } from './Device';
+import { getEnvironment } from './environment';
+import { test as deviceTest, expect } from './fixtures';
+import { DEFAULT_NOW } from './TestClock';
+
+const ALL_SIZES = Object.keys(VIEWPORTS) as DeviceSize[];
+const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+const SEED_TIMEOUT_MILLISECONDS = 300_000;
+
+interface TestFixtures {
+  /** Runs on each named state at each size. It saves a screenshot; a project can substitute another inspection. */
+  inspectScreen(page: Page, screenName: string): Promise<void>;
+  /** Names the state that page shows, inspects it at each of sizes, and restores the size. */
+  capture(page: Page, stateName: string, sizes?: DeviceSize[]): Promise<void>;
+}
+
+interface WorkerFixtures {
+  /** Shared by the scenarios of a worker: go offline before saving anything, or use the childminder fixture. */
+  demo: Demo;
+}
+
+/** Resolves once two consecutive frames are identical, so that layout, images and animation have finished. */
+async function waitUntilStable(page: Page): Promise<void> {
+  let previousFrame: Buffer | undefined;
+  await expect
+    .poll(
+      async () => {
+        const frame = await page.screenshot({ type: 'jpeg', quality: 30, animations: 'disabled' });
+        const isStable = previousFrame?.equals(frame);
+        previousFrame = frame;
+        return isStable;
+      },
+      { message: 'the screen stops changing', intervals: [200] },
+    )
+    .toBe(true);
+}
+
+async function saveScreenshot(page: Page, screenName: string): Promise<void> {
+  await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, `${screenName}.png`), animations: 'disabled' });
+}
+
+export const test = deviceTest.extend<TestFixtures, WorkerFixtures>({
+  demo: [
+    async ({}, provide, { workerIndex }) => {
+      const { apiUrl, inboxUrl } = getEnvironment();
+      const api = new ApiClient({ apiUrl, getNow: () => new Date(DEFAULT_NOW) });
+      const emailDomain = workerIndex === 0 ? 'example.com' : `${workerIndex}.example.com`;
+      await provide(await seedDemo(api, new Inbox(inboxUrl), emailDomain));
+    },
+    { scope: 'worker', timeout: SEED_TIMEOUT_MILLISECONDS },
+  ],
+
+  inspectScreen: ({}, provide) => provide(saveScreenshot),
+
+  capture: ({ inspectScreen }, provide) =>
+    provide(async (page, stateName, sizes = ALL_SIZES) => {
+      const originalViewport = page.viewportSize() ?? VIEWPORTS.landscape;
+      await page.mouse.move(0, 0);
+      for (const size of sizes) {
+        await page.setViewportSize(VIEWPORTS[size]);
+        await waitUntilStable(page);
+        await inspectScreen(page, `${stateName}.${size}`);
+      }
+      await page.setViewportSize(originalViewport);
+    }),
+});
+
+export { expect };
