@@ -49,6 +49,8 @@ export class Device {
     ];
     const context = await browser.newContext({
       viewport: VIEWPORTS[size],
+      // A page that was served from disk while offline needs this permission to reach a loopback address.
+      permissions: ['local-network-access', 'clipboard-read', 'clipboard-write'],
       storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage: localStorageItems }] },
     });
     await context.route(`${apiUrl}/**`, (route) =>
