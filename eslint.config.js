@@ -72,6 +72,11 @@ module.exports = defineConfig([
   restrictImports(['App.tsx', 'index.ts', 'src/**'], []),
   layerConfigs,
   {
+    // Playwright reads a fixture's dependencies from its destructured parameter, even when there are none.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': 'off' },
+  },
+  {
     files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },

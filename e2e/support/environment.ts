@@ -1,7 +1,5 @@
 import type { BackendOptions } from '../../dev/stack/startBackend';
 
-const VARIABLE_NAME = 'WELLIES_E2E_ENVIRONMENT';
-
 export interface Environment {
   apiUrl: string;
   inboxUrl: string;
@@ -11,13 +9,13 @@ export interface Environment {
 
 /** Passes the addresses of this run from the global setup to the worker processes. */
 export function setEnvironment(environment: Environment): void {
-  process.env[VARIABLE_NAME] = JSON.stringify(environment);
+  process.env.WELLIES_E2E_ENVIRONMENT = JSON.stringify(environment);
 }
 
 export function getEnvironment(): Environment {
-  const value = process.env[VARIABLE_NAME];
+  const value = process.env.WELLIES_E2E_ENVIRONMENT;
   if (!value) {
-    throw new Error(`${VARIABLE_NAME} is not set: the global setup has not run.`);
+    throw new Error('WELLIES_E2E_ENVIRONMENT is not set: the global setup has not run.');
   }
   return JSON.parse(value);
 }
