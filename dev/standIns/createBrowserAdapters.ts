@@ -45,6 +45,7 @@ export function createBrowserAdapters(): Adapters {
   return {
     apiUrl: localStorage.getItem(STORAGE_KEYS.apiUrl) ?? `http://${location.hostname}:${DEV_PORTS.api}`,
     createId: randomUUID,
+    openSocket: (url) => new WebSocket(url),
     clock,
     connectivity,
     database: { open: openDatabaseAsync, delete: deleteDatabaseAsync },

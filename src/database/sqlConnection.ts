@@ -7,3 +7,30 @@ export interface SqlConnection {
   getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
   closeAsync(): Promise<void>;
 }
+
+/** SQLite refused a statement, for example because the disk is full. */
+export class StorageError extends Error {
+  constructor(cause: unknown) {
+    super(`SQLite statement failed: ${String(cause)}`, { cause });
+  }
+}
+
+export function throwStorageError(cause: unknown): never {
+  throw new StorageError(cause);
+}
+
+export async function runInTransaction<Result>(
+  connection: SqlConnection,
+  task: () => Promise<Result>,
+): Promise<Result> {
+  await connection.execAsync('BEGIN IMMEDIATE').catch(throwStorageError);
+  try {
+    const result = await task();
+    await connection.execAsync('COMMIT').catch(throwStorageError);
+    return result;
+  } catch (error) {
+    // After some errors, such as a full disk, SQLite has already rolled back and ROLLBACK itself fails.
+    await connection.execAsync('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}

@@ -59,10 +59,13 @@ export interface ClockAdapter {
   getNow(): Date;
 }
 
+export type LiveSocket = Pick<WebSocket, 'onopen' | 'onmessage' | 'onclose' | 'send' | 'close'>;
+
 /** Everything that the app needs from the device. The entry point supplies it. */
 export interface Adapters {
   apiUrl: string;
-  createId(): string;
+  createId: () => string;
+  openSocket: (url: string) => LiveSocket;
   clock: ClockAdapter;
   connectivity: ConnectivityAdapter;
   database: DatabaseAdapter;

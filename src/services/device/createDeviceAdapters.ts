@@ -23,6 +23,7 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
   return {
     apiUrl,
     createId: randomUUID,
+    openSocket: (url) => new WebSocket(url),
     clock: { getNow: () => new Date() },
     connectivity: {
       subscribe: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),

@@ -1,0 +1,53 @@
+import { Emitter } from '@/domain/Emitter';
+import { TaskQueue } from '@/domain/TaskQueue';
+import type { Id, RecordCatalog } from '@/types/api';
+import { migrate } from './migrations';
+import { RecordReader } from './RecordReader';
+import { RecordWriter } from './RecordWriter';
+import { runInTransaction, type SqlConnection } from './sqlConnection';
+
+/**
+ * One user's records for one setting. All access goes through one queue, so a task sees a consistent state. A task
+ * must use the reader or writer that it is given: calling read or write from inside one deadlocks.
+ */
+export class Database {
+  /** Emits the entities and tables that a transaction changed, after it commits. */
+  readonly changes = new Emitter<ReadonlySet<string>>();
+  private readonly queue = new TaskQueue();
+
+  private constructor(
+    private readonly connection: SqlConnection,
+    private readonly createId: () => Id,
+  ) {}
+
+  static async open(connection: SqlConnection, createId: () => Id): Promise<Database> {
+    try {
+      await connection.execAsync('PRAGMA journal_mode = WAL');
+      await migrate(connection);
+    } catch (error) {
+      await connection.closeAsync();
+      throw error;
+    }
+    return new Database(connection, createId);
+  }
+
+  read<Result, Catalog = RecordCatalog>(task: (reader: RecordReader<Catalog>) => Promise<Result>): Promise<Result> {
+    return this.queue.run(() => task(new RecordReader<Catalog>(this.connection)));
+  }
+
+  /** Runs task in one transaction. If task throws, nothing is stored. */
+  async write<Result, Catalog = RecordCatalog>(
+    task: (writer: RecordWriter<Catalog>) => Promise<Result>,
+  ): Promise<Result> {
+    const writer = new RecordWriter<Catalog>(this.connection, this.createId);
+    const result = await this.queue.run(() => runInTransaction(this.connection, () => task(writer)));
+    if (writer.changedTopics.size > 0) {
+      this.changes.emit(writer.changedTopics);
+    }
+    return result;
+  }
+
+  close(): Promise<void> {
+    return this.queue.run(() => this.connection.closeAsync());
+  }
+}

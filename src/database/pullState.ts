@@ -1,0 +1,91 @@
+import type { PullResponse, ResetReason, Role } from '@/types/api';
+import type { RecordReader } from './RecordReader';
+import { HAS_OUTBOX_ENTRY, storeServerRecords } from './serverRecords';
+import type { Transaction } from './Transaction';
+
+export const PULL_PROGRESS_TOPIC = 'pullProgress';
+
+export interface PullProgress {
+  /** True once the undated records and the last 60 days have arrived. */
+  hasRecentRecords: boolean;
+  /** True once the first sync is complete. Billing and reports wait for it. */
+  hasHistory: boolean;
+  /** The part of the first sync that has arrived, from 0 to 1. */
+  fraction: number;
+}
+
+interface PullStateRow {
+  cursor: string | null;
+  reset_reason: ResetReason | null;
+  has_recent_records: number;
+  has_history: number;
+  received_count: number;
+  total_count: number;
+}
+
+async function getPullState(reader: RecordReader): Promise<PullStateRow> {
+  const [row] = await reader.select<PullStateRow>([PULL_PROGRESS_TOPIC], 'SELECT * FROM pull_state');
+  if (!row) {
+    throw new Error('Table pull_state has no row');
+  }
+  return row;
+}
+
+export async function getCursor(reader: RecordReader): Promise<string | null> {
+  return (await getPullState(reader)).cursor;
+}
+
+export async function getPullProgress(reader: RecordReader): Promise<PullProgress> {
+  const state = await getPullState(reader);
+  return {
+    hasRecentRecords: state.has_recent_records === 1,
+    hasHistory: state.has_history === 1,
+    fraction: Math.min(1, state.received_count / Math.max(1, state.total_count)),
+  };
+}
+
+/** Starts a new generation. Records that the full pull does not send again keep the previous one. */
+async function beginReset(transaction: Transaction, reason: ResetReason): Promise<void> {
+  await transaction.execute([], 'UPDATE pull_state SET generation = generation + 1, reset_reason = ?', [reason]);
+  // A restored database issues revisions that this device has already seen.
+  await transaction.execute([], 'UPDATE records SET revision = 0');
+}
+
+async function removeStaleRecords(transaction: Transaction): Promise<void> {
+  const isStale = 'generation < (SELECT generation FROM pull_state)';
+  const rows = await transaction.select<{ entity: string }>([], `SELECT DISTINCT entity FROM records WHERE ${isStale}`);
+  const entities = rows.map((row) => row.entity);
+  await transaction.execute(entities, `DELETE FROM records WHERE ${isStale} AND NOT ${HAS_OUTBOX_ENTRY}`);
+  await transaction.execute(entities, `UPDATE records SET server_data = NULL WHERE ${isStale}`);
+}
+
+async function finishReset(transaction: Transaction, reason: ResetReason, role: Role): Promise<void> {
+  // After a restore, the childminder's device may hold the only copy of a record.
+  if (reason === 'accessChanged' || role === 'parent') {
+    await removeStaleRecords(transaction);
+  }
+  await transaction.execute([], 'UPDATE pull_state SET reset_reason = NULL');
+}
+
+/** Stores one page of GET /sync together with its cursor. */
+export async function storePulledPage(transaction: Transaction, page: PullResponse, role: Role): Promise<void> {
+  const state = await getPullState(transaction);
+  if (page.reset) {
+    await beginReset(transaction, page.reset);
+  }
+  await storeServerRecords(transaction, page.records);
+  await transaction.execute([], 'UPDATE pull_state SET cursor = ?', [page.cursor]);
+
+  const resetReason = page.reset ?? state.reset_reason;
+  if (resetReason && !page.hasMore) {
+    await finishReset(transaction, resetReason, role);
+  }
+  if (!state.has_history) {
+    await transaction.execute(
+      [PULL_PROGRESS_TOPIC],
+      `UPDATE pull_state SET has_recent_records = max(has_recent_records, ?), has_history = ?,
+         received_count = received_count + ?, total_count = coalesce(?, total_count)`,
+      [Number(page.hasRecentRecords), Number(!page.hasMore), page.records.length, page.totalCount ?? null],
+    );
+  }
+}
