@@ -1,0 +1,12 @@
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { SettingsSectionScreen } from '@/screens/settings/SettingsSectionScreen';
+
+/** Each value is a TabDefinition. Tabs are displayed in key order. */
+export const CHILDMINDER_TABS = {
+  Settings: { icon: 'settings', component: SettingsScreen, isSecondary: true, isPinnedToEnd: true },
+} as const;
+
+/** Registered in the stack of every tab, so that any screen can push any other. */
+export const CHILDMINDER_SCREENS = {
+  SettingsSection: SettingsSectionScreen,
+};

@@ -1,0 +1,12 @@
+import { AccountScreen } from '@/screens/account/AccountScreen';
+import { PrivacyScreen } from '@/screens/account/PrivacyScreen';
+
+/** Each value is a TabDefinition. Tabs are displayed in key order. */
+export const PARENT_TABS = {
+  Account: { icon: 'person', component: AccountScreen, isPinnedToEnd: true },
+} as const;
+
+/** Registered in the stack of every tab, so that any screen can push any other. */
+export const PARENT_SCREENS = {
+  Privacy: PrivacyScreen,
+};

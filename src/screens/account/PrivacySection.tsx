@@ -1,0 +1,63 @@
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/Card';
+import type { IconName } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { Column, Row } from '@/components/layout/Stack';
+import { Text } from '@/components/Text';
+import { colors, type Tone } from '@/styles/tokens';
+
+const TOPICS: { title: string; text: string; icon: IconName; tone: Tone }[] = [
+  {
+    title: 'What is stored',
+    text: 'Your email address and a scrambled form of your password. For each child: their details, family contacts, attendance, care records, observations, photos, messages, invoices and payments. Card numbers never reach Wellies.',
+    icon: 'albums',
+    tone: 'teal',
+  },
+  {
+    title: 'Who can see it',
+    text: 'The childminder sees everything in their own setting. A parent sees only their own child, and never drafts, medical notes or another parent’s contact details. There are no adverts and no tracking.',
+    icon: 'eye',
+    tone: 'purple',
+  },
+  {
+    title: 'Photos',
+    text: 'A photo of a child can be added only with consent, and the place where it was taken is removed. If consent is withdrawn, parents no longer see that child’s photos.',
+    icon: 'camera',
+    tone: 'pink',
+  },
+  {
+    title: 'On this device',
+    text: 'A copy of your records stays here so that Wellies works without a connection. Keep a passcode on your device. Signing out removes the copy.',
+    icon: 'tablet-portrait',
+    tone: 'yellow',
+  },
+  {
+    title: 'Getting a copy, and leaving',
+    text: 'A childminder can export everything from Settings, and a parent can ask their childminder for a copy. Deleting a childminder’s account erases the whole setting. When a parent deletes theirs, messages and invoices stay with the setting.',
+    icon: 'exit',
+    tone: 'lime',
+  },
+];
+
+export function PrivacySection() {
+  return TOPICS.map(({ title, text, icon, tone }) => (
+    <Card key={title}>
+      <Row gap="md" align="flex-start">
+        <IconTile icon={icon} tone={tone} />
+        <Column gap="xs" style={styles.text}>
+          <Text variant="bodyStrong" role="heading">
+            {title}
+          </Text>
+          <Text variant="bodySmall" color={colors.textMuted}>
+            {text}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  ));
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+});
