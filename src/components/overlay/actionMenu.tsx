@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { create } from 'zustand';
 
 import { colors, type Tone } from '@/styles/tokens';
@@ -37,6 +38,9 @@ function closeMenu() {
 
 export function ActionMenuHost() {
   const menu = useActionMenuStore((state) => state.menu);
+  // A menu must not outlive the session that opened it.
+  useEffect(() => closeMenu, []);
+
   if (!menu) {
     return null;
   }

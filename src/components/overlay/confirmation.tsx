@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { create } from 'zustand';
 
 import { colors } from '@/styles/tokens';
@@ -33,6 +34,9 @@ export function requestConfirmation(options: ConfirmationOptions): Promise<boole
 
 export function ConfirmationHost() {
   const request = useConfirmationStore((state) => state.request);
+  // A request must not outlive the session that made it.
+  useEffect(() => () => settleRequest(false), []);
+
   if (!request) {
     return null;
   }
