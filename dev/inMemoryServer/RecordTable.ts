@@ -1,27 +1,25 @@
-import type { Mutation, PullResponse, RecordFields, SyncRecord } from '@/types/api';
+import type { Mutation, PullResponse, RecordCatalog, RecordFields, SyncRecord } from '@/types/api';
+
+type Entity = keyof RecordCatalog;
 
 /** The latest revision of every record. */
 export class RecordTable {
   private readonly recordsByKey = new Map<string, SyncRecord>();
   private revision = 0;
 
-  getFields(entity: string, id: string): RecordFields | null {
-    return this.recordsByKey.get(`${entity}/${id}`)?.fields ?? null;
+  list<Name extends Entity>(entity: Name): RecordCatalog[Name][] {
+    return [...this.recordsByKey.values()]
+      .filter((record) => record.entity === entity && record.fields !== null)
+      .map((record) => record.fields as RecordCatalog[Name]);
   }
 
-  list(entity: string): RecordFields[] {
-    return [...this.recordsByKey.values()].flatMap((record) =>
-      record.entity === entity && record.fields ? [record.fields] : [],
-    );
-  }
-
-  /** Creates the record, or merges fields into it. */
-  write(entity: string, id: string, fields: RecordFields): SyncRecord {
-    return this.store(entity, id, { ...this.getFields(entity, id), ...fields, id });
+  /** Creates the record with fields.id, or merges fields into it. */
+  put<Name extends Entity>(entity: Name, fields: Partial<RecordCatalog[Name]> & { id: string }): SyncRecord {
+    return this.merge(entity, fields.id, fields);
   }
 
   applyMutation({ entity, recordId, operation, fields }: Mutation): SyncRecord {
-    return operation === 'delete' ? this.store(entity, recordId, null) : this.write(entity, recordId, fields);
+    return operation === 'delete' ? this.store(entity, recordId, null) : this.merge(entity, recordId, fields);
   }
 
   /** Returns every change after cursor as one page. */
@@ -32,6 +30,10 @@ export class RecordTable {
       hasMore: false,
       hasRecentRecords: true,
     };
+  }
+
+  private merge(entity: string, id: string, fields: RecordFields): SyncRecord {
+    return this.store(entity, id, { ...this.recordsByKey.get(`${entity}/${id}`)?.fields, ...fields, id });
   }
 
   private store(entity: string, id: string, fields: RecordFields | null): SyncRecord {

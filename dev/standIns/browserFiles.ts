@@ -1,6 +1,8 @@
 import axios from 'axios';
 import * as idb from 'idb-keyval';
 import type { FileAdapter } from '@/services/device/adapters';
+import { INSTALL_MARKER_PATH } from '@/services/session/sessionStorage';
+import { isDescendantPath, listChildNames } from './filePaths';
 
 // Files are IndexedDB values keyed by path, so that they survive a reload.
 
@@ -16,13 +18,9 @@ async function writeBlob(path: string, blob: Blob): Promise<void> {
   await idb.set(path, await blob.arrayBuffer());
 }
 
-async function listDescendantPaths(directoryPath: string): Promise<string[]> {
-  const paths = await idb.keys<string>();
-  return paths.filter((path) => path.startsWith(`${directoryPath}/`));
-}
-
 export const browserFiles: FileAdapter = {
-  exists: async (path) => (await idb.get(path)) !== undefined,
+  // A browser's token never outlives its files, so the marker always exists. A test then signs in by storing a session.
+  exists: async (path) => path === INSTALL_MARKER_PATH || (await idb.get(path)) !== undefined,
 
   getUri: async (path) => URL.createObjectURL(await readBlob(path)),
 
@@ -33,13 +31,12 @@ export const browserFiles: FileAdapter = {
     await writeBlob(path, await response.blob());
   },
 
-  async list(directoryPath) {
-    const paths = await listDescendantPaths(directoryPath);
-    const names = paths.map((path) => path.slice(directoryPath.length + 1).replace(/\/.*/, ''));
-    return [...new Set(names)];
-  },
+  list: async (directoryPath) => listChildNames(await idb.keys<string>(), directoryPath),
 
-  delete: async (path) => idb.delMany([path, ...(await listDescendantPaths(path))]),
+  async delete(path) {
+    const storedPaths = await idb.keys<string>();
+    await idb.delMany([path, ...storedPaths.filter((storedPath) => isDescendantPath(storedPath, path))]);
+  },
 
   async download(path, { url, headers, signal, onProgress }) {
     const response = await axios.get<Blob>(url, {

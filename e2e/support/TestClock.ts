@@ -1,9 +1,6 @@
 import { toTimestamp } from '@/domain/time/londonTime';
 import type { LocalDate, LocalTime } from '@/types/api';
-
-/** The Tuesday on which every test starts. */
-export const TODAY: LocalDate = '2027-01-12';
-export const DEFAULT_NOW = toTimestamp(TODAY, '09:00');
+import { DEFAULT_NOW } from '../../dev/testTime';
 
 type OffsetListener = (offsetMilliseconds: number) => Promise<void>;
 

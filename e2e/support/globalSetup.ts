@@ -5,9 +5,9 @@ import { checkDataStores, dropDatabase, getDatabaseUrl } from '../../dev/stack/d
 import { LOOPBACK_HOST, findFreePort, getListeningPort } from '../../dev/stack/network';
 import { DATA_DIRECTORY } from '../../dev/stack/paths';
 import { startBackend, type BackendOptions } from '../../dev/stack/startBackend';
+import { DEFAULT_NOW } from '../../dev/testTime';
 import { setEnvironment } from './environment';
 import { exportPreview, servePreview } from './preview';
-import { DEFAULT_NOW } from './TestClock';
 
 async function createBackendOptions(): Promise<BackendOptions> {
   const runName = `wellies_e2e_${randomUUID().slice(0, 8)}`;

@@ -5,10 +5,10 @@ import { Inbox } from '../../dev/api/Inbox';
 import type { Demo } from '../../dev/demo/Demo';
 import { seedDemo } from '../../dev/demo/seedDemo';
 import { ROOT_DIRECTORY } from '../../dev/stack/paths';
+import { DEFAULT_NOW } from '../../dev/testTime';
 import { VIEWPORTS, type DeviceSize } from './Device';
 import { getEnvironment } from './environment';
 import { test as deviceTest, expect } from './fixtures';
-import { DEFAULT_NOW } from './TestClock';
 
 const ALL_SIZES = Object.keys(VIEWPORTS) as DeviceSize[];
 const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');

@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { createDeviceAdapters } from '@/services/device/createDeviceAdapters';
+import { App } from '../App';
+import { DEV_PORTS } from './ports';
+import { createBrowserAdapters } from './standIns/createBrowserAdapters';
+
+/** A phone reaches the development server on the machine that serves its bundle. */
+function getDevApiUrl(): string {
+  const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+  return `http://${hostname}:${DEV_PORTS.api}`;
+}
+
+const adapters = Platform.OS === 'web' ? createBrowserAdapters() : createDeviceAdapters(getDevApiUrl());
+
+registerRootComponent(() => <App adapters={adapters} />);

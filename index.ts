@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { createElement } from 'react';
+import { createDeviceAdapters } from '@/services/device/createDeviceAdapters';
+import { App } from './App';
+
+const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
+if (typeof apiUrl !== 'string') {
+  throw new Error('extra.apiUrl is missing: set API_URL when building the app.');
+}
+
+const adapters = createDeviceAdapters(apiUrl);
+
+registerRootComponent(() => createElement(App, { adapters }));
