@@ -1,0 +1,59 @@
+import { toLocalTime, toTimestamp } from '@/domain/time/londonTime';
+import type { Attendance, LocalDate, TimeRange, Timestamp } from '@/types/api';
+
+/** The fields that both roles receive. */
+export type VisitTimes = Pick<Attendance, 'date' | 'checkIn' | 'checkOut'>;
+
+export type AttendanceStatus = { kind: 'in' | 'out'; since: Timestamp } | { kind: 'expected' | 'notBooked' };
+
+export function isOpenOn(record: VisitTimes, date: LocalDate): boolean {
+  return record.checkOut === null && record.date === date;
+}
+
+export function isMissingCheckOut(record: VisitTimes, today: LocalDate): boolean {
+  return record.checkOut === null && record.date < today;
+}
+
+/** Returns one child's status on date. Records of other dates are ignored. */
+export function getAttendanceStatus(
+  records: readonly VisitTimes[],
+  bookings: readonly TimeRange[],
+  date: LocalDate,
+): AttendanceStatus {
+  const openRecord = records.find((record) => isOpenOn(record, date));
+  if (openRecord) {
+    return { kind: 'in', since: openRecord.checkIn };
+  }
+  const lastCheckOut = records
+    .flatMap((record) => (record.date === date && record.checkOut !== null ? [record.checkOut] : []))
+    .sort()
+    .pop();
+  if (lastCheckOut) {
+    return { kind: 'out', since: lastCheckOut };
+  }
+  return { kind: bookings.length > 0 ? 'expected' : 'notBooked' };
+}
+
+/** Returns "In 07:58", "Out 13:02", "Expected" or "Not booked". */
+export function formatAttendanceStatus(status: AttendanceStatus): string {
+  switch (status.kind) {
+    case 'in':
+      return `In ${toLocalTime(status.since)}`;
+    case 'out':
+      return `Out ${toLocalTime(status.since)}`;
+    case 'expected':
+      return 'Expected';
+    case 'notBooked':
+      return 'Not booked';
+  }
+}
+
+/** Returns the first of the record's bookings that ends after its check-in. */
+export function findCurrentBooking(record: Pick<Attendance, 'date' | 'checkIn' | 'bookings'>): TimeRange | undefined {
+  return record.bookings.find(({ end }) => record.checkIn < toTimestamp(record.date, end));
+}
+
+/** Returns "08:06–13:20", or "From 08:06" for an open record. */
+export function formatVisitTimes({ checkIn, checkOut }: Pick<Attendance, 'checkIn' | 'checkOut'>): string {
+  return checkOut === null ? `From ${toLocalTime(checkIn)}` : `${toLocalTime(checkIn)}–${toLocalTime(checkOut)}`;
+}

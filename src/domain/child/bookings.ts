@@ -1,0 +1,51 @@
+import { getWeekday } from '@/domain/time/localDate';
+import type { Booking, LocalDate, TimeRange, Weekday } from '@/types/api';
+
+const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+const MIN_DAYS_IN_SPAN = 3;
+
+export const WEEKDAYS: readonly Weekday[] = [1, 2, 3, 4, 5, 6, 7];
+
+export function getWeekdayName(weekday: Weekday): string {
+  return WEEKDAY_NAMES[weekday - 1] ?? '';
+}
+
+export function getShortWeekdayName(weekday: Weekday): string {
+  return getWeekdayName(weekday).slice(0, 3);
+}
+
+export function sortBookings<Item extends Booking>(bookings: readonly Item[]): Item[] {
+  return [...bookings].sort(
+    (first, second) => first.weekday - second.weekday || first.start.localeCompare(second.start),
+  );
+}
+
+/** Returns the times booked on weekday, earliest first. */
+export function listWeekdayTimes(bookings: readonly Booking[], weekday: Weekday): TimeRange[] {
+  return sortBookings(bookings)
+    .filter((booking) => booking.weekday === weekday)
+    .map(({ start, end }) => ({ start, end }));
+}
+
+/** Returns the times that the weekly pattern books on date, earliest first. */
+export function listBookedTimes(bookings: readonly Booking[], date: LocalDate): TimeRange[] {
+  return listWeekdayTimes(bookings, getWeekday(date));
+}
+
+export function listBookedWeekdays(bookings: readonly Pick<Booking, 'weekday'>[]): Weekday[] {
+  return WEEKDAYS.filter((weekday) => bookings.some((booking) => booking.weekday === weekday));
+}
+
+/** Returns "Mon–Thu", "Tue, Fri" or "No regular days". */
+export function formatBookedDays(bookings: readonly Booking[]): string {
+  const weekdays = listBookedWeekdays(bookings);
+  if (weekdays.length === 0) {
+    return 'No regular days';
+  }
+  const first = Math.min(...weekdays);
+  const last = Math.max(...weekdays);
+  const isSpan = weekdays.length >= MIN_DAYS_IN_SPAN && last - first + 1 === weekdays.length;
+  return isSpan
+    ? `${getShortWeekdayName(first)}–${getShortWeekdayName(last)}`
+    : weekdays.map(getShortWeekdayName).join(', ');
+}
