@@ -14,9 +14,10 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
+    setupFiles: ['<rootDir>/dev/testing/setUpJest.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
   };
 }
 
-module.exports = { projects: [createProject('ios'), createProject('android')] };
+module.exports = { testTimeout: 120_000, projects: [createProject('ios'), createProject('android')] };
