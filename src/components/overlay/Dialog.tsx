@@ -16,7 +16,7 @@ import { useDialogRegistration } from './dialogStack';
 const DIALOG_WIDTHS = { regular: 460, wide: 640 };
 const BACKDROP_OPACITY = 0.45;
 
-interface DialogProps {
+export interface DialogProps {
   title: string;
   eyebrow?: string;
   subtitle?: string;

@@ -17,7 +17,7 @@ import { SettingsSectionPane } from './SettingsSectionScreen';
 export function SettingsScreen() {
   const navigation = useAppNavigation();
   const { hasTwoPanes } = useLayout();
-  const [selectedSection, setSelectedSection] = useState<SettingsSectionName>('privacy');
+  const [selectedSection, setSelectedSection] = useState<SettingsSectionName>('details');
 
   const rows = (Object.keys(SETTINGS_SECTIONS) as SettingsSectionName[]).map((section) => {
     const { title, subtitle, icon, tone } = SETTINGS_SECTIONS[section];

@@ -1,8 +1,15 @@
 import type { ComponentType } from 'react';
 
 import type { IconName } from '@/components/Icon';
+import { AccountSection } from '@/screens/account/AccountSection';
 import { PrivacySection } from '@/screens/account/PrivacySection';
 import type { Tone } from '@/styles/tokens';
+
+import { AuditLogSection } from './AuditLogSection';
+import { DetailsSection } from './DetailsSection';
+import { ExportSection } from './ExportSection';
+import { PaymentsSection } from './PaymentsSection';
+import { RatesSection } from './RatesSection';
 
 export interface SettingsSection {
   title: string;
@@ -17,12 +24,55 @@ export interface SettingsSection {
 
 /** Sections are displayed in key order. */
 export const SETTINGS_SECTIONS = {
+  details: {
+    title: 'Your setting',
+    subtitle: 'Name, capacity and address',
+    icon: 'home',
+    tone: 'teal',
+    component: DetailsSection,
+  },
+  rates: {
+    title: 'Rates and terms',
+    subtitle: 'Hourly rate and late fee',
+    icon: 'pricetag',
+    tone: 'yellow',
+    component: RatesSection,
+  },
+  payments: {
+    title: 'Getting paid',
+    subtitle: 'Bank, card and reminders',
+    icon: 'card',
+    tone: 'purple',
+    component: PaymentsSection,
+  },
+  auditLog: {
+    title: 'Audit log',
+    subtitle: 'Overrides and corrections',
+    icon: 'time',
+    tone: 'pink',
+    component: AuditLogSection,
+    isList: true,
+  },
+  export: {
+    title: 'Export',
+    subtitle: 'A copy of all your records',
+    icon: 'archive',
+    tone: 'teal',
+    component: ExportSection,
+  },
   privacy: {
     title: 'Your privacy',
-    subtitle: 'What is stored, and who sees it',
+    subtitle: 'What’s stored, and who sees it',
     icon: 'shield-checkmark',
     tone: 'lime',
     component: PrivacySection,
+  },
+  account: {
+    title: 'Account',
+    subtitle: 'Password and signing out',
+    icon: 'person',
+    tone: 'grey',
+    component: AccountSection,
   },
 } as const;
 
