@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { getWeekday } from '@/domain/time/localDate';
+import { getCareTerms } from '@/domain/attendance/careTerms';
+import { isLatePickUp } from '@/domain/attendance/lateness';
 import { toTimestamp } from '@/domain/time/londonTime';
 import type { Attendance, Booking, Child, Guardian, GuardianLink, LocalDate, LocalTime, Setting } from '@/types/api';
 
 // Each function returns a valid record with a new id. A caller overrides only the fields that matter to it.
 
-const DEFAULT_RATE_PENCE = 600;
-const LATE_FEE_PENCE = 500;
 const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 
 export function buildUniqueEmail(name: string): string {
@@ -20,8 +19,8 @@ export function buildSetting(overrides: Partial<Setting> = {}): Setting {
     ownerName: 'Maya Collins',
     regNumber: 'EY123456',
     nation: 'england',
-    defaultRatePence: DEFAULT_RATE_PENCE,
-    lateFeePence: LATE_FEE_PENCE,
+    defaultRatePence: 600,
+    lateFeePence: 500,
     paymentTermsDays: 7,
     capacity: 6,
     address: '',
@@ -89,21 +88,21 @@ export interface Visit {
   end?: LocalTime;
 }
 
-/** Copies the child's terms as a check-in does, assuming the default rate and late fee of buildSetting. */
-export function buildAttendance(child: Child, visit: Visit, overrides: Partial<Attendance> = {}): Attendance {
-  return {
+/** Copies the terms and derives lateness as the register does, assuming the rate and late fee of buildSetting. */
+export function buildAttendance(
+  child: Child,
+  { date, start, end }: Visit,
+  overrides: Partial<Attendance> = {},
+): Attendance {
+  const record = {
     id: randomUUID(),
     childId: child.id,
-    date: visit.date,
-    checkIn: toTimestamp(visit.date, visit.start),
-    checkOut: visit.end ? toTimestamp(visit.date, visit.end) : null,
-    late: false,
+    date,
+    checkIn: toTimestamp(date, start),
+    checkOut: end ? toTimestamp(date, end) : null,
     collectedBy: '',
-    ratePence: child.ratePenceOverride ?? DEFAULT_RATE_PENCE,
-    lateFeePence: LATE_FEE_PENCE,
-    bookings: child.bookings
-      .filter(({ weekday }) => weekday === getWeekday(visit.date))
-      .map(({ start, end }) => ({ start, end })),
+    ...getCareTerms({ child, setting: buildSetting() }, date),
     ...overrides,
   };
+  return { late: isLatePickUp(record), ...record };
 }
