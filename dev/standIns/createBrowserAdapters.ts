@@ -9,6 +9,7 @@ import type {
 } from '@/services/device/adapters';
 import { DEV_PORTS } from '../ports';
 import { browserFiles } from './browserFiles';
+import { browserImagePicker } from './browserImagePicker';
 import { STORAGE_KEYS } from './storageKeys';
 
 const clock: ClockAdapter = {
@@ -50,6 +51,7 @@ export function createBrowserAdapters(): Adapters {
     connectivity,
     database: { open: openDatabaseAsync, delete: deleteDatabaseAsync },
     files: browserFiles,
+    imagePicker: browserImagePicker,
     sharing,
     tokenStore,
   };

@@ -2,5 +2,6 @@
 export const STORAGE_KEYS = {
   apiUrl: 'wellies.apiUrl',
   clockOffsetMilliseconds: 'wellies.clockOffsetMilliseconds',
+  isPhotoAccessDenied: 'wellies.isPhotoAccessDenied',
   session: 'wellies.session',
 };

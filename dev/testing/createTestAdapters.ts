@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Adapters, ClockAdapter, LiveSocket, TokenStoreAdapter } from '@/services/device/adapters';
 import { createMemoryFiles } from './createMemoryFiles';
+import { createTestImagePicker } from './createTestImagePicker';
 import { createSqlJsDatabaseAdapter } from './sqlJsDatabase';
 import type { TestNetwork } from './TestNetwork';
 
@@ -32,6 +33,7 @@ export function createTestAdapters(network: TestNetwork, clock: ClockAdapter): A
     connectivity: network,
     database: createSqlJsDatabaseAdapter(),
     files: createMemoryFiles(network),
+    imagePicker: createTestImagePicker(),
     sharing: { shareFile: async () => undefined },
     tokenStore: createMemoryTokenStore(),
   };

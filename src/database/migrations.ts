@@ -41,8 +41,23 @@ const CREATE_SYNC_TABLES = `
   INSERT INTO pull_state DEFAULT VALUES;
 `;
 
+const CREATE_PHOTO_UPLOADS = `
+  CREATE TABLE photo_uploads (
+    id TEXT PRIMARY KEY,
+    width INTEGER NOT NULL,
+    height INTEGER NOT NULL,
+    -- NULL until the record that lists the photo is saved.
+    owner_entity TEXT,
+    owner_id TEXT,
+    -- The ErrorCode with which the server refused the photo.
+    refusal_code TEXT
+  );
+  CREATE INDEX records_by_observation ON records (entity, data ->> 'observationId')
+    WHERE data ->> 'observationId' IS NOT NULL;
+`;
+
 /** A database's user_version is the number of entries that it has run. Append only: never edit a released entry. */
-export const MIGRATIONS: readonly string[] = [CREATE_SYNC_TABLES];
+export const MIGRATIONS: readonly string[] = [CREATE_SYNC_TABLES, CREATE_PHOTO_UPLOADS];
 
 export async function migrate(connection: SqlConnection, migrations = MIGRATIONS): Promise<void> {
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { OUTBOX_TOPIC } from '@/database/outbox/outboxEntries';
 import { getOutboxSummary, type OutboxSummary } from '@/database/outbox/outboxSummary';
+import { PHOTO_UPLOAD_TOPIC } from '@/database/photoUploads';
 import { getPullProgress, PULL_PROGRESS_TOPIC, type PullProgress } from '@/database/pullState';
 import type { RecordReader } from '@/database/RecordReader';
 import type { Workspace } from '@/services/session/Workspace';
@@ -24,7 +25,7 @@ export async function createSyncStore({ database, syncScheduler }: Workspace): P
 
   syncScheduler.statusChanges.subscribe(store.setState);
   database.changes.subscribe((topics) => {
-    if (topics.has(OUTBOX_TOPIC)) {
+    if (topics.has(OUTBOX_TOPIC) || topics.has(PHOTO_UPLOAD_TOPIC)) {
       refresh(getOutboxSummary);
     }
     if (topics.has(PULL_PROGRESS_TOPIC)) {

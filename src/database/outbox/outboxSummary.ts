@@ -1,4 +1,5 @@
 import type { Id } from '@/types/api';
+import { countPhotoUploads } from '../photoUploads';
 import type { EntityName, RecordReader } from '../RecordReader';
 import { OUTBOX_TOPIC } from './outboxEntries';
 
@@ -8,7 +9,7 @@ const UNCOUNTED_ENTITIES: readonly string[] = ['auditEntry', 'readMark'] satisfi
 export interface OutboxSummary {
   /** Has an entry for each record with mutations in the outbox. */
   recordStates: ReadonlyMap<Id, 'pending' | 'refused'>;
-  /** The number of records that are waiting for a connection. */
+  /** The number of records and photos that are waiting for a connection. */
   pendingCount: number;
   /** The number of records that the server rejected or blocked. */
   refusedCount: number;
@@ -20,9 +21,11 @@ export async function getOutboxSummary(reader: RecordReader): Promise<OutboxSumm
     `SELECT entity, record_id AS recordId, max(state IN ('rejected', 'blocked')) AS isRefused
      FROM outbox GROUP BY record_id, entity`,
   );
+  const photoUploads = await countPhotoUploads(reader);
+  const pendingRows = rows.filter((row) => !row.isRefused && !UNCOUNTED_ENTITIES.includes(row.entity));
   return {
     recordStates: new Map(rows.map((row) => [row.recordId, row.isRefused ? 'refused' : 'pending'])),
-    pendingCount: rows.filter((row) => !row.isRefused && !UNCOUNTED_ENTITIES.includes(row.entity)).length,
+    pendingCount: pendingRows.length + photoUploads.pendingCount,
     refusedCount: rows.filter((row) => row.isRefused).length,
   };
 }

@@ -50,6 +50,20 @@ export interface SharingAdapter {
   shareFile(path: string, mimeType: string): Promise<void>;
 }
 
+export type ImageSource = 'camera' | 'library';
+
+export interface ImagePickerAdapter {
+  /** Resolves to the addresses of temporary files in any format; none if the user cancels. */
+  pick(source: ImageSource, maxCount: number): Promise<string[] | 'denied'>;
+  /** Returns, once, the result of a pick during which Android destroyed the app. */
+  takeInterruptedResult(): Promise<string[]>;
+  /** Writes an upright, temporary JPEG without metadata, whose longer side is at most maxSideLength pixels. */
+  encodeJpeg(uri: string, maxSideLength: number): Promise<{ uri: string; width: number; height: number }>;
+  /** Never deletes a file outside the app's cache directory. */
+  deleteTemporaryFile(uri: string): Promise<void>;
+  openSystemSettings(): Promise<void>;
+}
+
 export interface ConnectivityAdapter {
   /** Calls listener with the current state, then on each change. */
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
@@ -70,6 +84,7 @@ export interface Adapters {
   connectivity: ConnectivityAdapter;
   database: DatabaseAdapter;
   files: FileAdapter;
+  imagePicker: ImagePickerAdapter;
   sharing: SharingAdapter;
   tokenStore: TokenStoreAdapter;
 }

@@ -5,6 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import type { Adapters, TokenStoreAdapter } from './adapters';
 import { fileAdapter, getFile } from './fileAdapter';
+import { imagePickerAdapter } from './imagePickerAdapter';
 
 const SESSION_KEY = 'session';
 // The background task reads the token while the device is locked.
@@ -30,6 +31,7 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     },
     database: { open: openDatabaseAsync, delete: deleteDatabaseAsync },
     files: fileAdapter,
+    imagePicker: imagePickerAdapter,
     sharing: { shareFile: (path, mimeType) => shareAsync(getFile(path).uri, { mimeType }) },
     tokenStore,
   };

@@ -5,6 +5,8 @@ import type { ChangedRecords, Membership, User } from '@/types/api';
 import type { ApiClient } from '../api/ApiClient';
 import { createSyncApi } from '../api/syncApi';
 import type { Adapters, Unsubscribe } from '../device/adapters';
+import { PhotoStore } from '../photos/PhotoStore';
+import { PhotoUploader } from '../photos/PhotoUploader';
 import { subscribeToLiveUpdates } from '../sync/liveUpdates';
 import { SyncEngine } from '../sync/SyncEngine';
 import { SyncScheduler } from '../sync/SyncScheduler';
@@ -16,6 +18,8 @@ export class Workspace {
   readonly directory: string;
   readonly syncEngine: SyncEngine;
   readonly syncScheduler: SyncScheduler;
+  readonly photoStore: PhotoStore;
+  readonly photoUploader: PhotoUploader;
   private subscriptions: Unsubscribe[] = [];
   private stopLiveUpdates: Unsubscribe | undefined;
 
@@ -29,6 +33,8 @@ export class Workspace {
     this.directory = getWorkspaceDirectory(user.id, membership);
     this.syncEngine = new SyncEngine(database, createSyncApi(api), membership.role);
     this.syncScheduler = new SyncScheduler(() => this.syncEngine.synchronize());
+    this.photoStore = new PhotoStore(adapters, api, database, this.directory);
+    this.photoUploader = new PhotoUploader(adapters, api, database, this.photoStore);
   }
 
   start(): void {
@@ -39,6 +45,8 @@ export class Workspace {
         }
       }),
       this.adapters.connectivity.subscribe((isConnected) => this.setConnected(isConnected)),
+      this.photoStore.start(),
+      this.photoUploader.start(),
     ];
   }
 

@@ -1,19 +1,24 @@
 import { getOutboxSummary } from '@/database/outbox/outboxSummary';
+import { countPhotoUploads } from '@/database/photoUploads';
 import type { RecordReader } from '@/database/RecordReader';
 import type { Workspace } from './Workspace';
 import { listStoredMemberships, openWorkspaceDatabase } from './workspaceStorage';
 
 async function countChanges(reader: RecordReader): Promise<number> {
   const { pendingCount, refusedCount } = await getOutboxSummary(reader);
-  return pendingCount + refusedCount;
+  const photoUploads = await countPhotoUploads(reader);
+  return pendingCount + refusedCount + photoUploads.refusedCount;
 }
 
 /** Uploads what it can, then returns the number of changes that signing out would lose, across all memberships. */
 export async function uploadAndCountUnsentChanges(workspace: Workspace): Promise<number> {
-  const { adapters, database, membership, syncEngine, syncScheduler, user } = workspace;
+  const { adapters, database, membership, photoUploader, syncEngine, syncScheduler, user } = workspace;
   if (syncScheduler.getStatus().isOnline) {
     // A failed upload leaves its changes in the count.
-    await syncEngine.upload().catch(() => undefined);
+    await syncEngine
+      .upload()
+      .then(() => photoUploader.uploadReadyPhotos())
+      .catch(() => undefined);
   }
   let changeCount = await database.read(countChanges);
   const storedMemberships = await listStoredMemberships(adapters, user.id);
