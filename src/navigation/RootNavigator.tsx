@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 
 import { ErrorState } from '@/components/ErrorState';
 import { useAuth } from '@/hooks/useAuth';
+import { FirstSyncGate } from '@/screens/sync/syncGates';
 import { getErrorMessage } from '@/services/api/errorMessages';
 import { navigationTheme } from '@/styles/themes';
 import type { Role } from '@/types/api';
@@ -30,7 +31,9 @@ export function RootNavigator() {
   return (
     <NavigationContainer key={session?.user.id} theme={navigationTheme} documentTitle={{ enabled: false }}>
       {active ? (
-        <RoleNavigator role={active.workspace.membership.role} />
+        <FirstSyncGate>
+          <RoleNavigator role={active.workspace.membership.role} />
+        </FirstSyncGate>
       ) : (
         <ScreenStack screens={session ? ONBOARDING_SCREENS : AUTH_SCREENS} />
       )}

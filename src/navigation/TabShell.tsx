@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/hooks/useLayout';
+import { SyncBanner } from '@/screens/sync/SyncBanner';
 import { colors } from '@/styles/tokens';
 
 import { BottomTabBar } from './BottomTabBar';
@@ -29,6 +30,7 @@ export function TabShell({ items, hasPushedScreen, children }: TabShellProps) {
     <View style={[styles.shell, { paddingRight: insets.right, paddingTop: insets.top }]}>
       {!isPhone && <TabRail items={items} />}
       <View style={styles.content}>
+        <SyncBanner />
         <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
         {hasBottomBar && <BottomTabBar items={items} />}
       </View>

@@ -1,5 +1,6 @@
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { SettingsSectionScreen } from '@/screens/settings/SettingsSectionScreen';
+import { RefusedChangesScreen } from '@/screens/sync/RefusedChangesScreen';
 
 /** Each value is a TabDefinition. Tabs are displayed in key order. */
 export const CHILDMINDER_TABS = {
@@ -8,5 +9,6 @@ export const CHILDMINDER_TABS = {
 
 /** Registered in the stack of every tab, so that any screen can push any other. */
 export const CHILDMINDER_SCREENS = {
+  RefusedChanges: RefusedChangesScreen,
   SettingsSection: SettingsSectionScreen,
 };

@@ -1,5 +1,6 @@
 import { AccountScreen } from '@/screens/account/AccountScreen';
 import { PrivacyScreen } from '@/screens/account/PrivacyScreen';
+import { RefusedChangesScreen } from '@/screens/sync/RefusedChangesScreen';
 
 /** Each value is a TabDefinition. Tabs are displayed in key order. */
 export const PARENT_TABS = {
@@ -8,5 +9,6 @@ export const PARENT_TABS = {
 
 /** Registered in the stack of every tab, so that any screen can push any other. */
 export const PARENT_SCREENS = {
+  RefusedChanges: RefusedChangesScreen,
   Privacy: PrivacyScreen,
 };

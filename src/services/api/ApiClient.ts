@@ -8,9 +8,9 @@ const RENEW_PATH = '/auth/renew';
 
 export interface Authentication {
   token: string;
-  onRenewed(session: Session): void;
+  onRenewed?(session: Session): void;
   /** The server no longer accepts the token. */
-  onRefused(error: ApiError): void;
+  onRefused?(error: ApiError): void;
 }
 
 /**
@@ -56,7 +56,7 @@ export class ApiClient {
     return this.reportRefusal(async () => {
       const session = await this.send<Session>({ method: 'post', url: RENEW_PATH, data: {} });
       this.token = session.token;
-      this.authentication?.onRenewed(session);
+      this.authentication?.onRenewed?.(session);
     });
   }
 
@@ -78,7 +78,7 @@ export class ApiClient {
       return await request();
     } catch (error) {
       if (hasErrorCode(error, 'unauthenticated') || hasErrorCode(error, 'membership_revoked')) {
-        this.authentication?.onRefused(error);
+        this.authentication?.onRefused?.(error);
       }
       throw error;
     }

@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Logo } from '@/components/Illustration';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { Row } from '@/components/layout/Stack';
+import { ratesSchema, settingDetailsSchema } from '@/domain/setting/settingSchemas';
+import { useAdapters } from '@/hooks/useAdapters';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAuth } from '@/hooks/useAuth';
+import { useLayout } from '@/hooks/useLayout';
+import { RateFields, SettingDetailFields } from '@/screens/settings/SettingFields';
+import { createSetting } from '@/services/api/authApi';
+import { sizes } from '@/styles/tokens';
+import { SubmitButton } from './SubmitButton';
+import { useSessionAction } from './useSessionAction';
+
+const setupSchema = settingDetailsSchema.extend(ratesSchema.shape);
+
+const DEFAULT_VALUES = {
+  name: '',
+  ownerName: '',
+  regNumber: '',
+  nation: 'england',
+  capacity: '6',
+  defaultRatePence: '',
+  lateFeePence: '0.00',
+  paymentTermsDays: '7',
+} as const;
+
+export function SettingSetupScreen() {
+  const navigation = useAppNavigation();
+  const { isPhone } = useLayout();
+  // One id for every attempt, so that a retry after a lost reply creates no second setting.
+  const [settingId] = useState(useAdapters().createId);
+  const signOut = useAsyncAction(useAuth().signOut);
+  const save = useSessionAction(createSetting);
+  const form = useForm({ resolver: zodResolver(setupSchema), defaultValues: DEFAULT_VALUES });
+  const submit = form.handleSubmit((values) => save.run({ ...values, id: settingId }));
+
+  const header = (
+    <View style={!isPhone && styles.header}>
+      <ScreenHeader
+        title="Set up your setting"
+        subtitle="You can change any of this later."
+        leading={<Logo width={48} />}
+      />
+    </View>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        variant="form"
+        header={header}
+        footer={<SubmitButton label="Save and start" action={save} onPress={submit} />}
+      >
+        <Card title="About your setting">
+          <SettingDetailFields />
+        </Card>
+        <Card title="What you charge">
+          <RateFields />
+        </Card>
+        <Row justify="center" isWrapping>
+          <Button
+            label="I have an invitation code"
+            variant="text"
+            onPress={() => navigation.navigate('InvitationCode')}
+          />
+          <Button label="Sign out" variant="muted" onPress={signOut.run} />
+        </Row>
+      </Screen>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignSelf: 'center', maxWidth: sizes.form, width: '100%' },
+});

@@ -1,0 +1,18 @@
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+
+interface SubmitButtonProps {
+  label: string;
+  action: { isRunning: boolean; errorMessage: string | undefined };
+  onPress: () => void;
+}
+
+/** A form's main button, with the reason that its last attempt failed above it. */
+export function SubmitButton({ label, action, onPress }: SubmitButtonProps) {
+  return (
+    <>
+      {action.errorMessage !== undefined && <Notice variant="error" message={action.errorMessage} />}
+      <Button label={label} size="large" isLoading={action.isRunning} onPress={onPress} />
+    </>
+  );
+}

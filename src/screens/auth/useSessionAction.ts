@@ -1,0 +1,12 @@
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAuth } from '@/hooks/useAuth';
+import type { ApiClient } from '@/services/api/ApiClient';
+import type { Session } from '@/types/api';
+
+/** Returns an action that requests a session with a form's values and opens it. */
+export function useSessionAction<Values>(requestSession: (api: ApiClient, values: Values) => Promise<Session>) {
+  const { api, startSession } = useAuth();
+  return useAsyncAction(async (values: Values) => startSession(await requestSession(api, values)), {
+    errorDisplay: 'inline',
+  });
+}

@@ -1,0 +1,74 @@
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/layout/Stack';
+import { Notice } from '@/components/Notice';
+import { requestConfirmation } from '@/components/overlay/confirmation';
+import { Text } from '@/components/Text';
+import { discardChange, retryChange, type RecordChange, type RefusedChange } from '@/database/outbox/refusedChanges';
+import { formatDate } from '@/domain/time/formatDate';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { getErrorCodeMessage } from '@/services/api/errorMessages';
+import type { Id } from '@/types/api';
+import { getEntityPresenter } from './entityPresenters';
+
+const OPERATION_LABELS = { create: 'Not added', update: 'Not changed', delete: 'Not removed' };
+
+function formatTitle(change: RecordChange, childNamesById: ReadonlyMap<Id, string>): string {
+  const { childId, date } = change.fields;
+  const childName = typeof childId === 'string' && childNamesById.get(childId);
+  const dateText = typeof date === 'string' && formatDate(date);
+  return [getEntityPresenter(change).label, childName, dateText].filter(Boolean).join(' · ');
+}
+
+interface RefusedChangeCardProps {
+  change: RefusedChange;
+  childNamesById: ReadonlyMap<Id, string>;
+}
+
+export function RefusedChangeCard({ change, childNamesById }: RefusedChangeCardProps) {
+  const navigation = useAppNavigation();
+  const { database } = useWorkspace();
+  const { getDetail, openEditor, Resolution } = getEntityPresenter(change);
+  const title = formatTitle(change, childNamesById);
+  const isDeletion = change.operation === 'delete';
+
+  const retry = useAsyncAction(() => database.write((writer) => retryChange(writer, change)));
+  const discard = useAsyncAction(async () => {
+    const titles = [change, ...change.dependants].map((item) => `• ${formatTitle(item, childNamesById)}`);
+    const isConfirmed = await requestConfirmation({
+      title: change.dependants.length > 0 ? 'Discard these changes?' : 'Discard this change?',
+      message: `${titles.join('\n')}\n\nThis can’t be undone.`,
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await database.write((writer) => discardChange(writer, change));
+    }
+  });
+
+  return (
+    <Card title={title}>
+      {getDetail && <Text selectable>{getDetail(change.fields)}</Text>}
+      <Notice
+        variant="error"
+        title={OPERATION_LABELS[change.operation]}
+        message={getErrorCodeMessage(change.error?.code ?? 'missing_reference')}
+      />
+      {Resolution && !isDeletion && <Resolution record={change.fields} error={change.error} />}
+      <Row isWrapping>
+        {openEditor && !isDeletion && (
+          <Button
+            label="Correct"
+            icon="create-outline"
+            variant="soft"
+            onPress={() => openEditor(navigation, change.fields)}
+          />
+        )}
+        <Button label="Try again" icon="refresh" variant="soft" onPress={retry.run} />
+        <Button label="Discard" icon="trash-outline" variant="dangerSoft" onPress={discard.run} />
+      </Row>
+    </Card>
+  );
+}

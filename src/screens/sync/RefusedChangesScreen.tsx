@@ -1,0 +1,43 @@
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { SkeletonList } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { getRefusedChangeOverview } from '@/database/queries/refusedChanges';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { colors } from '@/styles/tokens';
+import { RefusedChangeCard } from './RefusedChangeCard';
+
+function RefusedChangeList({ onDone }: { onDone: () => void }) {
+  const { data, error, retry } = useLiveQuery(getRefusedChangeOverview);
+  if (!data) {
+    return error ? <ErrorState onRetry={retry} /> : <SkeletonList />;
+  }
+  if (data.changes.length === 0) {
+    return (
+      <EmptyState title="All sorted" message="No changes need a look.">
+        <Button label="Done" onPress={onDone} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <Text color={colors.textMuted}>These are kept on this device until you correct or discard them.</Text>
+      {data.changes.map((change) => (
+        <RefusedChangeCard key={change.recordId} change={change} childNamesById={data.childNamesById} />
+      ))}
+    </>
+  );
+}
+
+export function RefusedChangesScreen() {
+  const navigation = useAppNavigation();
+  return (
+    <Screen variant="form" header={<ScreenHeader title="Changes that need a look" onBack={navigation.goBack} />}>
+      <RefusedChangeList onDone={navigation.goBack} />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ComponentType } from 'react';
+import type { RecordChange } from '@/database/outbox/refusedChanges';
+import type { EntityName } from '@/database/RecordReader';
+import { formatPence } from '@/domain/money/pence';
+import { formatDateRange } from '@/domain/time/formatDate';
+import { toLocalTime } from '@/domain/time/londonTime';
+import type { useAppNavigation } from '@/hooks/useAppNavigation';
+import type { ErrorBody, RecordCatalog } from '@/types/api';
+
+/** How the refused-changes screen shows one entity and lets the user correct it. */
+interface EntityPresenter<Fields> {
+  label: string;
+  /** Returns what the user entered, so that discarding is an informed choice. */
+  getDetail?(record: Fields): string;
+  /** Opens the record's editor. Saving there uploads it again. */
+  openEditor?(navigation: ReturnType<typeof useAppNavigation>, record: Fields): void;
+  /** Renders a correction that is particular to the entity, above the standard buttons. */
+  Resolution?: ComponentType<{ record: Fields; error: ErrorBody | null }>;
+}
+
+const ENTITY_PRESENTERS: { [Entity in EntityName]: EntityPresenter<RecordCatalog[Entity]> } = {
+  setting: { label: 'Your setting', openEditor: (navigation) => navigation.navigate('Settings') },
+  child: { label: 'Child', getDetail: (child) => `${child.firstName} ${child.lastName}` },
+  guardian: { label: 'Parent or carer', getDetail: (guardian) => `${guardian.name}, ${guardian.email}` },
+  guardianLink: { label: 'Link to a parent or carer' },
+  attendance: {
+    label: 'Attendance',
+    getDetail: ({ checkIn, checkOut }) =>
+      `In ${toLocalTime(checkIn)}${checkOut ? `, out ${toLocalTime(checkOut)}` : ''}`,
+  },
+  auditEntry: { label: 'Audit log entry' },
+  invoice: {
+    label: 'Invoice',
+    getDetail: (invoice) =>
+      `${formatDateRange({ start: invoice.periodStart, end: invoice.periodEnd })}, ${formatPence(invoice.totalPence)}`,
+  },
+  payment: { label: 'Payment', getDetail: (payment) => formatPence(payment.amountPence) },
+  observation: { label: 'Observation', getDetail: (observation) => observation.note },
+  comment: { label: 'Comment', getDetail: (comment) => comment.text },
+  acknowledgement: { label: 'Acknowledgement' },
+  photo: { label: 'Photo' },
+  message: { label: 'Message', getDetail: (message) => message.text },
+  readMark: { label: 'Messages marked as read' },
+};
+
+export function getEntityPresenter({ entity }: RecordChange): EntityPresenter<unknown> {
+  return ENTITY_PRESENTERS[entity as EntityName] as EntityPresenter<unknown>;
+}
