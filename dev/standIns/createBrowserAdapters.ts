@@ -1,3 +1,4 @@
+import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import type {
@@ -10,6 +11,7 @@ import type {
 import { DEV_PORTS } from '../ports';
 import { browserFiles } from './browserFiles';
 import { browserImagePicker } from './browserImagePicker';
+import { popupBrowser } from './popupBrowser';
 import { STORAGE_KEYS } from './storageKeys';
 
 const clock: ClockAdapter = {
@@ -47,6 +49,8 @@ export function createBrowserAdapters(): Adapters {
     apiUrl: localStorage.getItem(STORAGE_KEYS.apiUrl) ?? `http://${location.hostname}:${DEV_PORTS.api}`,
     createId: randomUUID,
     openSocket: (url) => new WebSocket(url),
+    browser: popupBrowser,
+    clipboard: { copyText: setStringAsync },
     clock,
     connectivity,
     database: { open: openDatabaseAsync, delete: deleteDatabaseAsync },

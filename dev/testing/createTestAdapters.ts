@@ -29,6 +29,8 @@ export function createTestAdapters(network: TestNetwork, clock: ClockAdapter): A
     apiUrl: 'http://in-memory.invalid',
     createId: randomUUID,
     openSocket: openIdleSocket,
+    browser: { openSession: async () => 'dismissed' },
+    clipboard: { copyText: async () => undefined },
     clock,
     connectivity: network,
     database: createSqlJsDatabaseAdapter(),

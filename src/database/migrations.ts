@@ -1,3 +1,4 @@
+import { CREATE_PAYMENT_INDEXES } from './paymentIndexes';
 import { runInTransaction, type SqlConnection } from './sqlConnection';
 
 const CREATE_SYNC_TABLES = `
@@ -57,7 +58,7 @@ const CREATE_PHOTO_UPLOADS = `
 `;
 
 /** A database's user_version is the number of entries that it has run. Append only: never edit a released entry. */
-export const MIGRATIONS: readonly string[] = [CREATE_SYNC_TABLES, CREATE_PHOTO_UPLOADS];
+export const MIGRATIONS: readonly string[] = [CREATE_SYNC_TABLES, CREATE_PHOTO_UPLOADS, CREATE_PAYMENT_INDEXES];
 
 export async function migrate(connection: SqlConnection, migrations = MIGRATIONS): Promise<void> {
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);

@@ -64,6 +64,18 @@ export interface ImagePickerAdapter {
   openSystemSettings(): Promise<void>;
 }
 
+/** `redirected` if the page navigated to returnUrl; `dismissed` if the user closed it. */
+export type BrowserSessionResult = 'redirected' | 'dismissed';
+
+export interface BrowserAdapter {
+  /** Opens url in the system browser, and resolves when the user is back in the app. */
+  openSession(url: string, returnUrl: string): Promise<BrowserSessionResult>;
+}
+
+export interface ClipboardAdapter {
+  copyText(text: string): Promise<unknown>;
+}
+
 export interface ConnectivityAdapter {
   /** Calls listener with the current state, then on each change. */
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
@@ -80,6 +92,8 @@ export interface Adapters {
   apiUrl: string;
   createId: () => string;
   openSocket: (url: string) => LiveSocket;
+  browser: BrowserAdapter;
+  clipboard: ClipboardAdapter;
   clock: ClockAdapter;
   connectivity: ConnectivityAdapter;
   database: DatabaseAdapter;

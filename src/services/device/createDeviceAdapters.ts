@@ -1,9 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
+import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import type { Adapters, TokenStoreAdapter } from './adapters';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import type { Adapters, BrowserAdapter, TokenStoreAdapter } from './adapters';
 import { fileAdapter, getFile } from './fileAdapter';
 import { imagePickerAdapter } from './imagePickerAdapter';
 
@@ -17,6 +19,14 @@ const tokenStore: TokenStoreAdapter = {
   clear: () => SecureStore.deleteItemAsync(SESSION_KEY, SECURE_STORE_OPTIONS),
 };
 
+const browser: BrowserAdapter = {
+  async openSession(url, returnUrl) {
+    // Unless the session is ephemeral, iOS first asks permission to "sign in" to the page's domain.
+    const { type } = await openAuthSessionAsync(url, returnUrl, { preferEphemeralSession: true });
+    return type === 'success' ? 'redirected' : 'dismissed';
+  },
+};
+
 export function createDeviceAdapters(apiUrl: string): Adapters {
   // NetInfo's reachability probe would contact a third party. The sync engine learns reachability from its own requests.
   NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -25,6 +35,8 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     apiUrl,
     createId: randomUUID,
     openSocket: (url) => new WebSocket(url),
+    browser,
+    clipboard: { copyText: setStringAsync },
     clock: { getNow: () => new Date() },
     connectivity: {
       subscribe: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
