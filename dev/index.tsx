@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { createDeviceAdapters } from '@/services/device/createDeviceAdapters';
 import { App } from '../App';
 import { DEV_PORTS } from './ports';
@@ -13,5 +14,8 @@ function getDevApiUrl(): string {
 }
 
 const adapters = Platform.OS === 'web' ? createBrowserAdapters() : createDeviceAdapters(getDevApiUrl());
+
+// This is the default on a phone. It makes the preview hide inactive tabs too.
+enableScreens();
 
 registerRootComponent(() => <App adapters={adapters} />);

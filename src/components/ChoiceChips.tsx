@@ -86,15 +86,15 @@ export function MultiChoiceChips<Value>({ label, options, values, onChange }: Mu
 
 const styles = StyleSheet.create({
   group: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
-  target: { maxWidth: '100%', minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, paddingVertical: spacing.xs },
+  target: { maxWidth: '100%', minWidth: sizes.touchTarget, paddingVertical: spacing.xs },
   chip: {
     alignItems: 'center',
     backgroundColor: colors.border,
     borderRadius: radii.card,
     flexDirection: 'row',
-    flexGrow: 1,
     gap: spacing.xs + 2,
     justifyContent: 'center',
+    minHeight: sizes.touchTarget - spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },

@@ -67,7 +67,12 @@ const styles = StyleSheet.create({
   track: { backgroundColor: colors.border, borderRadius: radii.button, overflow: 'hidden' },
   wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
   scrollContent: { flexGrow: 1 },
-  target: { flexGrow: 1, maxWidth: '100%', minHeight: sizes.touchTarget, padding: spacing.xs },
-  segment: { borderRadius: radii.field - 1, flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  target: { flexGrow: 1, maxWidth: '100%', padding: spacing.xs },
+  segment: {
+    borderRadius: radii.field - 1,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget - spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
   selected: { backgroundColor: colors.surface, boxShadow: shadows.raised },
 });

@@ -1,6 +1,7 @@
 import { useController, type FieldValues } from 'react-hook-form';
 
 import { ChoiceChips, MultiChoiceChips } from '../ChoiceChips';
+import { useScrollOnFocus } from '../layout/ScrollArea';
 import type { Option } from '../option';
 import { SegmentedControl } from '../SegmentedControl';
 import type { FieldBinding } from './fieldBinding';
@@ -20,9 +21,10 @@ export function ChoiceField<Values extends FieldValues, Output>({
   ...frameProps
 }: ChoiceFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
+  const frameRef = useScrollOnFocus(field.ref);
   const groupProps = { label: frameProps.label, options, onChange: field.onChange };
   return (
-    <FieldFrame errorMessage={fieldState.error?.message} {...frameProps}>
+    <FieldFrame ref={frameRef} errorMessage={fieldState.error?.message} {...frameProps}>
       {variant === 'segments' && <SegmentedControl {...groupProps} value={field.value} />}
       {variant === 'chips' && <ChoiceChips {...groupProps} value={field.value} />}
       {variant === 'multiple' && <MultiChoiceChips {...groupProps} values={field.value} />}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/styles/tokens';
@@ -37,9 +37,10 @@ export function FieldFrame({
   errorMessage,
   style,
   children,
-}: FieldFrameProps & { children: ReactNode }) {
+  ref,
+}: FieldFrameProps & { children: ReactNode; ref?: Ref<View> }) {
   return (
-    <View style={[styles.frame, style]}>
+    <View ref={ref} collapsable={false} style={[styles.frame, style]}>
       {!isLabelHidden && (
         <Text variant="label" aria-hidden>
           {label}

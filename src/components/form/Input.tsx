@@ -98,6 +98,6 @@ const styles = StyleSheet.create({
     textAlignVertical: 'top',
   },
   centered: { textAlign: 'center' },
-  leadingButton: { marginLeft: -spacing.md, marginRight: -spacing.sm },
-  trailingButton: { marginLeft: -spacing.sm, marginRight: -spacing.md },
+  leadingButton: { marginLeft: -spacing.lg, marginRight: -spacing.md },
+  trailingButton: { marginLeft: -spacing.md, marginRight: -spacing.lg },
 });

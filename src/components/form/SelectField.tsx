@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { colors } from '@/styles/tokens';
 
 import { Button } from '../Button';
 import { Icon } from '../Icon';
+import { useScrollOnFocus } from '../layout/ScrollArea';
 import { ListRow } from '../ListRow';
 import type { Option } from '../option';
 import { Dialog } from '../overlay/Dialog';
@@ -20,6 +21,7 @@ interface SelectProps<Value> extends FieldFrameProps {
   onChange: (value: Value) => void;
   placeholder?: string;
   isDisabled?: boolean;
+  ref?: Ref<View>;
 }
 
 function getLeading({ leading, icon }: Option<unknown>) {
@@ -88,8 +90,10 @@ export function SelectField<Values extends FieldValues, Output>({
   ...selectProps
 }: FieldBinding<Values, Output> & Omit<SelectProps<unknown>, 'value' | 'onChange'>) {
   const { field, fieldState } = useController({ control, name });
+  const frameRef = useScrollOnFocus(field.ref);
   return (
     <Select<unknown>
+      ref={frameRef}
       value={field.value}
       onChange={field.onChange}
       errorMessage={fieldState.error?.message}

@@ -5,7 +5,7 @@ import type { LocalDate } from '@/types/api';
 
 const MONTH_ABBREVIATIONS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const DATE_PATTERNS = [
-  /^(\d{1,2})(?:st|nd|rd|th)?[ ./-]+(\d{1,2}|[a-z]{3,9})[ ,./-]+(\d{4}|\d{2})$/,
+  /^(\d{1,2})(?:st|nd|rd|th)?[ ,./-]+(\d{1,2}|[a-z]{3,9})[ ,./-]+(\d{4}|\d{2})$/,
   /^(\d{2})(\d{2})(\d{4}|\d{2})$/,
 ];
 const ISO_DATE_PATTERN = /^(\d{4})-(\d{2})-(\d{2})$/;

@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/hooks/useLayout';
 import { sizes, spacing } from '@/styles/tokens';
 
+import { ScrollArea } from './ScrollArea';
 import { usePane } from './SplitView';
 
 interface ScreenProps {
@@ -44,19 +45,18 @@ export function Screen({
 
   return (
     <View style={[styles.fill, { backgroundColor, paddingBottom: insets.bottom }]}>
-      {!isHeaderInMainColumn && header}
+      {!isHeaderInMainColumn && <View style={variant === 'form' && styles.form}>{header}</View>}
       <View style={styles.columns}>
         <View style={styles.fill}>
           {isHeaderInMainColumn && header}
           {variant === 'scroll' || variant === 'form' ? (
-            <KeyboardAwareScrollView
-              bottomOffset={(hasMainFooter ? footerHeight : 0) + spacing.xxl}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[contentStyle, { paddingBottom: gutter }]}
+            <ScrollArea
+              footerHeight={hasMainFooter ? footerHeight : 0}
+              contentStyle={[contentStyle, { paddingBottom: gutter }]}
             >
               {children}
               {!hasSideColumn && sidePanel}
-            </KeyboardAwareScrollView>
+            </ScrollArea>
           ) : (
             <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.fill}>
               <View style={[styles.fill, variant === 'fixed' && contentStyle]}>{children}</View>
@@ -75,15 +75,15 @@ export function Screen({
         </View>
         {hasSideColumn && (
           <View style={{ width: sizes.sidePanel + gutter }}>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[
-                styles.content,
-                { paddingBottom: gutter, paddingRight: gutter, paddingTop: isHeaderInMainColumn ? gutter : paddingTop },
-              ]}
+            <ScrollArea
+              contentStyle={{
+                paddingBottom: gutter,
+                paddingRight: gutter,
+                paddingTop: isHeaderInMainColumn ? gutter : paddingTop,
+              }}
             >
               {sidePanel}
-            </ScrollView>
+            </ScrollArea>
             {footer ? (
               <KeyboardStickyView offset={{ opened: insets.bottom }} style={{ backgroundColor }}>
                 <View style={[footerStyle, { paddingRight: gutter }]}>{footer}</View>

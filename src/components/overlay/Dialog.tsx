@@ -1,6 +1,6 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { useContext, useLayoutEffect, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { Portal } from 'react-native-paper';
@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/hooks/useLayout';
 import { colors, MOTION_DURATION_MS, radii, spacing } from '@/styles/tokens';
 
+import { ScrollArea } from '../layout/ScrollArea';
 import { Text } from '../Text';
 import { useDialogRegistration } from './dialogStack';
 
@@ -121,13 +122,9 @@ function DialogSurface({
             </View>
           </View>
           {children ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              style={styles.scroll}
-              contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
-            >
+            <ScrollArea isKeyboardAware={false} contentStyle={{ paddingHorizontal: gutter }}>
               {children}
-            </ScrollView>
+            </ScrollArea>
           ) : null}
           {footer ? <View style={[styles.footer, { paddingHorizontal: gutter }]}>{footer}</View> : null}
         </View>
@@ -152,7 +149,5 @@ const styles = StyleSheet.create({
   sheet: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, marginBottom: 0, width: '100%' },
   header: { alignItems: 'center', flexDirection: 'row', gap: spacing.lg },
   headerText: { flex: 1, gap: 2 },
-  scroll: { flexGrow: 0 },
-  content: { gap: spacing.lg },
   footer: { gap: spacing.md },
 });

@@ -4,7 +4,6 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
-import { useLayout } from '@/hooks/useLayout';
 import { colors, radii, shadows, sizes, spacing } from '@/styles/tokens';
 
 import { Icon } from '../Icon';
@@ -37,7 +36,6 @@ function hideToast() {
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
-  const { isPhone } = useLayout();
   const hasOpenDialog = useHasOpenDialog();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
@@ -55,9 +53,7 @@ export function ToastHost() {
   }
   const { message, isError, action } = toast;
   const position =
-    hasOpenDialog || isKeyboardVisible
-      ? { top: insets.top + spacing.md }
-      : { bottom: insets.bottom + (isPhone ? BOTTOM_OFFSET : spacing.xl) };
+    hasOpenDialog || isKeyboardVisible ? { top: insets.top + spacing.md } : { bottom: insets.bottom + BOTTOM_OFFSET };
 
   return (
     <View style={[styles.container, position]}>

@@ -15,6 +15,7 @@ import { colors } from '@/styles/tokens';
 
 import { ChangePasswordDialog } from './ChangePasswordDialog';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
+import { JoinSettingDialog } from './JoinSettingDialog';
 import { MembershipsCard, ROLE_NAMES } from './MembershipsCard';
 import { useSignOut } from './useSignOut';
 
@@ -42,7 +43,7 @@ function ProfileCard() {
 /** The account cards of both roles. `extraRow` is a ListRow that joins the account's actions. */
 export function AccountSection({ extraRow }: { extraRow?: ReactNode }) {
   const signOut = useSignOut();
-  const [openDialog, setOpenDialog] = useState<'changePassword' | 'deleteAccount' | null>(null);
+  const [openDialog, setOpenDialog] = useState<'joinSetting' | 'changePassword' | 'deleteAccount' | null>(null);
   const closeDialog = () => setOpenDialog(null);
 
   return (
@@ -51,6 +52,12 @@ export function AccountSection({ extraRow }: { extraRow?: ReactNode }) {
       <MembershipsCard />
       <Card variant="list">
         <DividedList>
+          <ListRow
+            title="Join another setting"
+            subtitle="With an invitation code from a childminder"
+            leading={<IconTile icon="mail-open" tone="purple" />}
+            onPress={() => setOpenDialog('joinSetting')}
+          />
           <ListRow
             title="Change password"
             leading={<IconTile icon="key" tone="yellow" />}
@@ -72,6 +79,7 @@ export function AccountSection({ extraRow }: { extraRow?: ReactNode }) {
         isLoading={signOut.isRunning}
         onPress={signOut.run}
       />
+      {openDialog === 'joinSetting' && <JoinSettingDialog onClose={closeDialog} />}
       {openDialog === 'changePassword' && <ChangePasswordDialog onClose={closeDialog} />}
       {openDialog === 'deleteAccount' && <DeleteAccountDialog onClose={closeDialog} />}
     </>
