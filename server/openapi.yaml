@@ -5,7 +5,8 @@ info:
   description: |
     The source of the server's and the app's types. Records travel through `/sync`; `RecordCatalog` and
     `ParentRecordCatalog` name the schema of each entity for each role. A `readOnly` property is set by the server, is
-    absent until then, and is refused in a mutation.
+    absent until then, and is refused in a mutation. An entity's array or object property is stored in a jsonb column,
+    which its `serializer:json` tag declares.
 security:
   - bearerAuth: []
 paths:
@@ -54,6 +55,7 @@ paths:
   /auth/renew:
     post:
       operationId: renewSession
+      x-accepts-expired-token: true
       tags: [auth]
       summary: 'Returns a new token, optionally for another membership. Accepts an expired token that was not revoked.'
       requestBody:
@@ -283,6 +285,7 @@ paths:
   /photos:
     post:
       operationId: uploadPhoto
+      x-max-body-bytes: 10485760
       tags: [photos]
       summary: 'Stores a JPEG or PNG for a record that lists its id. A retry stores nothing twice.'
       parameters:
@@ -326,10 +329,19 @@ components:
   schemas:
     # Scalars
     Id: { type: string, format: uuid }
-    LocalDate: { type: string, format: date, description: A date in Europe/London. }
+    LocalDate:
+      type: string
+      format: date
+      description: A date in Europe/London.
+      x-go-type: datetime.Date
+      x-go-type-import: { path: wellies/server/internal/datetime }
     LocalTime: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$', description: 'HH:mm in Europe/London.' }
     Timestamp:
-      { type: string, format: date-time, description: 'UTC with milliseconds, so that timestamps sort as text.' }
+      type: string
+      format: date-time
+      description: 'UTC with milliseconds, so that timestamps sort as text.'
+      x-go-type: datetime.Timestamp
+      x-go-type-import: { path: wellies/server/internal/datetime }
     Name: { type: string, minLength: 1, maxLength: 60 }
     ShortText: { type: string, maxLength: 200 }
     FreeText: { type: string, maxLength: 5000 }
@@ -581,7 +593,7 @@ components:
         photo: { $ref: '#/components/schemas/Photo' }
         message: { $ref: '#/components/schemas/Message' }
         readMark: { $ref: '#/components/schemas/ReadMark' }
-    RecordFields: { type: object, additionalProperties: true }
+    RecordFields: { type: object, additionalProperties: true, x-go-type: json.RawMessage }
     SyncRecord:
       type: object
       additionalProperties: false
@@ -594,6 +606,7 @@ components:
           {
             allOf: [{ $ref: '#/components/schemas/RecordFields' }],
             nullable: true,
+            x-go-type-skip-optional-pointer: true,
             description: 'The whole record, including its id. Null if it was deleted or is no longer visible.',
           }
     ChangedRecords:
@@ -750,7 +763,9 @@ components:
         date: { $ref: '#/components/schemas/LocalDate' }
         occurredAt: { $ref: '#/components/schemas/Timestamp' }
         actorName: { $ref: '#/components/schemas/Name' }
-        details: { $ref: '#/components/schemas/AuditDetails' }
+        details:
+          allOf: [{ $ref: '#/components/schemas/AuditDetails' }]
+          x-oapi-codegen-extra-tags: { gorm: 'serializer:json' }
     AuditDetails:
       type: object
       additionalProperties: false
@@ -795,7 +810,11 @@ components:
         medicalNotes: { $ref: '#/components/schemas/FreeText' }
         photoConsent: { type: boolean }
         ratePenceOverride: { allOf: [{ $ref: '#/components/schemas/RatePence' }], nullable: true }
-        bookings: { type: array, items: { $ref: '#/components/schemas/Booking' }, maxItems: 42 }
+        bookings:
+          type: array
+          items: { $ref: '#/components/schemas/Booking' }
+          maxItems: 42
+          x-oapi-codegen-extra-tags: { gorm: 'serializer:json' }
         archived: { type: boolean }
         updatedAt: { allOf: [{ $ref: '#/components/schemas/Timestamp' }], readOnly: true }
     ParentChild:
@@ -881,7 +900,11 @@ components:
         collectedBy: { $ref: '#/components/schemas/ShortText' }
         ratePence: { $ref: '#/components/schemas/RatePence' }
         lateFeePence: { $ref: '#/components/schemas/FeePence' }
-        bookings: { type: array, items: { $ref: '#/components/schemas/TimeRange' }, maxItems: 42 }
+        bookings:
+          type: array
+          items: { $ref: '#/components/schemas/TimeRange' }
+          maxItems: 42
+          x-oapi-codegen-extra-tags: { gorm: 'serializer:json' }
         recordedBy: { allOf: [{ $ref: '#/components/schemas/Id' }], readOnly: true }
         invoiceId: { allOf: [{ $ref: '#/components/schemas/Id' }], readOnly: true }
     ParentAttendance:
@@ -961,17 +984,28 @@ components:
         status: { $ref: '#/components/schemas/InvoiceStatus' }
         periodStart: { $ref: '#/components/schemas/LocalDate' }
         periodEnd: { $ref: '#/components/schemas/LocalDate' }
-        lines: { type: array, items: { $ref: '#/components/schemas/InvoiceLine' }, maxItems: 500 }
+        lines:
+          type: array
+          items: { $ref: '#/components/schemas/InvoiceLine' }
+          maxItems: 500
+          x-oapi-codegen-extra-tags: { gorm: 'serializer:json' }
         totalPence: { $ref: '#/components/schemas/Pence' }
         number: { allOf: [{ $ref: '#/components/schemas/ShortText' }], readOnly: true }
         childName: { allOf: [{ $ref: '#/components/schemas/ShortText' }], readOnly: true }
-        provider: { allOf: [{ $ref: '#/components/schemas/InvoiceProvider' }], readOnly: true }
+        provider:
+          allOf: [{ $ref: '#/components/schemas/InvoiceProvider' }]
+          readOnly: true
+          x-oapi-codegen-extra-tags: { gorm: 'serializer:json' }
         sentAt: { allOf: [{ $ref: '#/components/schemas/Timestamp' }], readOnly: true }
         dueDate: { allOf: [{ $ref: '#/components/schemas/LocalDate' }], readOnly: true }
         paidPence: { allOf: [{ $ref: '#/components/schemas/Pence' }], readOnly: true }
         paidAt: { allOf: [{ $ref: '#/components/schemas/Timestamp' }], readOnly: true }
         paymentMethod: { allOf: [{ $ref: '#/components/schemas/PaymentMethod' }], readOnly: true }
-        events: { type: array, items: { $ref: '#/components/schemas/InvoiceEvent' }, readOnly: true }
+        events:
+          type: array
+          items: { $ref: '#/components/schemas/InvoiceEvent' }
+          readOnly: true
+          x-oapi-codegen-extra-tags: { gorm: 'serializer:json' }
     ParentInvoice:
       type: object
       additionalProperties: false
@@ -1061,9 +1095,17 @@ components:
         childId: { $ref: '#/components/schemas/Id' }
         date: { $ref: '#/components/schemas/LocalDate' }
         note: { $ref: '#/components/schemas/FreeText' }
-        areas: { type: array, items: { $ref: '#/components/schemas/Name' }, maxItems: 10 }
+        areas:
+          type: array
+          items: { $ref: '#/components/schemas/Name' }
+          maxItems: 10
+          x-oapi-codegen-extra-tags: { gorm: 'serializer:json' }
         nextStep: { $ref: '#/components/schemas/FreeText' }
-        photoIds: { type: array, items: { $ref: '#/components/schemas/Id' }, maxItems: 6 }
+        photoIds:
+          type: array
+          items: { $ref: '#/components/schemas/Id' }
+          maxItems: 6
+          x-oapi-codegen-extra-tags: { gorm: 'serializer:json' }
         status: { $ref: '#/components/schemas/ObservationStatus' }
         createdAt: { $ref: '#/components/schemas/Timestamp' }
     Comment:

@@ -1,0 +1,12 @@
+package api
+
+import (
+	"wellies/server/internal/auth"
+	"wellies/server/internal/entity"
+)
+
+// Handlers implements oapi.StrictServerInterface, with one file for each tag in openapi.yaml.
+type Handlers struct {
+	Store *entity.Store
+	Auth  *auth.Service
+}

@@ -1,0 +1,23 @@
+package: oapi
+output: oapi.gen.go
+generate:
+  models: true
+  gin-server: true
+  strict-server: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  skip-prune: true
+  name-normalizer: ToCamelCaseWithInitialisms
+  exclude-tags:
+    - invitations
+
+    - account
+
+    - export
+
+    - invoices
+
+    - payments
+
+    - photos
