@@ -51,8 +51,8 @@ export function defineServer({ ports, databaseUrl, redisNamespace, dataDirectory
       DATABASE_URL: databaseUrl,
       REDIS_URL,
       REDIS_NAMESPACE: redisNamespace,
-      SMTP_URL: `smtp://${LOOPBACK_HOST}:${ports.smtp}?tls=off`,
-      PHOTO_STORAGE_URL: `${pathToFileURL(path.join(dataDirectory, 'photos')).href}?create_dir=true`,
+      SMTP_URL: `smtp://${LOOPBACK_HOST}:${ports.smtp}`,
+      PHOTO_STORAGE_URL: `${pathToFileURL(path.join(dataDirectory, 'photos')).href}?create_dir=true&no_tmp_dir=true`,
     },
     readinessUrl: `${getLoopbackUrl(ports.api)}/health/ready`,
   };
