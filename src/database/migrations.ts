@@ -42,7 +42,7 @@ const CREATE_SYNC_TABLES = `
   INSERT INTO pull_state DEFAULT VALUES;
 `;
 
-const CREATE_PHOTO_UPLOADS = `
+const CREATE_PHOTO_TABLES = `
   CREATE TABLE photo_uploads (
     id TEXT PRIMARY KEY,
     width INTEGER NOT NULL,
@@ -53,12 +53,22 @@ const CREATE_PHOTO_UPLOADS = `
     -- The ErrorCode with which the server refused the photo.
     refusal_code TEXT
   );
+  -- Holds one row while the image picker is open.
+  CREATE TABLE pending_pick (id INTEGER PRIMARY KEY, details TEXT NOT NULL);
+`;
+
+const INDEX_OBSERVATION_FEEDBACK = `
   CREATE INDEX records_by_observation ON records (entity, data ->> 'observationId')
     WHERE data ->> 'observationId' IS NOT NULL;
 `;
 
 /** A database's user_version is the number of entries that it has run. Append only: never edit a released entry. */
-export const MIGRATIONS: readonly string[] = [CREATE_SYNC_TABLES, CREATE_PHOTO_UPLOADS, CREATE_PAYMENT_INDEXES];
+export const MIGRATIONS: readonly string[] = [
+  CREATE_SYNC_TABLES,
+  CREATE_PHOTO_TABLES,
+  INDEX_OBSERVATION_FEEDBACK,
+  CREATE_PAYMENT_INDEXES,
+];
 
 export async function migrate(connection: SqlConnection, migrations = MIGRATIONS): Promise<void> {
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);

@@ -1,3 +1,5 @@
+import { ObservationEditorScreen } from '@/screens/observations/ObservationEditorScreen';
+import { ObservationScreen } from '@/screens/observations/ObservationScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { SettingsSectionScreen } from '@/screens/settings/SettingsSectionScreen';
 import { RefusedChangesScreen } from '@/screens/sync/RefusedChangesScreen';
@@ -9,6 +11,8 @@ export const CHILDMINDER_TABS = {
 
 /** Registered in the stack of every tab, so that any screen can push any other. */
 export const CHILDMINDER_SCREENS = {
+  Observation: ObservationScreen,
+  ObservationEditor: ObservationEditorScreen,
   RefusedChanges: RefusedChangesScreen,
   SettingsSection: SettingsSectionScreen,
 };

@@ -35,7 +35,11 @@ const ENTITY_PRESENTERS: { [Entity in EntityName]: EntityPresenter<RecordCatalog
       `${formatDateRange({ start: invoice.periodStart, end: invoice.periodEnd })}, ${formatPence(invoice.totalPence)}`,
   },
   payment: { label: 'Payment', getDetail: (payment) => formatPence(payment.amountPence) },
-  observation: { label: 'Observation', getDetail: (observation) => observation.note },
+  observation: {
+    label: 'Observation',
+    getDetail: (observation) => observation.note,
+    openEditor: (navigation, { id }) => navigation.navigate('ObservationEditor', { observationIds: [id] }),
+  },
   comment: { label: 'Comment', getDetail: (comment) => comment.text },
   acknowledgement: { label: 'Acknowledgement' },
   photo: { label: 'Photo' },

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Column } from '@/components/layout/Stack';
+import { SectionHeader } from '@/components/SectionHeader';
+import { listAreaCounts } from '@/database/queries/observations';
+import { addMonths } from '@/domain/time/localDate';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useToday } from '@/hooks/useNow';
+import { WithdrawnConsentNotice } from '@/screens/photos/WithdrawnConsentNotice';
+import { spacing } from '@/styles/tokens';
+import type { Child } from '@/types/api';
+import { AreaChart } from './AreaChart';
+import { ObservationCard } from './ObservationCard';
+import { TimelineList } from './TimelineList';
+
+const CHART_MONTH_COUNT = 3;
+
+export function ChildObservationsTab({ child }: { child: Child }) {
+  const navigation = useAppNavigation();
+  const [areaName, setAreaName] = useState<string>();
+  const { data: areaCounts } = useLiveQuery(listAreaCounts, child.id, addMonths(useToday(), -CHART_MONTH_COUNT));
+
+  const header = (
+    <Column gap="md">
+      <SectionHeader
+        title={`Last ${CHART_MONTH_COUNT} months`}
+        hint={areaName ? `Showing ${areaName}` : 'Tap an area to filter'}
+        action={
+          <Button
+            label="New observation"
+            icon="add"
+            onPress={() => navigation.navigate('ObservationEditor', { childId: child.id })}
+          />
+        }
+      />
+      {areaCounts && (
+        <Card style={styles.chartCard}>
+          <AreaChart areaCounts={areaCounts} selectedAreaName={areaName} onSelect={setAreaName} />
+        </Card>
+      )}
+      <WithdrawnConsentNotice child={child} />
+    </Column>
+  );
+  const emptyState = areaName ? (
+    <EmptyState isCompact title="Nothing in this area yet" message={`No observations are tagged ${areaName}.`}>
+      <Button label="Show all areas" variant="outline" onPress={() => setAreaName(undefined)} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      isCompact
+      title="No observations yet"
+      message={`Note what ${child.firstName} says and does, add a photo, and share it with home.`}
+    />
+  );
+
+  return (
+    <TimelineList
+      filter={{ childId: child.id, areaName }}
+      header={header}
+      emptyState={emptyState}
+      renderCard={(details) => <ObservationCard details={details} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  chartCard: { padding: spacing.sm },
+});
