@@ -17,4 +17,13 @@ type ParamListOf<Registry extends ScreenRegistry> = {
 type AllScreens = typeof AUTH_SCREENS & typeof ONBOARDING_SCREENS & typeof CHILDMINDER_SCREENS & typeof PARENT_SCREENS;
 type TabName = keyof typeof CHILDMINDER_TABS | keyof typeof PARENT_TABS;
 
-export type AppParamList = ParamListOf<AllScreens> & Record<TabName, undefined>;
+type AppParamList = ParamListOf<AllScreens> & Record<TabName, undefined>;
+
+// React Navigation's global type lets a hook use the routes without importing the screens.
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- the library declares it as a namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- only an interface can be merged
+    interface RootParamList extends AppParamList {}
+  }
+}
