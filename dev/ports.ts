@@ -3,5 +3,6 @@ export const DEV_PORTS = {
   api: 8080,
   smtp: 1025,
   inbox: 1080,
+  cardProvider: 8082,
   expo: 8081,
 };

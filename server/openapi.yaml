@@ -262,13 +262,29 @@ paths:
     get:
       operationId: getCheckout
       tags: [payments]
-      summary: 'Returns the state of a card checkout.'
+      summary: 'Returns the state of a card checkout, after asking the provider about one that is not settled.'
       parameters:
         - $ref: '#/components/parameters/RecordId'
       responses:
         '200':
           description: OK
           content: { application/json: { schema: { $ref: '#/components/schemas/Checkout' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /card-confirmations:
+    post:
+      operationId: confirmCheckout
+      x-max-body-bytes: 65536
+      tags: [payments]
+      summary: "Receives the card provider's signed statement of a checkout's outcome. A repeat changes nothing."
+      security: []
+      parameters:
+        - { name: X-Signature, in: header, description: The HMAC-SHA256 of the body., schema: { type: string } }
+      requestBody:
+        required: true
+        description: JSON, declared as bytes because the signature covers them exactly.
+        content: { '*/*': { schema: { type: string, format: binary } } }
+      responses:
+        '204': { description: No content }
         default: { $ref: '#/components/responses/Error' }
   /payments/{id}/receipt:
     get:
@@ -399,7 +415,9 @@ components:
             invoice_negative,
             invoice_outdated,
             invoice_no_recipients,
-            payment_exceeds_balance,
+            payment_not_reversible,
+            payment_in_future,
+            refund_not_due,
             card_unavailable,
             provider_unavailable,
             invalid_signature,
@@ -1063,10 +1081,16 @@ components:
             readOnly: true,
             description: 'The part of amountPence that the invoice did not need.',
           }
+        sequence:
+          {
+            type: integer,
+            readOnly: true,
+            description: "The order in which the server received the invoice's payments.",
+          }
     ParentPayment:
       type: object
       additionalProperties: false
-      required: [id, invoiceId, childId, date, amountPence, method]
+      required: [id, invoiceId, childId, date, amountPence, method, refundDuePence, refundedOn]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         invoiceId: { $ref: '#/components/schemas/Id' }
@@ -1074,15 +1098,18 @@ components:
         date: { $ref: '#/components/schemas/LocalDate' }
         amountPence: { $ref: '#/components/schemas/Pence' }
         method: { $ref: '#/components/schemas/PaymentMethod' }
+        refundDuePence: { $ref: '#/components/schemas/Pence' }
+        refundedOn: { allOf: [{ $ref: '#/components/schemas/LocalDate' }], nullable: true }
     CheckoutStatus: { type: string, enum: [open, paid, failed, cancelled, expired] }
     Checkout:
       type: object
       additionalProperties: false
-      required: [id, status, url]
+      required: [id, status, url, returnUrl]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         status: { $ref: '#/components/schemas/CheckoutStatus' }
-        url: { type: string }
+        url: { type: string, description: The provider's payment page. }
+        returnUrl: { type: string, description: Where that page sends the browser afterwards. }
 
     # Observations
     ObservationStatus: { type: string, enum: [draft, shared] }

@@ -70,7 +70,12 @@ export function createRoutes(server: InMemoryServer): Routes {
     },
     '/invoices/{id}/void': { post: ({ id }) => ({ records: [records.put('invoice', { id, status: 'void' })] }) },
     '/invoices/{id}/pay': {
-      post: ({ id }) => ({ id: randomUUID(), url: `https://cards.invalid/${id}`, status: 'open' }),
+      post: ({ id }) => ({
+        id: randomUUID(),
+        url: `https://cards.invalid/${id}`,
+        status: 'open',
+        returnUrl: 'wellies://payment-return',
+      }),
     },
     '/photos': { post: ({ query }) => ({ records: query ? [records.put('photo', query)] : [] }) },
     '/export.zip': {

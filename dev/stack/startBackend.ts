@@ -1,6 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { CARD_PROVIDER_API_KEY, CARD_PROVIDER_SIGNING_SECRET } from '../cardProvider/testAccount';
 import { REDIS_URL } from './dataStores';
 import { LOOPBACK_HOST } from './network';
 import { DATA_DIRECTORY, ROOT_DIRECTORY } from './paths';
@@ -10,7 +11,7 @@ import { startService, type Service, type ServiceDefinition } from './startServi
 const SERVER_BINARY_PATH = path.join(DATA_DIRECTORY, 'bin', 'wellies-dev');
 
 export interface BackendOptions {
-  ports: { api: number; smtp: number; inbox: number };
+  ports: { api: number; smtp: number; inbox: number; cardProvider: number };
   databaseUrl: string;
   redisNamespace: string;
   /** Receives logs, mail and photos. */
@@ -41,6 +42,22 @@ function defineMailSink({ ports, dataDirectory }: BackendOptions): ServiceDefini
   };
 }
 
+/** A phone can open the payment page only if CARD_PROVIDER_HOST is this machine's address on their shared network. */
+function getCardProviderUrl(port: number): string {
+  return `http://${process.env.CARD_PROVIDER_HOST ?? LOOPBACK_HOST}:${port}`;
+}
+
+function defineCardProvider({ ports }: BackendOptions): ServiceDefinition {
+  const publicUrl = getCardProviderUrl(ports.cardProvider);
+  return {
+    name: 'card-provider',
+    command: process.execPath,
+    commandArguments: ['--import', 'tsx', 'dev/cardProvider/main.ts'],
+    environment: { PUBLIC_URL: publicUrl, CONFIRMATION_URL: `${getLoopbackUrl(ports.api)}/card-confirmations` },
+    readinessUrl: `${publicUrl}/health`,
+  };
+}
+
 /** Defines one process of the Go development server. buildServer must have finished before it starts. */
 export function defineServer({ ports, databaseUrl, redisNamespace, dataDirectory }: BackendOptions): ServiceDefinition {
   return {
@@ -50,6 +67,9 @@ export function defineServer({ ports, databaseUrl, redisNamespace, dataDirectory
       PORT: String(ports.api),
       DATABASE_URL: databaseUrl,
       REDIS_URL,
+      CARD_PROVIDER_URL: getCardProviderUrl(ports.cardProvider),
+      CARD_PROVIDER_API_KEY,
+      CARD_PROVIDER_SIGNING_SECRET,
       REDIS_NAMESPACE: redisNamespace,
       SMTP_URL: `smtp://${LOOPBACK_HOST}:${ports.smtp}`,
       PHOTO_STORAGE_URL: `${pathToFileURL(path.join(dataDirectory, 'photos')).href}?create_dir=true&no_tmp_dir=true`,
@@ -68,7 +88,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   mkdirSync(options.dataDirectory, { recursive: true });
   await buildServer();
 
-  const definitions = [defineMailSink(options), defineServer(options)];
+  const definitions = [defineMailSink(options), defineCardProvider(options), defineServer(options)];
   const services = await Promise.all(definitions.map((definition) => startService(definition, options.dataDirectory)));
 
   return {

@@ -12,7 +12,12 @@ import { exportPreview, servePreview } from './preview';
 async function createBackendOptions(): Promise<BackendOptions> {
   const runName = `wellies_e2e_${randomUUID().slice(0, 8)}`;
   return {
-    ports: { api: await findFreePort(), smtp: await findFreePort(), inbox: await findFreePort() },
+    ports: {
+      api: await findFreePort(),
+      smtp: await findFreePort(),
+      inbox: await findFreePort(),
+      cardProvider: await findFreePort(),
+    },
     databaseUrl: getDatabaseUrl(runName),
     redisNamespace: runName,
     dataDirectory: path.join(DATA_DIRECTORY, 'e2e'),

@@ -2,7 +2,9 @@
 package config
 
 import (
+	"errors"
 	"fmt"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -15,9 +17,19 @@ type Database struct {
 	MaxConnections int    `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
 }
 
+// CardProvider is the card processor's address and credentials. Card payment is off without a URL.
+type CardProvider struct {
+	URL           string `env:"CARD_PROVIDER_URL"`
+	APIKey        string `env:"CARD_PROVIDER_API_KEY"`
+	SigningSecret string `env:"CARD_PROVIDER_SIGNING_SECRET"`
+	// Two calls in a row must fit in the app's request timeout of 15 seconds.
+	Timeout time.Duration `env:"CARD_PROVIDER_TIMEOUT" envDefault:"6s"`
+}
+
 // Config is the configuration of a serving process. docs/server.md describes each variable.
 type Config struct {
 	Database        Database
+	CardProvider    CardProvider
 	Host            string   `env:"HOST"`
 	Port            int      `env:"PORT" envDefault:"8080"`
 	TrustedProxies  []string `env:"TRUSTED_PROXIES"`
@@ -39,6 +51,9 @@ func Parse(variables map[string]string) (Config, error) {
 	}
 	if len(config.TokenSecret) < minTokenSecretBytes {
 		return Config{}, fmt.Errorf("TOKEN_SECRET must be at least %d bytes", minTokenSecretBytes)
+	}
+	if card := config.CardProvider; card.URL != "" && (card.APIKey == "" || card.SigningSecret == "") {
+		return Config{}, errors.New("CARD_PROVIDER_URL requires CARD_PROVIDER_API_KEY and CARD_PROVIDER_SIGNING_SECRET")
 	}
 	return config, nil
 }

@@ -46,7 +46,9 @@ const MESSAGES_BY_CODE: Record<ErrorCode, string> = {
   invoice_outdated: 'Your records have changed since this invoice was drafted. Check the lines and send it again.',
   invoice_no_recipients: 'Nobody receives this child’s invoices. Turn on “Receives invoices” for a parent or carer.',
 
-  payment_exceeds_balance: 'That’s more than is left to pay on this invoice.',
+  payment_not_reversible: 'A card payment, or one that has been refunded, can’t be reversed.',
+  payment_in_future: 'That date hasn’t happened yet. Check the date, and this device’s clock.',
+  refund_not_due: 'No refund is due on this payment any more.',
   card_unavailable: 'This invoice can’t be paid by card. Please use the bank details.',
   provider_unavailable: 'The card service isn’t answering. Nothing was charged. Please try again.',
   invalid_signature: 'The payment couldn’t be confirmed.',
