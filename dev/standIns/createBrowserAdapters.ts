@@ -1,10 +1,12 @@
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { deriveId } from '@/domain/deriveId';
 import type {
   Adapters,
   ClockAdapter,
   ConnectivityAdapter,
+  DatabaseAdapter,
   SharingAdapter,
   TokenStoreAdapter,
 } from '@/services/device/adapters';
@@ -26,6 +28,12 @@ const connectivity: ConnectivityAdapter = {
     listener(navigator.onLine);
     return () => subscription.abort();
   },
+};
+
+/** SQLite in a browser limits a path to 64 characters, so each name is replaced by a shorter one. */
+const database: DatabaseAdapter = {
+  open: (name) => openDatabaseAsync(deriveId(name)),
+  delete: (name) => deleteDatabaseAsync(deriveId(name)),
 };
 
 /** Downloads the file in place of opening a share sheet. */
@@ -53,7 +61,7 @@ export function createBrowserAdapters(): Adapters {
     clipboard: { copyText: setStringAsync },
     clock,
     connectivity,
-    database: { open: openDatabaseAsync, delete: deleteDatabaseAsync },
+    database,
     files: browserFiles,
     imagePicker: browserImagePicker,
     sharing,

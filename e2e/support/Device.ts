@@ -31,12 +31,19 @@ function serveFromDisk(route: Route): Promise<void> {
 /** One installation of the app: a browser context with its own database, files and token. */
 export class Device {
   readonly uncaughtErrors: Error[] = [];
+  /** Includes the render errors that React caught. */
+  readonly consoleErrors: string[] = [];
 
   private constructor(
     readonly context: BrowserContext,
     readonly page: Page,
   ) {
     page.on('pageerror', (error) => this.uncaughtErrors.push(error));
+    page.on('console', (message) => {
+      if (message.type() === 'error') {
+        this.consoleErrors.push(message.text());
+      }
+    });
   }
 
   static async open(browser: Browser, clock: TestClock, options: DeviceOptions): Promise<Device> {

@@ -27,7 +27,7 @@ export const test = baseTest.extend<Fixtures>({
 
   childminder: async ({ api }, provide) => provide(await createChildminder(api)),
 
-  async openDevice({ browser, clock }, provide) {
+  async openDevice({ browser, clock }, provide, testInfo) {
     const devices: Device[] = [];
     await provide(async (options = {}) => {
       const device = await Device.open(browser, clock, options);
@@ -35,6 +35,10 @@ export const test = baseTest.extend<Fixtures>({
       return device;
     });
 
+    const consoleErrors = devices.flatMap((device) => device.consoleErrors);
+    if (consoleErrors.length > 0) {
+      await testInfo.attach('console errors', { body: consoleErrors.join('\n') });
+    }
     const uncaughtErrors = devices.flatMap((device) => device.uncaughtErrors.map((error) => error.stack));
     await Promise.all(devices.map((device) => device.context.close()));
     expect(uncaughtErrors, 'uncaught errors in the app').toEqual([]);
