@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createElement } from 'react';
 import { createDeviceAdapters } from '@/services/device/createDeviceAdapters';
+import { registerBackgroundSync } from '@/stores/backgroundSync';
 import { App } from './App';
 
 const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
@@ -11,4 +12,5 @@ if (typeof apiUrl !== 'string') {
 
 const adapters = createDeviceAdapters(apiUrl);
 
+registerBackgroundSync(adapters);
 registerRootComponent(() => createElement(App, { adapters }));

@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { createDeviceAdapters } from '@/services/device/createDeviceAdapters';
+import { registerBackgroundSync } from '@/stores/backgroundSync';
 import { App } from '../App';
 import { DEV_PORTS } from './ports';
 import { createBrowserAdapters } from './standIns/createBrowserAdapters';
@@ -18,4 +19,5 @@ const adapters = Platform.OS === 'web' ? createBrowserAdapters() : createDeviceA
 // This is the default on a phone. It makes the preview hide inactive tabs too.
 enableScreens();
 
+registerBackgroundSync(adapters);
 registerRootComponent(() => <App adapters={adapters} />);

@@ -13,6 +13,7 @@ import type {
 import { DEV_PORTS } from '../ports';
 import { browserFiles } from './browserFiles';
 import { browserImagePicker } from './browserImagePicker';
+import { browserBackgroundTask, browserNotifications } from './browserNotifications';
 import { popupBrowser } from './popupBrowser';
 import { STORAGE_KEYS } from './storageKeys';
 
@@ -59,11 +60,13 @@ export function createBrowserAdapters(): Adapters {
     openSocket: (url) => new WebSocket(url),
     browser: popupBrowser,
     clipboard: { copyText: setStringAsync },
+    backgroundTask: browserBackgroundTask,
     clock,
     connectivity,
     database,
     files: browserFiles,
     imagePicker: browserImagePicker,
+    notifications: browserNotifications,
     sharing,
     tokenStore,
   };

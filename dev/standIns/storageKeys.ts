@@ -3,5 +3,6 @@ export const STORAGE_KEYS = {
   apiUrl: 'wellies.apiUrl',
   clockOffsetMilliseconds: 'wellies.clockOffsetMilliseconds',
   isPhotoAccessDenied: 'wellies.isPhotoAccessDenied',
+  notificationPermission: 'wellies.notificationPermission',
   session: 'wellies.session',
 };

@@ -4,6 +4,7 @@ import { createMemoryFiles } from './createMemoryFiles';
 import { createTestImagePicker } from './createTestImagePicker';
 import { createSqlJsDatabaseAdapter } from './sqlJsDatabase';
 import type { TestNetwork } from './TestNetwork';
+import { TestNotifications } from './TestNotifications';
 
 function createMemoryTokenStore(): TokenStoreAdapter {
   let storedValue: string | null = null;
@@ -31,11 +32,13 @@ export function createTestAdapters(network: TestNetwork, clock: ClockAdapter): A
     openSocket: openIdleSocket,
     browser: { openSession: async () => 'dismissed' },
     clipboard: { copyText: async () => undefined },
+    backgroundTask: { register: async () => undefined },
     clock,
     connectivity: network,
     database: createSqlJsDatabaseAdapter(),
     files: createMemoryFiles(network),
     imagePicker: createTestImagePicker(),
+    notifications: new TestNotifications(),
     sharing: { shareFile: async () => undefined },
     tokenStore: createMemoryTokenStore(),
   };

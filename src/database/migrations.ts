@@ -1,3 +1,4 @@
+import { CREATE_MESSAGE_TABLES } from './messageTables';
 import { CREATE_PAYMENT_INDEXES } from './paymentIndexes';
 import { runInTransaction, type SqlConnection } from './sqlConnection';
 
@@ -68,6 +69,7 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_PHOTO_TABLES,
   INDEX_OBSERVATION_FEEDBACK,
   CREATE_PAYMENT_INDEXES,
+  CREATE_MESSAGE_TABLES,
 ];
 
 export async function migrate(connection: SqlConnection, migrations = MIGRATIONS): Promise<void> {

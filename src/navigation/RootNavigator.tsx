@@ -12,8 +12,10 @@ import { CHILDMINDER_SCREENS, CHILDMINDER_TABS } from './childminderScreens';
 import { PARENT_SCREENS, PARENT_TABS } from './parentScreens';
 import { ScreenStack } from './ScreenStack';
 import { TabNavigator } from './TabNavigator';
+import { useNotificationTaps } from './useNotificationTaps';
 
 function RoleNavigator({ role }: { role: Role }) {
+  useNotificationTaps();
   return role === 'childminder' ? (
     <TabNavigator tabs={CHILDMINDER_TABS} screens={CHILDMINDER_SCREENS} />
   ) : (

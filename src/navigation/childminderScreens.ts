@@ -1,3 +1,6 @@
+import { InboxScreen } from '@/screens/messages/InboxScreen';
+import { ThreadScreen } from '@/screens/messages/ThreadScreen';
+import { useTotalUnreadCount } from '@/screens/messages/useUnreadCounts';
 import { ObservationEditorScreen } from '@/screens/observations/ObservationEditorScreen';
 import { ObservationScreen } from '@/screens/observations/ObservationScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
@@ -6,6 +9,7 @@ import { RefusedChangesScreen } from '@/screens/sync/RefusedChangesScreen';
 
 /** Each value is a TabDefinition. Tabs are displayed in key order. */
 export const CHILDMINDER_TABS = {
+  Messages: { icon: 'chatbubbles', component: InboxScreen, useBadgeCount: useTotalUnreadCount },
   Settings: { icon: 'settings', component: SettingsScreen, isSecondary: true, isPinnedToEnd: true },
 } as const;
 
@@ -15,4 +19,5 @@ export const CHILDMINDER_SCREENS = {
   ObservationEditor: ObservationEditorScreen,
   RefusedChanges: RefusedChangesScreen,
   SettingsSection: SettingsSectionScreen,
+  Thread: ThreadScreen,
 };

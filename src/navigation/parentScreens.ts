@@ -1,18 +1,27 @@
 import { AccountScreen } from '@/screens/account/AccountScreen';
 import { PrivacyScreen } from '@/screens/account/PrivacyScreen';
+import { InboxScreen } from '@/screens/messages/InboxScreen';
+import { ThreadScreen } from '@/screens/messages/ThreadScreen';
+import { useTotalUnreadCount } from '@/screens/messages/useUnreadCounts';
 import { ObservationScreen } from '@/screens/observations/ObservationScreen';
 import { ParentTimelineScreen } from '@/screens/observations/ParentTimelineScreen';
+import { AttendanceHistoryScreen } from '@/screens/parentHome/AttendanceHistoryScreen';
+import { ParentHomeScreen } from '@/screens/parentHome/ParentHomeScreen';
 import { RefusedChangesScreen } from '@/screens/sync/RefusedChangesScreen';
 
 /** Each value is a TabDefinition. Tabs are displayed in key order. */
 export const PARENT_TABS = {
+  Home: { icon: 'home', component: ParentHomeScreen },
+  Messages: { icon: 'chatbubbles', component: InboxScreen, useBadgeCount: useTotalUnreadCount },
   Account: { icon: 'person', component: AccountScreen, isPinnedToEnd: true },
 } as const;
 
 /** Registered in the stack of every tab, so that any screen can push any other. */
 export const PARENT_SCREENS = {
+  AttendanceHistory: AttendanceHistoryScreen,
   Observation: ObservationScreen,
   ParentTimeline: ParentTimelineScreen,
   RefusedChanges: RefusedChangesScreen,
   Privacy: PrivacyScreen,
+  Thread: ThreadScreen,
 };

@@ -3,10 +3,12 @@ package api
 import (
 	"wellies/server/internal/auth"
 	"wellies/server/internal/entity"
+	"wellies/server/internal/invitation"
 )
 
 // Handlers implements oapi.StrictServerInterface, with one file for each tag in openapi.yaml.
 type Handlers struct {
-	Store *entity.Store
-	Auth  *auth.Service
+	Store       *entity.Store
+	Auth        *auth.Service
+	Invitations *invitation.Service
 }

@@ -15,6 +15,8 @@ import (
 var features = []func(a *App, handlers *api.Handlers){
 	registerSettings,
 	registerChildren,
+	registerInvitations,
+	registerMessages,
 }
 
 func registerSettings(a *App, _ *api.Handlers) {

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { IconName } from '@/components/Icon';
 import { AccountSection } from '@/screens/account/AccountSection';
 import { PrivacySection } from '@/screens/account/PrivacySection';
+import { InvitationsSection } from '@/screens/invitations/InvitationsSection';
 import type { Tone } from '@/styles/tokens';
 
 import { AuditLogSection } from './AuditLogSection';
@@ -44,6 +45,13 @@ export const SETTINGS_SECTIONS = {
     icon: 'card',
     tone: 'purple',
     component: PaymentsSection,
+  },
+  invitations: {
+    title: 'Parents and carers',
+    subtitle: 'Invitations and access',
+    icon: 'people',
+    tone: 'lime',
+    component: InvitationsSection,
   },
   auditLog: {
     title: 'Audit log',

@@ -1,4 +1,5 @@
 import type { SqlConnection } from '@/database/sqlConnection';
+import type { BackgroundTaskAdapter, NotificationAdapter } from '../notifications/notificationAdapters';
 
 export type Unsubscribe = () => void;
 
@@ -94,11 +95,13 @@ export interface Adapters {
   openSocket: (url: string) => LiveSocket;
   browser: BrowserAdapter;
   clipboard: ClipboardAdapter;
+  backgroundTask: BackgroundTaskAdapter;
   clock: ClockAdapter;
   connectivity: ConnectivityAdapter;
   database: DatabaseAdapter;
   files: FileAdapter;
   imagePicker: ImagePickerAdapter;
+  notifications: NotificationAdapter;
   sharing: SharingAdapter;
   tokenStore: TokenStoreAdapter;
 }

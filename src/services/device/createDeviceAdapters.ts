@@ -5,6 +5,8 @@ import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { backgroundTaskAdapter } from '../notifications/deviceBackgroundTask';
+import { createNotificationAdapter } from '../notifications/deviceNotifications';
 import type { Adapters, BrowserAdapter, TokenStoreAdapter } from './adapters';
 import { fileAdapter, getFile } from './fileAdapter';
 import { imagePickerAdapter } from './imagePickerAdapter';
@@ -37,6 +39,7 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     openSocket: (url) => new WebSocket(url),
     browser,
     clipboard: { copyText: setStringAsync },
+    backgroundTask: backgroundTaskAdapter,
     clock: { getNow: () => new Date() },
     connectivity: {
       subscribe: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
@@ -44,6 +47,7 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     database: { open: openDatabaseAsync, delete: deleteDatabaseAsync },
     files: fileAdapter,
     imagePicker: imagePickerAdapter,
+    notifications: createNotificationAdapter(),
     sharing: { shareFile: (path, mimeType) => shareAsync(getFile(path).uri, { mimeType }) },
     tokenStore,
   };

@@ -5,6 +5,7 @@ import type { ChangedRecords, Membership, User } from '@/types/api';
 import type { ApiClient } from '../api/ApiClient';
 import { createSyncApi } from '../api/syncApi';
 import type { Adapters, Unsubscribe } from '../device/adapters';
+import { MessageNotifier } from '../notifications/MessageNotifier';
 import { PhotoStore } from '../photos/PhotoStore';
 import { PhotoUploader } from '../photos/PhotoUploader';
 import { subscribeToLiveUpdates } from '../sync/liveUpdates';
@@ -20,6 +21,7 @@ export class Workspace {
   readonly syncScheduler: SyncScheduler;
   readonly photoStore: PhotoStore;
   readonly photoUploader: PhotoUploader;
+  readonly messageNotifier: MessageNotifier;
   private subscriptions: Unsubscribe[] = [];
   private stopLiveUpdates: Unsubscribe | undefined;
 
@@ -35,10 +37,12 @@ export class Workspace {
     this.syncScheduler = new SyncScheduler(() => this.syncEngine.synchronize());
     this.photoStore = new PhotoStore(adapters, api, database, this.directory);
     this.photoUploader = new PhotoUploader(adapters, api, database, this.photoStore);
+    this.messageNotifier = new MessageNotifier(database, adapters.notifications, user.id);
   }
 
   start(): void {
     this.subscriptions = [
+      this.messageNotifier.start(),
       this.database.changes.subscribe((topics) => {
         if (topics.has(UPLOAD_TOPIC)) {
           this.syncScheduler.requestRun();

@@ -10,8 +10,6 @@ output-options:
   skip-prune: true
   name-normalizer: ToCamelCaseWithInitialisms
   exclude-tags:
-    - invitations
-
     - account
 
     - export

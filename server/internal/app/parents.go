@@ -1,0 +1,21 @@
+package app
+
+import (
+	"time"
+
+	"wellies/server/internal/api"
+	"wellies/server/internal/invitation"
+	"wellies/server/internal/message"
+)
+
+func registerInvitations(a *App, handlers *api.Handlers) {
+	a.Store.AddListeners(invitation.Listener)
+	handlers.Invitations = &invitation.Service{Store: a.Store, Auth: a.Auth, Mailer: a.Mailer}
+}
+
+func registerMessages(a *App, _ *api.Handlers) {
+	a.Store.Register(message.Definition, message.ReadMarkDefinition)
+	a.Store.AddListeners(message.UnlinkListener)
+	reminder := message.Reminder{Store: a.Store, Mailer: a.Mailer}
+	a.Jobs.SchedulePeriodic("message:mail-unread", time.Minute, reminder.SendDueMails)
+}

@@ -1,0 +1,14 @@
+-- +goose Up
+
+-- A guardian's latest code. It expires at guardians.invite_expires_at. The row outlives its redemption,
+-- so that a retry by the same account succeeds.
+CREATE TABLE invitations (
+    setting_id  uuid NOT NULL,
+    guardian_id uuid NOT NULL,
+    code_hash   text NOT NULL UNIQUE,
+    PRIMARY KEY (setting_id, guardian_id),
+    FOREIGN KEY (setting_id, guardian_id) REFERENCES guardians ON DELETE CASCADE
+);
+
+-- +goose Down
+DROP TABLE invitations;

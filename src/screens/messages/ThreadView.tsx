@@ -1,0 +1,100 @@
+import { useMemo, useRef } from 'react';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { Skeleton } from '@/components/Skeleton';
+import { listMessages } from '@/database/queries/messages';
+import { buildThreadRows, type ThreadRow } from '@/domain/message/thread';
+import { useToday } from '@/hooks/useNow';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { spacing } from '@/styles/tokens';
+import type { Id } from '@/types/api';
+
+import { Composer } from './Composer';
+import { MessageBubble } from './MessageBubble';
+import { NotificationPrompt } from './NotificationPrompt';
+import { useReadTracking } from './useReadTracking';
+import { useThread } from './useThread';
+
+function ThreadSkeleton() {
+  return (
+    <View accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
+      <Skeleton height={64} width="60%" />
+      <View style={styles.ownSkeleton}>
+        <Skeleton height={44} width="45%" />
+      </View>
+      <Skeleton height={44} width="35%" />
+    </View>
+  );
+}
+
+/** One child's messages and the composer. It fills its parent, which must avoid the keyboard. Key it by childId. */
+export function ThreadView({ childId }: { childId: Id }) {
+  const { user } = useWorkspace();
+  const today = useToday();
+  const listRef = useRef<FlatList<ThreadRow>>(null);
+  const threadQuery = useThread(childId);
+  const messageQuery = usePagedQuery(listMessages, childId);
+  const thread = threadQuery.data;
+  const messages = messageQuery.data;
+  const rows = useMemo(() => messages && buildThreadRows(messages), [messages]);
+  useReadTracking(childId, messages);
+
+  if (threadQuery.error || messageQuery.error) {
+    return <ErrorState onRetry={threadQuery.error ? threadQuery.retry : messageQuery.retry} />;
+  }
+  if (thread === null) {
+    return <EmptyState title="This conversation is no longer available" isCompact />;
+  }
+  if (!thread || !rows) {
+    return <ThreadSkeleton />;
+  }
+  return (
+    <View style={styles.fill}>
+      {rows.length === 0 ? (
+        <ScrollView contentContainerStyle={styles.empty}>
+          <EmptyState
+            title="No messages yet"
+            message={`Say hello, or share something about ${thread.child.firstName}’s day.`}
+            isCompact
+          />
+        </ScrollView>
+      ) : (
+        <>
+          <NotificationPrompt />
+          <FlatList
+            ref={listRef}
+            inverted
+            data={rows}
+            keyExtractor={({ message }) => message.id}
+            renderItem={({ item }) => (
+              <MessageBubble
+                row={item}
+                isOwn={item.message.senderUserId === user.id}
+                recipients={thread.recipients}
+                today={today}
+              />
+            )}
+            initialNumToRender={15}
+            onEndReached={messageQuery.loadMore}
+            onEndReachedThreshold={1}
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            contentContainerStyle={styles.messages}
+          />
+        </>
+      )}
+      <Composer thread={thread} onSent={() => listRef.current?.scrollToOffset({ offset: 0 })} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  empty: { flexGrow: 1 },
+  messages: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  skeleton: { flex: 1, gap: spacing.lg, justifyContent: 'flex-end', padding: spacing.lg },
+  ownSkeleton: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,51 @@
+import { differenceInMinutes } from 'date-fns';
+import { StyleSheet, View } from 'react-native';
+
+import { cardStyles } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { formatVisitTimes, isOpenOn } from '@/domain/attendance/attendanceStatus';
+import { formatDate, formatDuration } from '@/domain/time/formatDate';
+import { AttendanceStatusChip } from '@/screens/attendance/AttendanceStatusChip';
+import { spacing } from '@/styles/tokens';
+import type { LocalDate, ParentAttendance } from '@/types/api';
+
+interface VisitProps {
+  visit: ParentAttendance;
+  today: LocalDate;
+}
+
+function VisitOutcome({ visit, today }: VisitProps) {
+  if (visit.checkOut !== null) {
+    return <Text variant="label">{formatDuration(differenceInMinutes(visit.checkOut, visit.checkIn))}</Text>;
+  }
+  return isOpenOn(visit, today) ? (
+    <AttendanceStatusChip status={{ kind: 'in', since: visit.checkIn }} />
+  ) : (
+    <Chip label="No pick-up time" tone="grey" icon="help-circle" />
+  );
+}
+
+export function VisitRow({ visit, today }: VisitProps) {
+  return (
+    <View style={[cardStyles.card, styles.card]}>
+      <ListRow
+        title={visit.date === today ? 'Today' : formatDate(visit.date, 'longWeekday')}
+        subtitle={formatVisitTimes(visit)}
+        leading={
+          <IconTile
+            icon={visit.date === today ? 'sunny' : 'calendar'}
+            tone={visit.date === today ? 'yellow' : 'teal'}
+          />
+        }
+        trailing={<VisitOutcome visit={visit} today={today} />}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xs / 2 },
+});
