@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"net/http"
 	"runtime/debug"
+	"time"
 
 	"github.com/gin-gonic/gin"
 
@@ -21,6 +22,8 @@ func abortWithError(c *gin.Context, err error) {
 		_ = c.Error(err)
 	}
 	if c.Writer.Written() {
+		// An expired deadline breaks the connection, so that the client cannot take a partial body for a whole one.
+		_ = http.NewResponseController(c.Writer).SetWriteDeadline(time.Unix(1, 0))
 		c.Abort()
 		return
 	}

@@ -1,8 +1,10 @@
 package api
 
 import (
+	"wellies/server/internal/account"
 	"wellies/server/internal/auth"
 	"wellies/server/internal/entity"
+	"wellies/server/internal/export"
 	"wellies/server/internal/invitation"
 )
 
@@ -10,5 +12,7 @@ import (
 type Handlers struct {
 	Store       *entity.Store
 	Auth        *auth.Service
+	Accounts    *account.Service
+	Exporter    *export.Exporter
 	Invitations *invitation.Service
 }

@@ -24,7 +24,9 @@ import (
 )
 
 // Every other table is emptied by a cascade from settings or users.
-const resetDatabaseSQL = `DELETE FROM settings; DELETE FROM users; DELETE FROM revoked_memberships; DELETE FROM failed_attempts`
+const resetDatabaseSQL = `
+	DELETE FROM settings; DELETE FROM users;
+	DELETE FROM revoked_memberships; DELETE FROM failed_attempts; DELETE FROM pending_erasures`
 
 // databasePool lends each running test a database of its own, and reuses it for later tests.
 type databasePool struct {

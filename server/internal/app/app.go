@@ -19,6 +19,7 @@ import (
 	"wellies/server/internal/database"
 	"wellies/server/internal/datetime"
 	"wellies/server/internal/entity"
+	"wellies/server/internal/export"
 	"wellies/server/internal/job"
 	"wellies/server/internal/live"
 	"wellies/server/internal/mail"
@@ -65,12 +66,12 @@ func (a *App) createServices(clock datetime.Clock) (err error) {
 	a.Hub = live.NewHub(a.Redis, a.Config.RedisNamespace)
 	a.Jobs = job.NewRunner(a.Redis, a.Config.RedisNamespace)
 	a.Store = entity.NewStore(&changelog.Log{DB: a.DB, Clock: clock, OnCommit: a.Hub.Publish})
-	a.Auth = auth.NewService(a.DB, clock, a.Config.TokenSecret, a.Config.BcryptCost)
+	a.Auth = auth.NewService(a.Config, a.DB, clock, a.Hub.Publish)
 	if a.Mailer, err = mail.NewMailer(a.Config, a.Store, a.Jobs); err != nil {
 		return err
 	}
 
-	handlers := &api.Handlers{Store: a.Store, Auth: a.Auth}
+	handlers := &api.Handlers{Store: a.Store, Auth: a.Auth, Exporter: &export.Exporter{Store: a.Store}}
 	for _, registerFeature := range features {
 		registerFeature(a, handlers)
 	}

@@ -13,6 +13,7 @@ import (
 
 // features lists the functions that register each feature's entities, jobs and route services.
 var features = []func(a *App, handlers *api.Handlers){
+	registerAccounts,
 	registerSettings,
 	registerChildren,
 	registerInvitations,

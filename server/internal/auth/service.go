@@ -11,6 +11,7 @@ import (
 
 	"wellies/server/internal/api/oapi"
 	"wellies/server/internal/apperror"
+	"wellies/server/internal/config"
 	"wellies/server/internal/database"
 	"wellies/server/internal/datetime"
 	"wellies/server/internal/emailaddress"
@@ -18,10 +19,11 @@ import (
 
 // Service signs users up, in and out.
 type Service struct {
-	db          *gorm.DB
-	clock       datetime.Clock
-	tokenSecret []byte
-	bcryptCost  int
+	db            *gorm.DB
+	clock         datetime.Clock
+	tokenSecret   []byte
+	bcryptCost    int
+	notifySetting func(settingID uuid.UUID)
 }
 
 // User is a row of the users table.
@@ -31,9 +33,9 @@ type User struct {
 	PasswordHash string
 }
 
-// NewService returns a Service that signs tokens with tokenSecret.
-func NewService(db *gorm.DB, clock datetime.Clock, tokenSecret string, bcryptCost int) *Service {
-	return &Service{db: db, clock: clock, tokenSecret: []byte(tokenSecret), bcryptCost: bcryptCost}
+// NewService returns a Service. It calls notifySetting to make that setting's live sockets authenticate again.
+func NewService(cfg config.Config, db *gorm.DB, clock datetime.Clock, notifySetting func(settingID uuid.UUID)) *Service {
+	return &Service{db: db, clock: clock, tokenSecret: []byte(cfg.TokenSecret), bcryptCost: cfg.BcryptCost, notifySetting: notifySetting}
 }
 
 // GetUser returns the user with id, or not_found.
@@ -90,11 +92,6 @@ func (s *Service) LogIn(ctx context.Context, credentials oapi.Credentials, clien
 		return oapi.Session{}, err
 	}
 	return s.StartSession(ctx, user.ID)
-}
-
-// LogOut revokes every token of the caller's session.
-func (s *Service) LogOut(ctx context.Context, caller Caller) error {
-	return s.db.WithContext(ctx).Exec("DELETE FROM sessions WHERE id = ?", caller.SessionID).Error
 }
 
 // StartSession signs in a user whose identity is already verified.

@@ -10,10 +10,6 @@ output-options:
   skip-prune: true
   name-normalizer: ToCamelCaseWithInitialisms
   exclude-tags:
-    - account
-
-    - export
-
     - invoices
 
     - payments
