@@ -63,9 +63,14 @@ const INDEX_OBSERVATION_FEEDBACK = `
     WHERE data ->> 'observationId' IS NOT NULL;
 `;
 
+const INDEX_OPEN_ATTENDANCE = `
+  CREATE INDEX open_attendance_by_date ON records (date) WHERE entity = 'attendance' AND data ->> 'checkOut' IS NULL;
+`;
+
 /** A database's user_version is the number of entries that it has run. Append only: never edit a released entry. */
 export const MIGRATIONS: readonly string[] = [
   CREATE_SYNC_TABLES,
+  INDEX_OPEN_ATTENDANCE,
   CREATE_PHOTO_TABLES,
   INDEX_OBSERVATION_FEEDBACK,
   CREATE_PAYMENT_INDEXES,

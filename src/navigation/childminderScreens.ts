@@ -1,3 +1,6 @@
+import { ChildDetailScreen } from '@/screens/children/ChildDetailScreen';
+import { ChildrenScreen } from '@/screens/children/ChildrenScreen';
+import { ChildFormScreen } from '@/screens/children/form/ChildFormScreen';
 import { InboxScreen } from '@/screens/messages/InboxScreen';
 import { ThreadScreen } from '@/screens/messages/ThreadScreen';
 import { useTotalUnreadCount } from '@/screens/messages/useUnreadCounts';
@@ -6,15 +9,20 @@ import { ObservationScreen } from '@/screens/observations/ObservationScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { SettingsSectionScreen } from '@/screens/settings/SettingsSectionScreen';
 import { RefusedChangesScreen } from '@/screens/sync/RefusedChangesScreen';
+import { TodayScreen } from '@/screens/today/TodayScreen';
 
 /** Each value is a TabDefinition. Tabs are displayed in key order. */
 export const CHILDMINDER_TABS = {
+  Today: { icon: 'sunny', component: TodayScreen },
+  Children: { icon: 'people', component: ChildrenScreen },
   Messages: { icon: 'chatbubbles', component: InboxScreen, useBadgeCount: useTotalUnreadCount },
   Settings: { icon: 'settings', component: SettingsScreen, isSecondary: true, isPinnedToEnd: true },
 } as const;
 
 /** Registered in the stack of every tab, so that any screen can push any other. */
 export const CHILDMINDER_SCREENS = {
+  ChildDetail: ChildDetailScreen,
+  ChildForm: ChildFormScreen,
   Observation: ObservationScreen,
   ObservationEditor: ObservationEditorScreen,
   RefusedChanges: RefusedChangesScreen,

@@ -31,9 +31,12 @@ export async function listGuardians(reader: RecordReader): Promise<Guardian[]> {
   return guardians.sort((first, second) => first.name.localeCompare(second.name));
 }
 
-/** Returns the child's guardians with their links, by name. */
-export async function listFamilyMembers(reader: RecordReader, childId: Id): Promise<FamilyMember[]> {
-  const links = await reader.list('guardianLink', { childId });
+/** Returns the guardians of each of the children, with their links, by name. */
+export async function listFamilyMembersOfAll(reader: RecordReader, childIds: readonly Id[]): Promise<FamilyMember[]> {
+  const links = await reader.list('guardianLink', {
+    where: 'child_id IN (SELECT value FROM json_each(?))',
+    parameters: [JSON.stringify(childIds)],
+  });
   const guardians = await reader.listByIds(
     'guardian',
     links.map((link) => link.guardianId),
@@ -44,4 +47,17 @@ export async function listFamilyMembers(reader: RecordReader, childId: Id): Prom
       return guardian ? [{ guardian, link }] : [];
     })
     .sort((first, second) => first.guardian.name.localeCompare(second.guardian.name));
+}
+
+export function listFamilyMembers(reader: RecordReader, childId: Id): Promise<FamilyMember[]> {
+  return listFamilyMembersOfAll(reader, [childId]);
+}
+
+/** Returns true if the child has a record that must be kept, and so can only be archived. */
+export async function hasRetainedRecords(reader: RecordReader, childId: Id): Promise<boolean> {
+  const records = await Promise.all([
+    reader.findFirst('attendance', { childId }),
+    reader.findFirst('invoice', { childId, where: `data ->> 'sentAt' IS NOT NULL` }),
+  ]);
+  return records.some((record) => record !== null);
 }

@@ -1,3 +1,4 @@
+import { differenceInMinutes } from 'date-fns';
 import { toLocalTime, toTimestamp } from '@/domain/time/londonTime';
 import type { Attendance, LocalDate, TimeRange, Timestamp } from '@/types/api';
 
@@ -56,4 +57,9 @@ export function findCurrentBooking(record: Pick<Attendance, 'date' | 'checkIn' |
 /** Returns "08:06–13:20", or "From 08:06" for an open record. */
 export function formatVisitTimes({ checkIn, checkOut }: Pick<Attendance, 'checkIn' | 'checkOut'>): string {
   return checkOut === null ? `From ${toLocalTime(checkIn)}` : `${toLocalTime(checkIn)}–${toLocalTime(checkOut)}`;
+}
+
+/** Returns the exact minutes attended, or 0 for an open record. */
+export function getVisitMinutes({ checkIn, checkOut }: Pick<Attendance, 'checkIn' | 'checkOut'>): number {
+  return checkOut === null ? 0 : differenceInMinutes(checkOut, checkIn);
 }

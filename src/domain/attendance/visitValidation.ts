@@ -24,7 +24,7 @@ function getEffectiveEnd({ date, checkOut }: VisitTimes): Timestamp {
   return checkOut ?? toTimestamp(addDays(date, 1), '00:00');
 }
 
-function isOverlapping(first: VisitTimes, second: VisitTimes): boolean {
+export function isOverlapping(first: VisitTimes, second: VisitTimes): boolean {
   return first.checkIn < getEffectiveEnd(second) && second.checkIn < getEffectiveEnd(first);
 }
 

@@ -49,3 +49,24 @@ export function formatBookedDays(bookings: readonly Booking[]): string {
     ? `${getShortWeekdayName(first)}–${getShortWeekdayName(last)}`
     : weekdays.map(getShortWeekdayName).join(', ');
 }
+
+const DEFAULT_TIMES: TimeRange = { start: '08:00', end: '17:00' };
+
+function listTimesAsEntered(bookings: readonly Booking[], weekday: Weekday | undefined): TimeRange[] {
+  return bookings.filter((booking) => booking.weekday === weekday).map(({ start, end }) => ({ start, end }));
+}
+
+/** Returns bookings on exactly weekdays. A weekday that had none takes the times of the first booked one. */
+export function setBookedWeekdays(bookings: readonly Booking[], weekdays: readonly Weekday[]): Booking[] {
+  const templateTimes = bookings.length > 0 ? listTimesAsEntered(bookings, bookings[0]?.weekday) : [DEFAULT_TIMES];
+  return WEEKDAYS.filter((weekday) => weekdays.includes(weekday)).flatMap((weekday) => {
+    const times = listTimesAsEntered(bookings, weekday);
+    return (times.length > 0 ? times : templateTimes).map((range) => ({ weekday, ...range }));
+  });
+}
+
+/** Gives every booked weekday the times of sourceWeekday. */
+export function copyWeekdayTimes(bookings: readonly Booking[], sourceWeekday: Weekday): Booking[] {
+  const sourceBookings = bookings.filter(({ weekday }) => weekday === sourceWeekday);
+  return setBookedWeekdays(sourceBookings, listBookedWeekdays(bookings));
+}

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+
+import type { WriteContext } from '@/database/commands/attendance';
+import type { RecordWriter } from '@/database/RecordWriter';
+import { CapacityError } from '@/domain/attendance/capacity';
+import { VisitError } from '@/domain/attendance/visitValidation';
+import { useAdapters } from '@/hooks/useAdapters';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import type { Attendance } from '@/types/api';
+
+type VisitCommand = (writer: RecordWriter, context: WriteContext) => Promise<Attendance>;
+
+export interface CapacityWarning {
+  message: string;
+  confirm: () => void;
+  dismiss: () => void;
+}
+
+interface VisitSaveOptions {
+  onSaved: (record: Attendance) => void;
+  onInvalid: (error: VisitError) => void;
+}
+
+/** Runs a command that stores a visit. One that would exceed capacity waits for `capacityWarning.confirm`. */
+export function useVisitSave({ onSaved, onInvalid }: VisitSaveOptions) {
+  const { database, membership } = useWorkspace();
+  const { clock } = useAdapters();
+  const [unconfirmed, setUnconfirmed] = useState<{ command: VisitCommand; message: string }>();
+
+  const action = useAsyncAction(
+    async (command: VisitCommand, overriddenBy?: string) => {
+      try {
+        onSaved(await database.write((writer: RecordWriter) => command(writer, { now: clock.getNow(), overriddenBy })));
+      } catch (error) {
+        if (error instanceof CapacityError) {
+          setUnconfirmed({ command, message: error.message });
+        } else if (error instanceof VisitError) {
+          setUnconfirmed(undefined);
+          onInvalid(error);
+        } else {
+          throw error;
+        }
+      }
+    },
+    { errorDisplay: 'inline' },
+  );
+
+  const capacityWarning: CapacityWarning | undefined = unconfirmed && {
+    message: unconfirmed.message,
+    confirm: () => action.run(unconfirmed.command, membership.displayName),
+    dismiss: () => setUnconfirmed(undefined),
+  };
+
+  return { save: (command: VisitCommand) => action.run(command), capacityWarning, errorMessage: action.errorMessage };
+}

@@ -1,0 +1,117 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Avatar } from '@/components/Avatar';
+import { Card } from '@/components/Card';
+import { DividedList } from '@/components/DividedList';
+import { ErrorState } from '@/components/ErrorState';
+import { IconButton } from '@/components/IconButton';
+import { Grid } from '@/components/layout/Grid';
+import { Column } from '@/components/layout/Stack';
+import { ListRow } from '@/components/ListRow';
+import { SkeletonList } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { ValueRow } from '@/components/ValueRow';
+import { loadCareTermsLookup } from '@/database/queries/attendance';
+import { getChild, listFamilyMembers } from '@/database/queries/children';
+import type { RecordReader } from '@/database/RecordReader';
+import { hasAllergies } from '@/domain/child/allergies';
+import { getWeekdayName, listBookedWeekdays, listWeekdayTimes } from '@/domain/child/bookings';
+import { formatWithRelationship, type FamilyMember } from '@/domain/child/family';
+import { formatPence } from '@/domain/money/pence';
+import { formatTimeRange } from '@/domain/time/formatDate';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useToday } from '@/hooks/useNow';
+import { colors, spacing } from '@/styles/tokens';
+import type { Child, Id, LocalDate } from '@/types/api';
+
+import { callContact } from './callContact';
+
+async function getProfile(reader: RecordReader, childId: Id, today: LocalDate) {
+  const getTerms = await loadCareTermsLookup(reader);
+  return {
+    family: await listFamilyMembers(reader, childId),
+    ratePence: getTerms(await getChild(reader, childId), today).ratePence,
+  };
+}
+
+function FamilyMemberRow({ guardian, link }: FamilyMember) {
+  const details = [
+    guardian.phone,
+    guardian.email,
+    link.receivesInvoices ? 'Receives invoices' : '',
+    link.paymentReference && `Tax-Free Childcare ${link.paymentReference}`,
+  ];
+  return (
+    <ListRow
+      title={formatWithRelationship(guardian.name, guardian.relationship)}
+      subtitle={details.filter(Boolean).join(' · ')}
+      leading={<Avatar id={guardian.id} name={guardian.name} size={44} />}
+      action={
+        guardian.phone !== '' && (
+          <IconButton
+            icon="call"
+            variant="soft"
+            label={`Call ${guardian.name}`}
+            onPress={() => callContact(guardian)}
+          />
+        )
+      }
+    />
+  );
+}
+
+export function ProfileTab({ child }: { child: Child }) {
+  const { data, error, retry } = useLiveQuery(getProfile, child.id, useToday());
+  if (error) {
+    return <ErrorState onRetry={retry} />;
+  }
+  if (!data) {
+    return <SkeletonList />;
+  }
+  const weekdays = listBookedWeekdays(child.bookings);
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <Card variant="list" title="Parents and carers">
+        <DividedList>
+          {data.family.map((member) => (
+            <FamilyMemberRow key={member.link.id} {...member} />
+          ))}
+          {data.family.length === 0 && <ListRow title="Nobody yet" subtitle="Tap Edit to add a parent or carer." />}
+        </DividedList>
+      </Card>
+      <Grid minColumnWidth={290} maxColumnCount={2}>
+        <Card title="Usual week" style={styles.card}>
+          {weekdays.length === 0 && <ValueRow label="Days" value="No regular days" />}
+          {weekdays.map((weekday) => (
+            <ValueRow
+              key={weekday}
+              label={getWeekdayName(weekday)}
+              value={listWeekdayTimes(child.bookings, weekday).map(formatTimeRange).join(', ')}
+            />
+          ))}
+          <ValueRow label="Hourly rate" value={data.ratePence === 0 ? 'Free' : formatPence(data.ratePence)} />
+        </Card>
+        <Card title="Health" style={styles.card}>
+          <Column gap="xs">
+            <Text variant="eyebrow">Allergies</Text>
+            <Text variant="bodySmall" color={hasAllergies(child.allergies) ? colors.danger : colors.textMuted}>
+              {child.allergies || 'None recorded'}
+            </Text>
+          </Column>
+          <Column gap="xs">
+            <Text variant="eyebrow">Medical notes · only you see these</Text>
+            <Text variant="bodySmall" color={child.medicalNotes ? colors.text : colors.textMuted}>
+              {child.medicalNotes || 'None recorded'}
+            </Text>
+          </Column>
+        </Card>
+      </Grid>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, paddingBottom: spacing.xl },
+  card: { flexGrow: 1 },
+});

@@ -1,0 +1,17 @@
+import type { ComponentType } from 'react';
+
+import { AttendanceTab } from '@/screens/attendance/AttendanceTab';
+import type { Child } from '@/types/api';
+
+import { ProfileTab } from './ProfileTab';
+
+/** A tab fills a padded area and scrolls by itself. */
+export type ChildTab = ComponentType<{ child: Child }>;
+
+/** Maps each tab's label to its ChildTab. Tabs are displayed in key order. */
+export const CHILD_TABS = {
+  Attendance: AttendanceTab,
+  Profile: ProfileTab,
+};
+
+export type ChildTabName = keyof typeof CHILD_TABS;

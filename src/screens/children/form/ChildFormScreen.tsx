@@ -1,0 +1,122 @@
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ErrorState } from '@/components/ErrorState';
+import { DateField } from '@/components/form/DateField';
+import { FieldRow } from '@/components/form/FieldRow';
+import { MoneyField, TextField } from '@/components/form/TextField';
+import { ToggleField } from '@/components/form/ToggleField';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { SkeletonList } from '@/components/Skeleton';
+import { getEarliestDob } from '@/domain/child/childForm';
+import { formatPence } from '@/domain/money/pence';
+import { addDays } from '@/domain/time/localDate';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useSyncState } from '@/hooks/useSyncState';
+import type { ScreenProps } from '@/navigation/routes';
+import type { Id } from '@/types/api';
+
+import { BookingFields } from './BookingFields';
+import { getChildFormData, type ChildFormData } from './childFormQuery';
+import { FamilyFields } from './FamilyFields';
+import { useChildForm } from './useChildForm';
+
+function ChildForm({ stored, otherChildren, defaultRatePence, hasRetainedRecords }: ChildFormData) {
+  const navigation = useAppNavigation();
+  const hasHistory = useSyncState((state) => state.hasHistory);
+  const { control, today, termsDialog, loadedChild: child, isSaving, submit, archive, remove } = useChildForm(stored);
+  const nameProps = { control, autoCapitalize: 'words', autoCorrect: false } as const;
+
+  return (
+    <Screen
+      variant="form"
+      header={<ScreenHeader title={child ? `Edit ${child.firstName}` : 'Add a child'} onBack={navigation.goBack} />}
+      footer={<Button label="Save" size="large" isLoading={isSaving} onPress={submit} />}
+    >
+      <Card title="About them">
+        <FieldRow>
+          <TextField {...nameProps} name="firstName" label="First name" />
+          <TextField {...nameProps} name="lastName" label="Last name" />
+          <DateField
+            control={control}
+            name="dob"
+            label="Date of birth"
+            minDate={getEarliestDob(today)}
+            maxDate={addDays(today, -1)}
+          />
+        </FieldRow>
+      </Card>
+      <BookingFields control={control} />
+      <FamilyFields control={control} otherChildren={otherChildren} />
+      <Card title="Health and consent">
+        <TextField
+          control={control}
+          name="allergies"
+          label="Allergies (optional)"
+          hint="Shown in red on their card. Leave blank if there are none."
+          multiline
+        />
+        <TextField
+          control={control}
+          name="medicalNotes"
+          label="Medical notes (optional)"
+          hint="Only you see these."
+          multiline
+        />
+        <ToggleField
+          control={control}
+          name="photoConsent"
+          label="Photo consent"
+          description="Turn on once a parent has agreed to photos in observations and messages."
+        />
+      </Card>
+      <Card title="Fees">
+        <MoneyField
+          control={control}
+          name="ratePenceOverride"
+          label="Their own hourly rate (optional)"
+          suffix="an hour"
+          hint={`Leave blank to use your usual ${formatPence(defaultRatePence)}. Enter 0 for a free place.`}
+        />
+      </Card>
+      {child && (
+        <FieldRow>
+          {!child.archived && (
+            <Button
+              label={`Archive ${child.firstName}`}
+              icon="archive-outline"
+              variant="outline"
+              onPress={() => archive(child)}
+            />
+          )}
+          {hasHistory && !hasRetainedRecords && (
+            <Button
+              label={`Delete ${child.firstName}`}
+              icon="trash-outline"
+              variant="dangerSoft"
+              onPress={() => remove(child)}
+            />
+          )}
+        </FieldRow>
+      )}
+      {termsDialog}
+    </Screen>
+  );
+}
+
+export function ChildFormScreen({ route: { params } }: ScreenProps<{ childId?: Id }>) {
+  const navigation = useAppNavigation();
+  const { data, error, retry } = useLiveQuery(getChildFormData, params.childId ?? null);
+  if (data) {
+    return <ChildForm {...data} />;
+  }
+  return (
+    <Screen
+      variant="form"
+      header={<ScreenHeader title={params.childId ? 'Edit' : 'Add a child'} onBack={navigation.goBack} />}
+    >
+      {error ? <ErrorState onRetry={retry} /> : <SkeletonList />}
+    </Screen>
+  );
+}

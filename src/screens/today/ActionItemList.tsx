@@ -1,0 +1,66 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { DividedList } from '@/components/DividedList';
+import { ErrorState } from '@/components/ErrorState';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { SkeletonList } from '@/components/Skeleton';
+import type { RecordReader } from '@/database/RecordReader';
+import { toLocalDate } from '@/domain/time/londonTime';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useNow } from '@/hooks/useNow';
+import { useWorkspace } from '@/hooks/useWorkspace';
+
+import type { ActionItem, ActionItemContext } from './actionItem';
+import { ACTION_ITEM_SOURCES } from './actionItemSources';
+
+const COLLAPSED_ITEM_COUNT = 4;
+
+async function listActionItems(reader: RecordReader, context: ActionItemContext): Promise<ActionItem[]> {
+  return (await Promise.all(ACTION_ITEM_SOURCES.map((listItems) => listItems(reader, context)))).flat();
+}
+
+export function ActionItemList() {
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const context = { now, today: toLocalDate(now), userId: useWorkspace().user.id };
+  const { latestData: items, error, retry } = useLiveQuery(listActionItems, context);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [dialogItem, setDialogItem] = useState<ActionItem>();
+
+  return (
+    <Card variant="list" title="Needs you">
+      {Boolean(error) && <ErrorState onRetry={retry} />}
+      {!error && !items && <SkeletonList rowCount={1} />}
+      {items?.length === 0 && (
+        <ListRow
+          title="All caught up"
+          subtitle="Nothing is waiting for you"
+          leading={<IconTile icon="checkmark" tone="lime" />}
+        />
+      )}
+      <DividedList>
+        {items?.slice(0, isExpanded ? undefined : COLLAPSED_ITEM_COUNT).map((item) => (
+          <ListRow
+            key={item.key}
+            title={item.title}
+            subtitle={item.subtitle}
+            leading={<IconTile icon={item.icon} tone={item.tone} />}
+            onPress={() => (item.open ? item.open(navigation) : setDialogItem(item))}
+          />
+        ))}
+        {items && items.length > COLLAPSED_ITEM_COUNT && (
+          <Button
+            label={isExpanded ? 'Show fewer' : `Show ${items.length - COLLAPSED_ITEM_COUNT} more`}
+            variant="text"
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
+      </DividedList>
+      {dialogItem?.renderDialog?.(() => setDialogItem(undefined))}
+    </Card>
+  );
+}

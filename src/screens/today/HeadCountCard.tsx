@@ -1,0 +1,59 @@
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { Column, Row } from '@/components/layout/Stack';
+import { ProgressRing } from '@/components/ProgressRing';
+import { Text } from '@/components/Text';
+import { countChildrenIn, type RegisterEntry } from '@/domain/attendance/register';
+import { formatCount } from '@/domain/text/formatText';
+import { useLayout } from '@/hooks/useLayout';
+import { colors, spacing } from '@/styles/tokens';
+
+interface HeadCountCardProps {
+  entries: readonly RegisterEntry[];
+  capacity: number;
+}
+
+function formatHeadline(entries: readonly RegisterEntry[]): string {
+  const headCount = countChildrenIn(entries);
+  if (headCount > 0) {
+    return `${formatCount(headCount, 'child', 'children')} in`;
+  }
+  return entries.some(({ status }) => status.kind === 'out') ? 'Nobody in' : 'Nobody yet';
+}
+
+export function HeadCountCard({ entries, capacity }: HeadCountCardProps) {
+  const { isPhone } = useLayout();
+  const headCount = countChildrenIn(entries);
+  const expectedCount = entries.filter(({ status }) => status.kind === 'expected').length;
+  const isOverCapacity = headCount > capacity;
+
+  return (
+    <Card variant="lead" style={[styles.card, isPhone && styles.phoneCard]}>
+      <Row gap="lg">
+        <ProgressRing
+          progress={headCount / capacity}
+          text={`${headCount}/${capacity}`}
+          label={`Head count ${headCount} of ${capacity}`}
+          color={isOverCapacity ? colors.danger : colors.accent}
+          size={isPhone ? 80 : 90}
+        />
+        <Column gap="xs" style={styles.text}>
+          <Text variant="eyebrow">Here now</Text>
+          <Text variant="subheading">{formatHeadline(entries)}</Text>
+          <Row isWrapping gap="xs">
+            {isOverCapacity && <Chip label="Over capacity" tone="red" icon="warning" />}
+            {expectedCount > 0 && <Chip label={`${expectedCount} still to come`} tone="yellow" icon="time" />}
+          </Row>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { justifyContent: 'center' },
+  phoneCard: { paddingVertical: spacing.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,35 @@
+import type { ComponentProps } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { ActionTile } from '@/components/ActionTile';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { spacing } from '@/styles/tokens';
+
+/** The row of shortcuts. It scrolls where it does not fit, so that the register stays in view. */
+export function TodayActionTiles() {
+  const navigation = useAppNavigation();
+  const tiles: ComponentProps<typeof ActionTile>[] = [
+    { label: 'Add a child', icon: 'person-add', color: 'yellow', onPress: () => navigation.navigate('ChildForm', {}) },
+  ];
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.content}
+    >
+      {tiles.map((tile) => (
+        <View key={tile.label} style={styles.tile}>
+          <ActionTile {...tile} />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, flexShrink: 0 },
+  content: { flexGrow: 1, gap: spacing.sm + 2 },
+  tile: { flexGrow: 1, minWidth: 104 },
+});

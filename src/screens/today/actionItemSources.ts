@@ -1,0 +1,6 @@
+import { listMissingCheckOutItems } from '@/screens/attendance/missingCheckOutItems';
+
+import type { ActionItemSource } from './actionItem';
+
+/** The sources of "Needs you", most urgent first. */
+export const ACTION_ITEM_SOURCES: readonly ActionItemSource[] = [listMissingCheckOutItems];

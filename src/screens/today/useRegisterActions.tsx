@@ -1,0 +1,70 @@
+import { useState, type ReactNode } from 'react';
+
+import { showActionMenu, type MenuAction } from '@/components/overlay/actionMenu';
+import { formatAttendanceStatus, formatVisitTimes } from '@/domain/attendance/attendanceStatus';
+import type { RegisterEntry } from '@/domain/attendance/register';
+import { getChildName } from '@/domain/child/childName';
+import { formatWithRelationship } from '@/domain/child/family';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { CheckInDialog } from '@/screens/attendance/CheckInDialog';
+import { CheckOutDialog } from '@/screens/attendance/CheckOutDialog';
+import { VisitFormDialog } from '@/screens/attendance/VisitFormDialog';
+import { callContact } from '@/screens/children/callContact';
+
+import { ChildPickerDialog } from './ChildPickerDialog';
+
+/** Opens the dialogs and menus of the register. A dialog keeps the entry that it opened with, whatever sync delivers. */
+export function useRegisterActions() {
+  const navigation = useAppNavigation();
+  const [dialog, setDialog] = useState<ReactNode>(null);
+  const closeDialog = () => setDialog(null);
+
+  function openCheckInOrOut(entry: RegisterEntry) {
+    setDialog(
+      entry.openRecord ? (
+        <CheckOutDialog entry={entry} record={entry.openRecord} onClose={closeDialog} />
+      ) : (
+        <CheckInDialog entry={entry} onClose={closeDialog} />
+      ),
+    );
+  }
+
+  function openChildPicker(entries: RegisterEntry[]) {
+    setDialog(<ChildPickerDialog entries={entries} onSelect={openCheckInOrOut} onClose={closeDialog} />);
+  }
+
+  function openMenu({ child, status, records, family }: RegisterEntry) {
+    const editActions = records
+      .filter((record) => !record.invoiceId)
+      .map((record): MenuAction => ({
+        label: `Edit visit: ${formatVisitTimes(record).toLowerCase()}`,
+        icon: 'time',
+        tone: 'yellow',
+        onPress: () => setDialog(<VisitFormDialog child={child} record={record} onClose={closeDialog} />),
+      }));
+    const callActions = family
+      .filter(({ guardian }) => guardian.phone !== '')
+      .map(({ guardian }): MenuAction => ({
+        label: `Call ${formatWithRelationship(guardian.name, guardian.relationship)}`,
+        description: guardian.phone,
+        icon: 'call',
+        onPress: () => callContact(guardian),
+      }));
+    showActionMenu({
+      title: getChildName(child),
+      subtitle: formatAttendanceStatus(status),
+      actions: [
+        {
+          label: 'View profile',
+          icon: 'person',
+          tone: 'purple',
+          onPress: () => navigation.navigate('ChildDetail', { childId: child.id, tab: 'Profile' }),
+        },
+        ...editActions,
+        ...callActions,
+      ],
+    });
+  }
+
+  return { dialog, openCheckInOrOut, openChildPicker, openMenu };
+}
