@@ -5,6 +5,8 @@ import type { Inbox } from '../api/Inbox';
 import { seedAttendance } from './attendance';
 import type { Demo } from './Demo';
 import { seedFamilies } from './families';
+import { seedMessages } from './messages';
+import { seedParents } from './parents';
 
 const SETTING_DETAILS = {
   address: '14 Orchard Close\nBristol\nBS7 8QT',
@@ -21,7 +23,9 @@ export async function seedDemo(api: ApiClient, inbox: Inbox, emailDomain: string
   const childminder = await createChildminder(api, SETTING_DETAILS, `maya@${emailDomain}`);
   const { children, guardians } = await seedFamilies(childminder.api, today, emailDomain);
   const attendance = await seedAttendance(childminder.api, children, now);
-  const demo = { now, today, childminder, children, guardians, attendance, inbox };
+  const parents = await seedParents(childminder, guardians, inbox);
+  const demo = { now, today, childminder, children, guardians, parents, attendance, inbox };
 
+  await seedMessages(demo);
   return demo;
 }
