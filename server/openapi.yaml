@@ -325,6 +325,7 @@ paths:
       responses:
         '200':
           description: OK
+          headers: { Cache-Control: { required: true, schema: { type: string } } }
           content: { image/jpeg: { schema: { type: string, format: binary } } }
         default: { $ref: '#/components/responses/Error' }
 components:

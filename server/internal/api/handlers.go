@@ -6,12 +6,14 @@ import (
 	"wellies/server/internal/entity"
 	"wellies/server/internal/export"
 	"wellies/server/internal/invitation"
+	"wellies/server/internal/photo"
 )
 
 // Handlers implements oapi.StrictServerInterface, with one file for each tag in openapi.yaml.
 type Handlers struct {
 	Store       *entity.Store
 	Auth        *auth.Service
+	Photos      *photo.Service
 	Accounts    *account.Service
 	Exporter    *export.Exporter
 	Invitations *invitation.Service

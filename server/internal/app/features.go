@@ -16,6 +16,8 @@ var features = []func(a *App, handlers *api.Handlers){
 	registerAccounts,
 	registerSettings,
 	registerChildren,
+	registerPhotos,
+	registerObservations,
 	registerInvitations,
 	registerMessages,
 }

@@ -19,7 +19,7 @@ import { SyncScheduler } from '../sync/SyncScheduler';
 import type { PhotoStore } from './PhotoStore';
 
 /** The server would refuse the same photo again. */
-const REFUSAL_STATUSES = [403, 404, 409, 413, 422];
+const REFUSAL_STATUSES = [403, 404, 409, 413, 415, 422];
 
 /** Uploads photos one at a time, apart from the outbox, so that a large file never delays a record. */
 export class PhotoUploader {

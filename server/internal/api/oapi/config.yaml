@@ -13,5 +13,3 @@ output-options:
     - invoices
 
     - payments
-
-    - photos
