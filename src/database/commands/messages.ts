@@ -2,7 +2,7 @@ import { UserFacingError } from '@/domain/UserFacingError';
 import { freeTextSchema } from '@/domain/validation/fieldSchemas';
 import type { Id, Message } from '@/types/api';
 import { attachPhotos } from '../photoUploads';
-import { findReadMark, MESSAGE_DRAFT_TOPIC, type MessageCatalog } from '../queries/messages';
+import { findReadMark, MESSAGE_DRAFT_TOPIC, type MessageCatalog, type MessageDraft } from '../queries/messages';
 import type { RecordWriter } from '../RecordWriter';
 
 type MessageWriter = RecordWriter<MessageCatalog>;
@@ -18,17 +18,27 @@ function parseText(text: string): string {
 }
 
 export function saveDraftText(writer: MessageWriter, childId: Id, text: string): Promise<void> {
-  return writer.execute([MESSAGE_DRAFT_TOPIC], 'REPLACE INTO message_drafts (child_id, text) VALUES (?, ?)', [
-    childId,
-    text,
-  ]);
+  return writer.execute(
+    [MESSAGE_DRAFT_TOPIC],
+    'INSERT INTO message_drafts (child_id, text) VALUES (?, ?) ON CONFLICT DO UPDATE SET text = excluded.text',
+    [childId, text],
+  );
+}
+
+export function saveDraftPhoto(writer: MessageWriter, childId: Id, photoId: Id | null): Promise<void> {
+  return writer.execute(
+    [MESSAGE_DRAFT_TOPIC],
+    `INSERT INTO message_drafts (child_id, photo_id) VALUES (?, ?)
+     ON CONFLICT DO UPDATE SET photo_id = excluded.photo_id`,
+    [childId, photoId],
+  );
 }
 
 /** Creates a message from draft and deletes the thread's stored draft. */
 export async function sendMessage(
   writer: MessageWriter,
   childId: Id,
-  draft: Pick<Message, 'text' | 'photoId'>,
+  draft: MessageDraft,
   origin: MessageOrigin,
 ): Promise<Message> {
   const text = parseText(draft.text);

@@ -2,6 +2,7 @@ import { sortChildrenByName } from '@/domain/child/childName';
 import type { Participant } from '@/domain/message/thread';
 import type { Id, Message, ParentChild, ParentRecordCatalog, Role } from '@/types/api';
 import { MESSAGE_POSITION } from '../messageTables';
+import { PHOTO_UPLOAD_TOPIC } from '../photoUploads';
 import type { ParentRecordReader, RecordReader } from '../RecordReader';
 import { listFamilyMembers } from './children';
 import { getParentSetting } from './setting';
@@ -9,6 +10,8 @@ import { getParentSetting } from './setting';
 /** The entities whose parent schemas both roles' records satisfy. */
 export type MessageCatalog = Pick<ParentRecordCatalog, 'child' | 'message' | 'readMark'>;
 type MessageReader = RecordReader<MessageCatalog>;
+
+export type MessageDraft = Pick<Message, 'text' | 'photoId'>;
 
 export interface ThreadSummary {
   child: ParentChild;
@@ -128,11 +131,13 @@ export async function findThread(reader: MessageReader, childId: Id, userId: Id,
   return { child, recipients };
 }
 
-export async function getDraftText(reader: MessageReader, childId: Id): Promise<string> {
-  const [draft] = await reader.select<{ text: string }>(
-    [MESSAGE_DRAFT_TOPIC],
-    'SELECT text FROM message_drafts WHERE child_id = ?',
+/** Staged photos do not survive a restart, so photoId is null unless its photo is still stored. */
+export async function getDraft(reader: MessageReader, childId: Id): Promise<MessageDraft> {
+  const [draft] = await reader.select<MessageDraft>(
+    [MESSAGE_DRAFT_TOPIC, PHOTO_UPLOAD_TOPIC],
+    `SELECT text, photo_uploads.id AS photoId
+     FROM message_drafts LEFT JOIN photo_uploads ON photo_uploads.id = photo_id WHERE child_id = ?`,
     [childId],
   );
-  return draft?.text ?? '';
+  return draft ?? { text: '', photoId: null };
 }

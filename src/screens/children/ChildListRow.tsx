@@ -1,3 +1,4 @@
+import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
 import { formatAge } from '@/domain/child/age';
 import { formatBookedDays } from '@/domain/child/bookings';
@@ -9,15 +10,21 @@ import { ChildAvatar } from './ChildAvatar';
 interface ChildListRowProps {
   child: Child;
   today: LocalDate;
+  unreadCount: number;
   isSelected?: boolean;
   onPress: () => void;
 }
 
-export function ChildListRow({ child, today, isSelected, onPress }: ChildListRowProps) {
+export function ChildListRow({ child, today, unreadCount, isSelected, onPress }: ChildListRowProps) {
+  const title = getChildName(child);
+  const subtitle = `${formatAge(child.dob, today)} · ${child.archived ? 'Archived' : formatBookedDays(child.bookings)}`;
+  const hasUnread = unreadCount > 0;
   return (
     <ListRow
-      title={getChildName(child)}
-      subtitle={`${formatAge(child.dob, today)} · ${child.archived ? 'Archived' : formatBookedDays(child.bookings)}`}
+      title={title}
+      subtitle={subtitle}
+      aria-label={hasUnread ? `${title}, ${subtitle}, ${unreadCount} unread` : undefined}
+      trailing={hasUnread ? <Badge count={unreadCount} /> : undefined}
       leading={<ChildAvatar child={child} />}
       isSelected={isSelected}
       onPress={onPress}

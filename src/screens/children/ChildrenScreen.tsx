@@ -13,6 +13,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { useToday } from '@/hooks/useNow';
+import { useUnreadCounts } from '@/screens/messages/useUnreadCounts';
 import { spacing } from '@/styles/tokens';
 import type { Child } from '@/types/api';
 
@@ -24,12 +25,13 @@ export function ChildrenScreen() {
   const navigation = useAppNavigation();
   const { hasTwoPanes } = useLayout();
   const today = useToday();
+  const unreadCounts = useUnreadCounts();
   const list = useChildList();
   const { children, selectedChild, searchText, archivedCount } = list;
   const openForm = () => navigation.navigate('ChildForm', {});
 
   function renderChild(child: Child) {
-    const rowProps = { child, today };
+    const rowProps = { child, today, unreadCount: unreadCounts[child.id] ?? 0 };
     return hasTwoPanes ? (
       <ChildListRow
         {...rowProps}

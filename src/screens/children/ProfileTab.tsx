@@ -21,6 +21,7 @@ import { formatPence } from '@/domain/money/pence';
 import { formatTimeRange } from '@/domain/time/formatDate';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
+import { InviteFamilyButton } from '@/screens/invitations/InviteFamilyButton';
 import { colors, spacing } from '@/styles/tokens';
 import type { Child, Id, LocalDate } from '@/types/api';
 
@@ -72,7 +73,7 @@ export function ProfileTab({ child }: { child: Child }) {
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <Card variant="list" title="Parents and carers">
+      <Card variant="list" title="Parents and carers" action={<InviteFamilyButton child={child} label="Invitations" />}>
         <DividedList>
           {data.family.map((member) => (
             <FamilyMemberRow key={member.link.id} {...member} />

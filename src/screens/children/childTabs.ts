@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { AttendanceTab } from '@/screens/attendance/AttendanceTab';
+import { ChildMessagesTab } from '@/screens/messages/ChildMessagesTab';
 import type { Child } from '@/types/api';
 
 import { ProfileTab } from './ProfileTab';
@@ -11,6 +12,7 @@ export type ChildTab = ComponentType<{ child: Child }>;
 /** Maps each tab's label to its ChildTab. Tabs are displayed in key order. */
 export const CHILD_TABS = {
   Attendance: AttendanceTab,
+  Messages: ChildMessagesTab,
   Profile: ProfileTab,
 };
 

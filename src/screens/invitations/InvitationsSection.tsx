@@ -26,7 +26,7 @@ export function InvitationsSection() {
   if (entries.length === 0) {
     return (
       <EmptyState title="Nobody to invite yet" message="Add a child with their parents or carers first." isCompact>
-        <Button label="Add a child" icon="add" onPress={() => navigation.navigate('Settings')} />
+        <Button label="Add a child" icon="add" onPress={() => navigation.navigate('ChildForm', {})} />
       </EmptyState>
     );
   }

@@ -24,7 +24,7 @@ function EmptyInbox({ isChildminder }: { isChildminder: boolean }) {
     <Screen header={<ScreenHeader title="Messages" />}>
       {isChildminder ? (
         <EmptyState title="No conversations yet" message="Each child you add gets a private chat with their family.">
-          <Button label="Add a child" icon="add" size="large" onPress={() => navigation.navigate('Settings')} />
+          <Button label="Add a child" icon="add" size="large" onPress={() => navigation.navigate('ChildForm', {})} />
         </EmptyState>
       ) : (
         <EmptyState title="No conversations yet" message="Ask your childminder to add you to your child’s record." />

@@ -9,6 +9,7 @@ import { buildThreadRows, type ThreadRow } from '@/domain/message/thread';
 import { useToday } from '@/hooks/useNow';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { InviteFamilyButton } from '@/screens/invitations/InviteFamilyButton';
 import { spacing } from '@/styles/tokens';
 import type { Id } from '@/types/api';
 
@@ -55,11 +56,21 @@ export function ThreadView({ childId }: { childId: Id }) {
     <View style={styles.fill}>
       {rows.length === 0 ? (
         <ScrollView contentContainerStyle={styles.empty}>
-          <EmptyState
-            title="No messages yet"
-            message={`Say hello, or share something about ${thread.child.firstName}’s day.`}
-            isCompact
-          />
+          {thread.recipients.length > 0 ? (
+            <EmptyState
+              title="No messages yet"
+              message={`Say hello, or share something about ${thread.child.firstName}’s day.`}
+              isCompact
+            />
+          ) : (
+            <EmptyState
+              title={`${thread.child.firstName}’s family hasn’t joined yet`}
+              message="Invite them, and you can chat here."
+              isCompact
+            >
+              <InviteFamilyButton child={thread.child} label="Invite the family" />
+            </EmptyState>
+          )}
         </ScrollView>
       ) : (
         <>

@@ -3,26 +3,28 @@ import { useCallback, useState } from 'react';
 
 import { showActionMenu } from '@/components/overlay/actionMenu';
 import { showToast } from '@/components/overlay/toast';
-import { saveDraftText, sendMessage } from '@/database/commands/messages';
-import { getDraftText } from '@/database/queries/messages';
+import { saveDraftPhoto, saveDraftText, sendMessage } from '@/database/commands/messages';
+import { getDraft } from '@/database/queries/messages';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { usePhotoPicker } from '@/screens/photos/usePhotoPicker';
 import type { ImageSource } from '@/services/device/adapters';
-import type { Id, ParentChild } from '@/types/api';
+import { runResumablePick } from '@/services/photos/interruptedPick';
+import type { ParentChild } from '@/types/api';
 
 import { useMessageOrigin } from './useMessageOrigin';
 
 export function useComposer(child: ParentChild, onSent: () => void) {
-  const { database } = useWorkspace();
+  const workspace = useWorkspace();
+  const { database } = workspace;
   const getOrigin = useMessageOrigin();
   const { pick, isPicking, deniedSource } = usePhotoPicker();
-  const [photoId, setPhotoId] = useState<Id | null>(null);
-  const storedText = useLiveQuery(getDraftText, child.id).data;
+  const storedDraft = useLiveQuery(getDraft, child.id).data;
   // A text input needs its value in the same render, so edits are held here as well as stored.
   const [editedText, setEditedText] = useState<string>();
-  const text = editedText ?? storedText ?? '';
+  const text = editedText ?? storedDraft?.text ?? '';
+  const photoId = storedDraft?.photoId ?? null;
 
   // Another screen can show the same thread and change its draft.
   useFocusEffect(useCallback(() => () => setEditedText(undefined), []));
@@ -33,10 +35,15 @@ export function useComposer(child: ParentChild, onSent: () => void) {
     database.write((writer) => saveDraftText(writer, child.id, nextText)).catch(() => undefined);
   }
 
-  async function pickPhoto(source: ImageSource) {
-    const [pickedId] = await pick(source, 1);
-    setPhotoId((currentId) => pickedId ?? currentId);
-  }
+  const addPhoto = useAsyncAction(async (source: ImageSource) => {
+    const pendingPick = { ownerEntity: 'message' as const, recordIds: [child.id], ownerId: child.id, maxCount: 1 };
+    const [pickedId] = await runResumablePick(workspace, pendingPick, () => pick(source, pendingPick.maxCount));
+    if (pickedId) {
+      await database.write((writer) => saveDraftPhoto(writer, child.id, pickedId));
+    }
+  });
+
+  const removePhoto = useAsyncAction(() => database.write((writer) => saveDraftPhoto(writer, child.id, null)));
 
   function choosePhoto() {
     if (!child.photoConsent) {
@@ -46,8 +53,8 @@ export function useComposer(child: ParentChild, onSent: () => void) {
     showActionMenu({
       title: 'Add a photo',
       actions: [
-        { label: 'Take a photo', icon: 'camera', onPress: () => pickPhoto('camera') },
-        { label: 'Choose from library', icon: 'images', tone: 'purple', onPress: () => pickPhoto('library') },
+        { label: 'Take a photo', icon: 'camera', onPress: () => addPhoto.run('camera') },
+        { label: 'Choose from library', icon: 'images', tone: 'purple', onPress: () => addPhoto.run('library') },
       ],
     });
   }
@@ -56,7 +63,6 @@ export function useComposer(child: ParentChild, onSent: () => void) {
     async () => {
       await database.write((writer) => sendMessage(writer, child.id, { text, photoId }, getOrigin()));
       setEditedText('');
-      setPhotoId(null);
       onSent();
     },
     { errorDisplay: 'inline' },
@@ -67,7 +73,7 @@ export function useComposer(child: ParentChild, onSent: () => void) {
     setText,
     photoId,
     choosePhoto,
-    removePhoto: () => setPhotoId(null),
+    removePhoto: removePhoto.run,
     isPicking,
     deniedSource,
     canSend: !isPicking && (text.trim() !== '' || photoId !== null),

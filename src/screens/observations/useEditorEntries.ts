@@ -46,6 +46,7 @@ export function useEditorEntries({ mode, form, writeDraft }: ObservationEditorSt
     setPickingObservationId(observationId);
     const maxCount = MAX_PHOTO_COUNT - photoIds.length;
     const pendingPick = {
+      ownerEntity: 'observation' as const,
       recordIds: getEntries().map((entry) => entry.observationId),
       ownerId: observationId,
       maxCount,

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { showToast } from '@/components/overlay/toast';
+import { saveDraftPhoto } from '@/database/commands/messages';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { getErrorMessage } from '@/services/api/errorMessages';
@@ -11,14 +12,17 @@ export function useInterruptedEditorRecovery(): void {
   const navigation = useAppNavigation();
 
   useEffect(() => {
-    recoverInterruptedPick(workspace).then(
-      (pick) => {
-        if (pick) {
-          const recoveredPhotos = { observationId: pick.ownerId, photoIds: pick.photoIds };
-          navigation.navigate('ObservationEditor', { observationIds: pick.recordIds, recoveredPhotos });
-        }
-      },
-      (error: unknown) => showToast({ message: getErrorMessage(error), isError: true }),
-    );
+    async function reopenEditor() {
+      const pick = await recoverInterruptedPick(workspace);
+      if (pick?.ownerEntity === 'message') {
+        await workspace.database.write((writer) => saveDraftPhoto(writer, pick.ownerId, pick.photoIds[0] ?? null));
+        navigation.navigate('Thread', { childId: pick.ownerId });
+      } else if (pick) {
+        const recoveredPhotos = { observationId: pick.ownerId, photoIds: pick.photoIds };
+        navigation.navigate('ObservationEditor', { observationIds: pick.recordIds, recoveredPhotos });
+      }
+    }
+
+    reopenEditor().catch((error: unknown) => showToast({ message: getErrorMessage(error), isError: true }));
   }, [workspace, navigation]);
 }

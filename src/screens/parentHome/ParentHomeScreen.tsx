@@ -15,6 +15,7 @@ import { useToday } from '@/hooks/useNow';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { useUnreadCounts } from '@/screens/messages/useUnreadCounts';
 import { LatestObservations } from '@/screens/observations/LatestObservations';
+import { useInterruptedEditorRecovery } from '@/screens/observations/useInterruptedEditorRecovery';
 import { spacing } from '@/styles/tokens';
 
 import { ChildDayCard } from './ChildDayCard';
@@ -55,6 +56,7 @@ function ParentHomeContent() {
 export function ParentHomeScreen() {
   const { membership } = useWorkspace();
   const settingName = useLiveQuery(getParentSetting).data?.name ?? membership.settingName;
+  useInterruptedEditorRecovery();
   return (
     <Screen header={<ScreenHeader eyebrow={settingName} title={`Hello, ${getFirstName(membership.displayName)}`} />}>
       <ParentHomeContent />

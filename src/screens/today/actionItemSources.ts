@@ -1,6 +1,7 @@
 import { listMissingCheckOutItems } from '@/screens/attendance/missingCheckOutItems';
+import { listUnreadMessageItems } from '@/screens/messages/unreadMessageItems';
 
 import type { ActionItemSource } from './actionItem';
 
 /** The sources of "Needs you", most urgent first. */
-export const ACTION_ITEM_SOURCES: readonly ActionItemSource[] = [listMissingCheckOutItems];
+export const ACTION_ITEM_SOURCES: readonly ActionItemSource[] = [listMissingCheckOutItems, listUnreadMessageItems];

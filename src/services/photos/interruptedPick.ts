@@ -1,10 +1,11 @@
-import type { Id } from '@/types/api';
+import type { Id, PhotoOwnerEntity } from '@/types/api';
 import type { Workspace } from '../session/Workspace';
 import { importImages } from './pickPhotos';
 
 /** What the editor needs in order to resume if Android destroys the app while the camera is open. */
 export interface PendingPick {
-  /** The records that were open in the editor. */
+  ownerEntity: PhotoOwnerEntity;
+  /** The records that were open in the editor. For a message, which has no id yet, the thread's child. */
   recordIds: Id[];
   /** The one of recordIds that receives the photos. */
   ownerId: Id;
