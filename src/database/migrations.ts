@@ -1,3 +1,4 @@
+import { CREATE_INVOICE_INDEXES } from './invoiceIndexes';
 import { CREATE_MESSAGE_TABLES } from './messageTables';
 import { CREATE_PAYMENT_INDEXES } from './paymentIndexes';
 import { runInTransaction, type SqlConnection } from './sqlConnection';
@@ -71,6 +72,7 @@ const INDEX_OPEN_ATTENDANCE = `
 export const MIGRATIONS: readonly string[] = [
   CREATE_SYNC_TABLES,
   INDEX_OPEN_ATTENDANCE,
+  CREATE_INVOICE_INDEXES,
   CREATE_PHOTO_TABLES,
   INDEX_OBSERVATION_FEEDBACK,
   CREATE_PAYMENT_INDEXES,

@@ -1,6 +1,9 @@
 import { ChildDetailScreen } from '@/screens/children/ChildDetailScreen';
 import { ChildrenScreen } from '@/screens/children/ChildrenScreen';
 import { ChildFormScreen } from '@/screens/children/form/ChildFormScreen';
+import { InvoiceBuilderScreen } from '@/screens/invoices/InvoiceBuilderScreen';
+import { InvoiceDetailScreen } from '@/screens/invoices/InvoiceDetailScreen';
+import { InvoicesScreen } from '@/screens/invoices/InvoicesScreen';
 import { InboxScreen } from '@/screens/messages/InboxScreen';
 import { ThreadScreen } from '@/screens/messages/ThreadScreen';
 import { useTotalUnreadCount } from '@/screens/messages/useUnreadCounts';
@@ -16,6 +19,7 @@ export const CHILDMINDER_TABS = {
   Today: { icon: 'sunny', component: TodayScreen },
   Children: { icon: 'people', component: ChildrenScreen },
   Messages: { icon: 'chatbubbles', component: InboxScreen, useBadgeCount: useTotalUnreadCount },
+  Invoices: { icon: 'receipt', component: InvoicesScreen },
   Settings: { icon: 'settings', component: SettingsScreen, isSecondary: true, isPinnedToEnd: true },
 } as const;
 
@@ -23,6 +27,8 @@ export const CHILDMINDER_TABS = {
 export const CHILDMINDER_SCREENS = {
   ChildDetail: ChildDetailScreen,
   ChildForm: ChildFormScreen,
+  InvoiceBuilder: InvoiceBuilderScreen,
+  InvoiceDetail: InvoiceDetailScreen,
   Observation: ObservationScreen,
   ObservationEditor: ObservationEditorScreen,
   RefusedChanges: RefusedChangesScreen,

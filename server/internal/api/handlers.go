@@ -6,6 +6,7 @@ import (
 	"wellies/server/internal/entity"
 	"wellies/server/internal/export"
 	"wellies/server/internal/invitation"
+	"wellies/server/internal/invoice"
 	"wellies/server/internal/photo"
 )
 
@@ -17,4 +18,5 @@ type Handlers struct {
 	Accounts    *account.Service
 	Exporter    *export.Exporter
 	Invitations *invitation.Service
+	Invoices    *invoice.Service
 }

@@ -18,6 +18,7 @@ var features = []func(a *App, handlers *api.Handlers){
 	registerChildren,
 	registerPhotos,
 	registerObservations,
+	registerInvoices,
 	registerInvitations,
 	registerMessages,
 }

@@ -33,6 +33,7 @@ const ENTITY_PRESENTERS: { [Entity in EntityName]: EntityPresenter<RecordCatalog
     label: 'Invoice',
     getDetail: (invoice) =>
       `${formatDateRange({ start: invoice.periodStart, end: invoice.periodEnd })}, ${formatPence(invoice.totalPence)}`,
+    openEditor: (navigation, invoice) => navigation.navigate('InvoiceBuilder', { invoiceId: invoice.id }),
   },
   payment: { label: 'Payment', getDetail: (payment) => formatPence(payment.amountPence) },
   observation: {

@@ -10,6 +10,4 @@ output-options:
   skip-prune: true
   name-normalizer: ToCamelCaseWithInitialisms
   exclude-tags:
-    - invoices
-
     - payments

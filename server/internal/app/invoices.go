@@ -1,0 +1,11 @@
+package app
+
+import (
+	"wellies/server/internal/api"
+	"wellies/server/internal/invoice"
+)
+
+func registerInvoices(a *App, handlers *api.Handlers) {
+	a.Store.Register(invoice.Definition)
+	handlers.Invoices = invoice.NewService(a.Store, a.Mailer)
+}

@@ -1,0 +1,118 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/layout/Stack';
+import { SkeletonList } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { toManualLineValues, type ManualLineValues } from '@/domain/invoice/manualLine';
+import { formatPenceAsDecimal } from '@/domain/money/pence';
+import { colors, sizes } from '@/styles/tokens';
+import type { InvoiceLine, Pence } from '@/types/api';
+import { InvoiceLineList } from './InvoiceLineList';
+import { ManualLineDialog } from './ManualLineDialog';
+import type { InvoiceDraftState } from './useInvoiceDraft';
+
+interface LineEditor {
+  /** Null for a new line. */
+  line: InvoiceLine | null;
+  initialValues: ManualLineValues;
+}
+
+/** Maps the label of each "add" button to the values that its form starts with. */
+function getLineTemplates(ratePence: Pence): Record<string, ManualLineValues> {
+  const item = { unit: 'items', quantity: '1', unitPrice: '' } as const;
+  const hours = { unit: 'hours', quantity: '', unitPrice: formatPenceAsDecimal(ratePence) } as const;
+  return {
+    Meals: { ...item, category: 'food', label: 'Meals' },
+    Trip: { ...item, category: 'activities', label: 'Trip' },
+    'Funded hours': { ...hours, category: 'deduction', label: 'Funded hours' },
+    Other: { ...item, category: 'other', label: '' },
+  };
+}
+
+function DraftLines({ state, onEdit }: { state: InvoiceDraftState; onEdit: (line: InvoiceLine) => void }) {
+  const { childId, draft, periodErrors, recordsQuery } = state;
+
+  function renderAction(line: InvoiceLine) {
+    if (line.source === 'manual') {
+      const label = `Edit ${line.label}`;
+      return <IconButton icon="create-outline" label={label} color={colors.primary} onPress={() => onEdit(line)} />;
+    }
+    if (line.category === 'lateFee') {
+      const label = `Remove ${line.label}`;
+      return (
+        <IconButton icon="close" label={label} color={colors.textMuted} onPress={() => state.waiveLateFee(line)} />
+      );
+    }
+    return <View style={styles.actionSpacer} />;
+  }
+
+  if (childId === null) {
+    return <EmptyState isCompact title="Who is this invoice for?" message="Choose a child to fill in their hours." />;
+  }
+  if (periodErrors) {
+    return <EmptyState isCompact title="Check the dates" message="The lines come back once both dates are right." />;
+  }
+  if (!draft) {
+    return recordsQuery.error ? <ErrorState onRetry={recordsQuery.retry} /> : <SkeletonList />;
+  }
+  const { lines } = draft.fields;
+  if (lines.length === 0) {
+    return <EmptyState isCompact title="No visits to invoice" message="Choose other dates, or add a line yourself." />;
+  }
+  const hasActions = lines.some((line) => line.source === 'manual' || line.category === 'lateFee');
+  return <InvoiceLineList lines={lines} renderAction={hasActions ? renderAction : undefined} />;
+}
+
+export function DraftLinesCard({ state, ratePence }: { state: InvoiceDraftState; ratePence: Pence }) {
+  const [editor, setEditor] = useState<LineEditor | null>(null);
+  const editedLine = editor?.line ?? null;
+
+  return (
+    <Card
+      title="Lines"
+      action={
+        <Text variant="caption" color={colors.textMuted}>
+          Filled in from the register
+        </Text>
+      }
+      style={styles.fill}
+    >
+      <View style={styles.fill}>
+        <DraftLines state={state} onEdit={(line) => setEditor({ line, initialValues: toManualLineValues(line) })} />
+      </View>
+      <Row isWrapping>
+        {Object.entries(getLineTemplates(ratePence)).map(([label, initialValues]) => (
+          <Button
+            key={label}
+            label={label}
+            aria-label={`Add ${label.toLowerCase()}`}
+            icon="add"
+            variant="dashed"
+            isDisabled={!state.draft}
+            onPress={() => setEditor({ line: null, initialValues })}
+            style={styles.addButton}
+          />
+        ))}
+      </Row>
+      {editor && (
+        <ManualLineDialog
+          initialValues={editor.initialValues}
+          onSave={(line) => state.saveManualLine(editedLine, line)}
+          onRemove={editedLine ? () => state.removeManualLine(editedLine) : undefined}
+          onClose={() => setEditor(null)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  actionSpacer: { width: sizes.touchTarget },
+  addButton: { flexBasis: 154, flexGrow: 1 },
+  fill: { flexGrow: 1 },
+});

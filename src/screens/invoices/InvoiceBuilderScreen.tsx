@@ -1,0 +1,44 @@
+import { ErrorState } from '@/components/ErrorState';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { SkeletonList } from '@/components/Skeleton';
+import { listBillableChildren } from '@/database/queries/billing';
+import { findInvoice } from '@/database/queries/invoices';
+import { getSetting } from '@/database/queries/setting';
+import type { RecordReader } from '@/database/RecordReader';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useSyncState } from '@/hooks/useSyncState';
+import type { ScreenProps } from '@/navigation/routes';
+import { HistoryGate } from '@/screens/sync/syncGates';
+import type { Id } from '@/types/api';
+import { InvoiceBuilder } from './InvoiceBuilder';
+
+async function loadBuilder(reader: RecordReader, invoiceId: Id | null, childId: Id | null) {
+  const savedInvoice = await findInvoice(reader, invoiceId);
+  const billableChildren = await listBillableChildren(reader, savedInvoice?.childId ?? childId);
+  return { savedInvoice, billableChildren, setting: await getSetting(reader) };
+}
+
+/** Edits the draft invoiceId, or starts an invoice for childId. */
+export function InvoiceBuilderScreen({ route }: ScreenProps<{ invoiceId?: Id; childId?: Id }>) {
+  const { invoiceId = null, childId = null } = route.params;
+  const navigation = useAppNavigation();
+  const hasHistory = useSyncState((state) => state.hasHistory);
+  const { data, error, retry } = useLiveQuery(loadBuilder, invoiceId, childId);
+
+  if (data && hasHistory) {
+    const [firstChild, secondChild] = data.billableChildren;
+    const onlyChildId = firstChild && !secondChild ? firstChild.child.id : null;
+    return <InvoiceBuilder {...data} initialChildId={childId ?? onlyChildId} />;
+  }
+  return (
+    <Screen
+      header={
+        <ScreenHeader eyebrow="Invoices" title={invoiceId ? 'Edit draft' : 'New invoice'} onBack={navigation.goBack} />
+      }
+    >
+      <HistoryGate>{error ? <ErrorState onRetry={retry} /> : <SkeletonList />}</HistoryGate>
+    </Screen>
+  );
+}

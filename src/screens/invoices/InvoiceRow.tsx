@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { cardStyles } from '@/components/Card';
+import { Column, Row } from '@/components/layout/Stack';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { getDisplayStatus } from '@/domain/invoice/invoiceStatus';
+import { formatPence } from '@/domain/money/pence';
+import { formatDateRange } from '@/domain/time/formatDate';
+import { colors, radii, spacing } from '@/styles/tokens';
+import type { Invoice, LocalDate } from '@/types/api';
+import { InvoiceStatusChip, STATUS_CHIPS } from './InvoiceStatusChip';
+
+export function formatInvoicePeriod({ periodStart, periodEnd }: Invoice): string {
+  return formatDateRange({ start: periodStart, end: periodEnd });
+}
+
+interface InvoiceRowProps {
+  invoice: Invoice;
+  title: string;
+  subtitle: string;
+  today: LocalDate;
+  leading?: ReactNode;
+  /** Defined in the list pane of a SplitView. Elsewhere the row is a card. */
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+export function InvoiceRow({ invoice, title, subtitle, today, leading, isSelected, onPress }: InvoiceRowProps) {
+  const total = formatPence(invoice.totalPence);
+  const statusLabel = STATUS_CHIPS[getDisplayStatus(invoice, today)].label;
+
+  return (
+    <Touchable
+      aria-label={`${title}, ${subtitle}, ${total}, ${statusLabel}`}
+      onPress={onPress}
+      style={[isSelected === undefined ? cardStyles.card : styles.paneRow, isSelected && styles.selected]}
+    >
+      <Row gap="md">
+        {leading}
+        <Column gap="xs" style={styles.fill}>
+          <Row>
+            <Text variant="label" numberOfLines={1} style={styles.fill}>
+              {title}
+            </Text>
+            <Text variant="label" style={invoice.status === 'void' && styles.voidTotal}>
+              {total}
+            </Text>
+          </Row>
+          <Row>
+            <View style={styles.fill}>
+              <Text variant="caption" color={colors.textMuted} numberOfLines={2}>
+                {subtitle}
+              </Text>
+            </View>
+            <InvoiceStatusChip invoice={invoice} today={today} />
+          </Row>
+        </Column>
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  paneRow: { borderRadius: radii.tile, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  selected: { backgroundColor: colors.primarySoft },
+  voidTotal: { color: colors.textMuted, textDecorationLine: 'line-through' },
+});

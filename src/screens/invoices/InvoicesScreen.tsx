@@ -1,0 +1,138 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { ChoiceChips } from '@/components/ChoiceChips';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { PagedList } from '@/components/layout/PagedList';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { SplitView } from '@/components/layout/SplitView';
+import { Column } from '@/components/layout/Stack';
+import type { Option } from '@/components/option';
+import { SearchField } from '@/components/SearchField';
+import { listInvoices, type InvoiceStatusFilter, type NamedInvoice } from '@/database/queries/invoices';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLayout } from '@/hooks/useLayout';
+import { useToday } from '@/hooks/useNow';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { spacing } from '@/styles/tokens';
+import type { Id } from '@/types/api';
+import { InvoicePane } from './InvoiceDetailScreen';
+import { formatInvoicePeriod, InvoiceRow } from './InvoiceRow';
+import { InvoiceTotalsRow } from './InvoiceTotalsRow';
+
+const STATUS_OPTIONS: Option<InvoiceStatusFilter>[] = [
+  { value: 'all', label: 'All' },
+  { value: 'draft', label: 'Draft' },
+  { value: 'sent', label: 'Sent' },
+  { value: 'overdue', label: 'Overdue' },
+  { value: 'paid', label: 'Paid' },
+  { value: 'void', label: 'Void' },
+];
+
+export function InvoicesScreen() {
+  const navigation = useAppNavigation();
+  const { hasTwoPanes } = useLayout();
+  const today = useToday();
+  const [status, setStatus] = useState<InvoiceStatusFilter>('all');
+  const [searchText, setSearchText] = useState('');
+  const [pressedId, setPressedId] = useState<Id | null>(null);
+  const { latestData: invoices, error, retry, loadMore } = usePagedQuery(listInvoices, { status, searchText, today });
+
+  const selectedId = (invoices?.find(({ id }) => id === pressedId) ?? invoices?.[0])?.id;
+  const isFiltered = status !== 'all' || searchText.trim() !== '';
+  const hasNoInvoices = invoices?.length === 0 && !isFiltered;
+
+  function clearFilters() {
+    setStatus('all');
+    setSearchText('');
+  }
+
+  /** The new invoice will be the first row, which is selected when no other is. */
+  function startInvoice() {
+    clearFilters();
+    setPressedId(null);
+    navigation.navigate('InvoiceBuilder', {});
+  }
+
+  function renderRow(invoice: NamedInvoice) {
+    const number = invoice.number ?? 'No number yet';
+    return (
+      <InvoiceRow
+        invoice={invoice}
+        title={invoice.childName}
+        subtitle={hasTwoPanes ? number : `${number} · ${formatInvoicePeriod(invoice)}`}
+        today={today}
+        leading={<Avatar id={invoice.childId} name={invoice.childName} size={40} />}
+        isSelected={hasTwoPanes ? invoice.id === selectedId : undefined}
+        onPress={() =>
+          hasTwoPanes ? setPressedId(invoice.id) : navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })
+        }
+      />
+    );
+  }
+
+  if (hasNoInvoices) {
+    return (
+      <Screen header={<ScreenHeader title="Invoices" />}>
+        <EmptyState title="No invoices yet" message="Choose a child, and the hours fill in from your register.">
+          <Button label="New invoice" icon="add" size="large" onPress={startInvoice} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const filters = (
+    <Column gap="sm">
+      {!hasTwoPanes && <InvoiceTotalsRow onSelect={setStatus} />}
+      <SearchField
+        label="Search invoices"
+        placeholder="Name or number"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <ChoiceChips label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+    </Column>
+  );
+  const noMatches = (
+    <EmptyState isCompact title="No invoices match">
+      <Button label="Show all" variant="soft" onPress={clearFilters} />
+    </EmptyState>
+  );
+
+  return (
+    <SplitView
+      list={
+        <Screen
+          variant="fixed"
+          header={<ScreenHeader title="Invoices" />}
+          footer={<Button label="New invoice" icon="add" onPress={startInvoice} />}
+        >
+          <PagedList
+            items={error ? [] : invoices}
+            getKey={(invoice) => invoice.id}
+            renderItem={renderRow}
+            extraData={selectedId}
+            onEndReached={loadMore}
+            header={filters}
+            emptyState={error ? <ErrorState onRetry={retry} /> : noMatches}
+          />
+        </Screen>
+      }
+      detail={
+        <>
+          <View style={styles.totals}>
+            <InvoiceTotalsRow onSelect={setStatus} />
+          </View>
+          {selectedId && <InvoicePane key={selectedId} invoiceId={selectedId} />}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { paddingHorizontal: spacing.xl, paddingTop: spacing.xl },
+});

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { requestConfirmation } from '@/components/overlay/confirmation';
+import { showToast } from '@/components/overlay/toast';
+import { saveDraft } from '@/database/commands/invoices';
+import { getOutboxSummary } from '@/database/outbox/outboxSummary';
+import type { DraftFields } from '@/domain/billing/buildDraft';
+import { formatRecipientNames } from '@/domain/invoice/invoiceEvents';
+import { UserFacingError } from '@/domain/UserFacingError';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import { sendInvoice } from '@/services/api/invoiceApi';
+import type { Workspace } from '@/services/session/Workspace';
+import type { Guardian, Id } from '@/types/api';
+import type { InvoiceDraftState } from './useInvoiceDraft';
+
+function confirmSendWithoutRecipients(): Promise<boolean> {
+  return requestConfirmation({
+    title: 'Send without an email?',
+    message: 'Nobody receives this child’s invoices. It will be marked as sent, and you can share the PDF yourself.',
+    confirmLabel: 'Mark as sent',
+  });
+}
+
+/** If the server refused the latest edit, it would send its own older copy of the draft. */
+async function requireAcceptedDraft({ database }: Workspace, invoiceId: Id): Promise<void> {
+  const { recordStates } = await database.read(getOutboxSummary);
+  if (recordStates.get(invoiceId) === 'refused') {
+    throw new UserFacingError(
+      'This draft couldn’t be saved online, so it wasn’t sent. Review the change, then try again.',
+    );
+  }
+}
+
+/** Saves or sends the draft and leaves the builder. A failed send keeps the draft, and a retry reuses it. */
+export function useDraftSubmission(initialInvoiceId: Id | null, { isDirty, markSaved }: InvoiceDraftState) {
+  const workspace = useWorkspace();
+  const navigation = useAppNavigation();
+  const { allowRemoval } = useUnsavedChangesGuard(isDirty);
+  const [invoiceId, setInvoiceId] = useState(initialInvoiceId);
+
+  async function storeDraft(fields: DraftFields): Promise<Id> {
+    const { id } = await workspace.database.write((writer) => saveDraft(writer, invoiceId, fields));
+    setInvoiceId(id);
+    markSaved();
+    return id;
+  }
+
+  const saveAction = useAsyncAction(async (fields: DraftFields) => {
+    await storeDraft(fields);
+    showToast({ message: 'Draft saved' });
+    allowRemoval();
+    navigation.goBack();
+  });
+
+  const sendAction = useAsyncAction(
+    async (fields: DraftFields, recipients: Guardian[]) => {
+      if (fields.lines.length === 0) {
+        throw new UserFacingError('Add at least one line before sending.');
+      }
+      if (recipients.length === 0 && !(await confirmSendWithoutRecipients())) {
+        return;
+      }
+      const id = await storeDraft(fields);
+      await workspace.runOnline(async (api) => {
+        await requireAcceptedDraft(workspace, id);
+        return sendInvoice(api, id);
+      });
+      allowRemoval();
+      if (recipients.length === 0) {
+        navigation.replace('InvoiceDetail', { invoiceId: id });
+        return;
+      }
+      showToast({ message: `Invoice sent to ${formatRecipientNames(recipients.map(({ name }) => name))}` });
+      navigation.goBack();
+    },
+    { errorDisplay: 'inline' },
+  );
+
+  return { invoiceId, saveAction, sendAction };
+}
