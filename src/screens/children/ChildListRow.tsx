@@ -10,12 +10,12 @@ import { ChildAvatar } from './ChildAvatar';
 interface ChildListRowProps {
   child: Child;
   today: LocalDate;
-  unreadCount: number;
+  unreadCount?: number;
   isSelected?: boolean;
   onPress: () => void;
 }
 
-export function ChildListRow({ child, today, unreadCount, isSelected, onPress }: ChildListRowProps) {
+export function ChildListRow({ child, today, unreadCount = 0, isSelected, onPress }: ChildListRowProps) {
   const title = getChildName(child);
   const subtitle = `${formatAge(child.dob, today)} · ${child.archived ? 'Archived' : formatBookedDays(child.bookings)}`;
   const hasUnread = unreadCount > 0;

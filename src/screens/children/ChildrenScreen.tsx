@@ -31,7 +31,7 @@ export function ChildrenScreen() {
   const openForm = () => navigation.navigate('ChildForm', {});
 
   function renderChild(child: Child) {
-    const rowProps = { child, today, unreadCount: unreadCounts[child.id] ?? 0 };
+    const rowProps = { child, today, unreadCount: unreadCounts[child.id] };
     return hasTwoPanes ? (
       <ChildListRow
         {...rowProps}
