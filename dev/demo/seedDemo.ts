@@ -6,6 +6,7 @@ import { seedAttendance } from './attendance';
 import type { Demo } from './Demo';
 import { seedFamilies } from './families';
 import { seedMessages } from './messages';
+import { seedObservations } from './observations';
 import { seedParents } from './parents';
 
 const SETTING_DETAILS = {
@@ -27,5 +28,6 @@ export async function seedDemo(api: ApiClient, inbox: Inbox, emailDomain: string
   const demo = { now, today, childminder, children, guardians, parents, attendance, inbox };
 
   await seedMessages(demo);
+  await seedObservations(demo);
   return demo;
 }

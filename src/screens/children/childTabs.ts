@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import { AttendanceTab } from '@/screens/attendance/AttendanceTab';
 import { ChildMessagesTab } from '@/screens/messages/ChildMessagesTab';
+import { ChildObservationsTab } from '@/screens/observations/ChildObservationsTab';
 import type { Child } from '@/types/api';
 
 import { ProfileTab } from './ProfileTab';
@@ -12,6 +13,7 @@ export type ChildTab = ComponentType<{ child: Child }>;
 /** Maps each tab's label to its ChildTab. Tabs are displayed in key order. */
 export const CHILD_TABS = {
   Attendance: AttendanceTab,
+  Observations: ChildObservationsTab,
   Messages: ChildMessagesTab,
   Profile: ProfileTab,
 };

@@ -9,6 +9,12 @@ import { spacing } from '@/styles/tokens';
 export function TodayActionTiles() {
   const navigation = useAppNavigation();
   const tiles: ComponentProps<typeof ActionTile>[] = [
+    {
+      label: 'Observation',
+      icon: 'camera',
+      color: 'pink',
+      onPress: () => navigation.navigate('ObservationEditor', {}),
+    },
     { label: 'Add a child', icon: 'person-add', color: 'yellow', onPress: () => navigation.navigate('ChildForm', {}) },
   ];
 

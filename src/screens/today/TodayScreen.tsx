@@ -15,6 +15,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { useInterruptedEditorRecovery } from '@/screens/observations/useInterruptedEditorRecovery';
 import type { LocalDate } from '@/types/api';
 
 import { ActionItemList } from './ActionItemList';
@@ -72,6 +73,7 @@ export function TodayScreen() {
   const { membership } = useWorkspace();
   const today = useToday();
   const { latestData: register, error, retry } = useLiveQuery(getRegister, today);
+  useInterruptedEditorRecovery();
 
   if (!register) {
     return (

@@ -60,6 +60,12 @@ export function useRegisterActions() {
           tone: 'purple',
           onPress: () => navigation.navigate('ChildDetail', { childId: child.id, tab: 'Profile' }),
         },
+        {
+          label: 'Write an observation',
+          icon: 'camera',
+          tone: 'pink',
+          onPress: () => navigation.navigate('ObservationEditor', { childId: child.id }),
+        },
         ...editActions,
         ...callActions,
       ],

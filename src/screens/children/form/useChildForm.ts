@@ -20,6 +20,7 @@ import { useToday } from '@/hooks/useNow';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { useTermsOffer } from '@/screens/attendance/useTermsOffer';
+import { useDeleteChildPhotos } from '@/screens/photos/useDeleteChildPhotos';
 import type { Child } from '@/types/api';
 
 export function useChildForm(stored: StoredChild | null) {
@@ -34,11 +35,15 @@ export function useChildForm(stored: StoredChild | null) {
   });
   const { allowRemoval } = useUnsavedChangesGuard(formState.isDirty);
   const { offerTermsChange, termsDialog } = useTermsOffer();
+  const photoDeletion = useDeleteChildPhotos();
 
   const saving = useAsyncAction(async (values: ChildFormOutput) => {
     const child = await database.write((writer: RecordWriter) => saveChild(writer, values, loaded));
     allowRemoval();
     showToast({ message: loaded ? `${child.firstName}’s details saved` : `${child.firstName} added` });
+    if (loaded?.child.photoConsent && !child.photoConsent) {
+      await photoDeletion.run(child);
+    }
     if (loaded) {
       await offerTermsChange(getChildTermsChange(loaded.child, child));
     }
