@@ -1,10 +1,12 @@
 import type { ComponentType } from 'react';
 import type { RecordChange } from '@/database/outbox/refusedChanges';
 import type { EntityName } from '@/database/RecordReader';
+import { getChildName } from '@/domain/child/childName';
 import { formatPence } from '@/domain/money/pence';
 import { formatDateRange } from '@/domain/time/formatDate';
 import { toLocalTime } from '@/domain/time/londonTime';
 import type { useAppNavigation } from '@/hooks/useAppNavigation';
+import { DuplicateVisitResolution } from '@/screens/attendance/DuplicateVisitResolution';
 import type { ErrorBody, RecordCatalog } from '@/types/api';
 
 /** How the refused-changes screen shows one entity and lets the user correct it. */
@@ -20,13 +22,26 @@ interface EntityPresenter<Fields> {
 
 const ENTITY_PRESENTERS: { [Entity in EntityName]: EntityPresenter<RecordCatalog[Entity]> } = {
   setting: { label: 'Your setting', openEditor: (navigation) => navigation.navigate('Settings') },
-  child: { label: 'Child', getDetail: (child) => `${child.firstName} ${child.lastName}` },
-  guardian: { label: 'Parent or carer', getDetail: (guardian) => `${guardian.name}, ${guardian.email}` },
-  guardianLink: { label: 'Link to a parent or carer' },
+  child: {
+    label: 'Child',
+    getDetail: getChildName,
+    openEditor: (navigation, { id }) => navigation.navigate('ChildForm', { childId: id }),
+  },
+  guardian: {
+    label: 'Parent or carer',
+    getDetail: (guardian) => `${guardian.name}, ${guardian.email}`,
+    openEditor: (navigation) => navigation.navigate('Children'),
+  },
+  guardianLink: {
+    label: 'Link to a parent or carer',
+    openEditor: (navigation, { childId }) => navigation.navigate('ChildForm', { childId }),
+  },
   attendance: {
     label: 'Attendance',
     getDetail: ({ checkIn, checkOut }) =>
       `In ${toLocalTime(checkIn)}${checkOut ? `, out ${toLocalTime(checkOut)}` : ''}`,
+    openEditor: (navigation, { childId }) => navigation.navigate('ChildDetail', { childId, tab: 'Attendance' }),
+    Resolution: DuplicateVisitResolution,
   },
   auditEntry: { label: 'Audit log entry' },
   invoice: {

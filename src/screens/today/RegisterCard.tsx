@@ -36,9 +36,12 @@ export function RegisterCard({ entry, today, onPress, onOpenMenu }: RegisterCard
   const { isPhone } = useLayout();
   const { child, bookings, records, status } = entry;
   const name = (
-    <Text variant={isPhone ? 'bodyStrong' : 'subheading'} numberOfLines={1} style={styles.name}>
-      {getShortChildName(child)}
-    </Text>
+    <Row style={styles.name}>
+      <Text variant={isPhone ? 'bodyStrong' : 'subheading'} numberOfLines={1} style={styles.name}>
+        {getShortChildName(child)}
+      </Text>
+      <SyncMark recordId={records[records.length - 1]?.id ?? child.id} />
+    </Row>
   );
   const detail = (
     <Text variant={isPhone ? 'caption' : 'bodySmall'} color={colors.textMuted}>
@@ -85,15 +88,13 @@ export function RegisterCard({ entry, today, onPress, onOpenMenu }: RegisterCard
           </>
         )}
       </Touchable>
-      <View style={isPhone ? styles.rowControls : styles.tileControls}>
-        <SyncMark recordId={records[records.length - 1]?.id ?? child.id} />
-        <IconButton
-          icon={isPhone ? 'ellipsis-vertical' : 'ellipsis-horizontal'}
-          label={`More for ${getChildName(child)}`}
-          color={colors.textMuted}
-          onPress={onOpenMenu}
-        />
-      </View>
+      <IconButton
+        icon={isPhone ? 'ellipsis-vertical' : 'ellipsis-horizontal'}
+        label={`More for ${getChildName(child)}`}
+        color={colors.textMuted}
+        onPress={onOpenMenu}
+        style={!isPhone && styles.tileMenuButton}
+      />
     </View>
   );
 }
@@ -113,9 +114,8 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingRight: 0,
   },
-  rowControls: { alignItems: 'center' },
   tileTarget: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   tileText: { flexGrow: 1, gap: 2 },
   tileFooter: { marginRight: sizes.touchTarget - spacing.sm, minHeight: 26 },
-  tileControls: { alignItems: 'center', bottom: spacing.xs, position: 'absolute', right: spacing.xs },
+  tileMenuButton: { bottom: spacing.xs, position: 'absolute', right: spacing.xs },
 });
