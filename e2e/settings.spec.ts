@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { unzipSync } from 'fflate';
 import { createFamily } from '../dev/api/accounts';
 import { buildAttendance } from '../dev/factories/records';
+import { VIEWPORTS } from './support/Device';
 import { expect, test } from './support/fixtures';
 import { openSettingsSection, pressButton } from './support/settingsActions';
 
@@ -28,13 +29,46 @@ test('an invalid rate keeps its text and receives focus', async ({ childminder, 
   const { page } = await openDevice({ account: childminder, size: 'phone' });
   await openSettingsSection(page, 'Rates and terms');
   await pressButton(page, 'Edit standard rates');
+  const rateInput = page.getByRole('textbox', { name: 'Hourly rate' });
 
-  await page.getByLabel('Hourly rate').fill('100.01');
+  await rateInput.fill('100.01');
   await pressButton(page, 'Save');
 
   await expect(page.getByText('Enter an amount from £0.00 to £100.00.')).toBeVisible();
-  await expect(page.getByLabel('Hourly rate')).toHaveValue('100.01');
-  await expect(page.getByLabel('Hourly rate')).toBeFocused();
+  await expect(rateInput).toHaveValue('100.01');
+  await expect(rateInput).toBeFocused();
+});
+
+test('a new rate can be applied to uninvoiced visits', async ({ childminder, openDevice }) => {
+  const { child } = await createFamily(childminder);
+  await childminder.api.create(
+    'attendance',
+    buildAttendance(child, { date: '2027-01-11', start: '08:00', end: '13:05' }),
+  );
+  const { page } = await openDevice({ account: childminder });
+  await openSettingsSection(page, 'Rates and terms');
+
+  await pressButton(page, 'Edit standard rates');
+  await page.getByRole('textbox', { name: 'Hourly rate' }).fill('£6.5');
+  await pressButton(page, 'Save');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^(Apply|Update)/ })
+    .click();
+
+  await expect.poll(() => childminder.api.list('attendance')).toMatchObject([{ ratePence: 650 }]);
+});
+
+test('typed text survives a rotation to one pane', async ({ childminder, openDevice }) => {
+  const { page } = await openDevice({ account: childminder });
+  await openSettingsSection(page, 'Your setting');
+  await pressButton(page, 'Edit setting details');
+  await page.getByLabel('Setting name').fill('Acorn Lodge');
+
+  await page.setViewportSize(VIEWPORTS.portrait);
+  await expect(page.getByText('Address and phone')).toBeHidden();
+
+  await expect(page.getByLabel('Setting name')).toHaveValue('Acorn Lodge');
 });
 
 test('turning reminders off reaches the server', async ({ childminder, openDevice }) => {

@@ -4,14 +4,26 @@ import { colors, spacing } from '@/styles/tokens';
 
 import { Text } from './Text';
 
-export function ValueRow({ label, value }: { label: string; value: string }) {
+interface ValueRowProps {
+  label: string;
+  value: string;
+  /** Displayed, muted, when `value` is empty. */
+  placeholder?: string;
+}
+
+export function ValueRow({ label, value, placeholder }: ValueRowProps) {
   return (
     <View style={styles.row}>
       <Text variant="bodySmall" color={colors.textMuted} style={styles.text}>
         {label}
       </Text>
-      <Text variant="label" align="right" style={styles.text}>
-        {value}
+      <Text
+        variant={value ? 'label' : 'bodySmall'}
+        color={value ? colors.text : colors.textMuted}
+        align="right"
+        style={styles.text}
+      >
+        {value || placeholder}
       </Text>
     </View>
   );

@@ -7,6 +7,7 @@ import { typography } from '@/styles/typography';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { FieldFrame, fieldStyles, type FieldFrameProps } from './FieldFrame';
+import { useImmediateText } from './useImmediateText';
 
 export interface InputProps extends FieldFrameProps, Omit<TextInputProps, 'style'> {
   icon?: IconName;
@@ -33,11 +34,14 @@ export function Input({
   leadingButton,
   trailingButton,
   isCentered,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...textInputProps
 }: InputProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const textProps = useImmediateText(value, onChangeText);
   const isInvalid = Boolean(errorMessage);
 
   return (
@@ -63,6 +67,7 @@ export function Input({
             onBlur?.(event);
           }}
           style={[styles.input, textInputProps.multiline && styles.multiline, isCentered && styles.centered]}
+          {...textProps}
           {...textInputProps}
         />
         {suffix !== undefined && (

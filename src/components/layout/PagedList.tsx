@@ -46,7 +46,7 @@ export function PagedList<Item>({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}
-      ListEmptyComponent={items ? emptyState : <SkeletonList />}
+      ListEmptyComponent={items ? <View style={styles.emptyState}>{emptyState}</View> : <SkeletonList />}
       contentContainerStyle={styles.content}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -60,6 +60,7 @@ export function PagedList<Item>({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.xl },
+  emptyState: { paddingTop: spacing.xl },
   header: { paddingBottom: spacing.lg },
   smallGap: { height: spacing.xs + 2 },
   largeGap: { height: spacing.lg },

@@ -1,8 +1,10 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '@/hooks/useLayout';
 import { colors, sizes, spacing } from '@/styles/tokens';
+
+import { useHasOpenDialog } from '../overlay/dialogStack';
 
 const ListPaneContext = createContext(false);
 
@@ -24,12 +26,20 @@ interface SplitViewProps {
 
 export function SplitView({ list, detail }: SplitViewProps) {
   const { hasTwoPanes } = useLayout();
+  const hasOpenDialog = useHasOpenDialog();
+  const [wasDetailMounted, setWasDetailMounted] = useState(hasTwoPanes);
+  // The detail may own the open dialog, whose typed text must survive a rotation to one pane.
+  const isDetailMounted = hasTwoPanes || (wasDetailMounted && hasOpenDialog);
+  if (isDetailMounted !== wasDetailMounted) {
+    setWasDetailMounted(isDetailMounted);
+  }
+
   return (
     <View style={styles.container}>
       <View style={hasTwoPanes ? styles.listPane : styles.fill}>
         <ListPaneContext value={hasTwoPanes}>{list}</ListPaneContext>
       </View>
-      {hasTwoPanes && <View style={styles.fill}>{detail}</View>}
+      {isDetailMounted && <View style={hasTwoPanes ? styles.fill : styles.hidden}>{detail}</View>}
     </View>
   );
 }
@@ -38,4 +48,5 @@ const styles = StyleSheet.create({
   container: { flex: 1, flexDirection: 'row' },
   listPane: { borderRightColor: colors.border, borderRightWidth: 1, width: sizes.listPane },
   fill: { flex: 1 },
+  hidden: { display: 'none' },
 });

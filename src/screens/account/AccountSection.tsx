@@ -54,7 +54,7 @@ export function AccountSection({ extraRow }: { extraRow?: ReactNode }) {
         <DividedList>
           <ListRow
             title="Join another setting"
-            subtitle="With an invitation code from a childminder"
+            subtitle="With an invitation code"
             leading={<IconTile icon="mail-open" tone="purple" />}
             onPress={() => setOpenDialog('joinSetting')}
           />

@@ -85,7 +85,7 @@ export function SettingCard<Values extends FieldValues>({ description, rows, ...
       <DividedList>
         {Object.entries(rows).map(([label, value]) => (
           <View key={label} style={styles.row}>
-            <ValueRow label={label} value={value || 'Not added'} />
+            <ValueRow label={label} value={value} placeholder="Not added" />
           </View>
         ))}
       </DividedList>

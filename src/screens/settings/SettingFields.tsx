@@ -13,6 +13,7 @@ import type {
   ratesSchema,
   settingDetailsSchema,
 } from '@/domain/setting/settingSchemas';
+import { useLayout } from '@/hooks/useLayout';
 import { SCHEMA_LIMITS } from '@/types/schemaLimits';
 
 // Each group needs a FormProvider whose values include the fields of its schema.
@@ -21,13 +22,20 @@ const NATION_OPTIONS = NATIONS.map((nation) => ({ value: nation, label: NATION_N
 
 export function SettingDetailFields() {
   const { control } = useFormContext<z.input<typeof settingDetailsSchema>>();
+  const { isPhone } = useLayout();
   return (
     <>
       <FieldRow>
         <TextField control={control} name="name" label="Setting name" autoCapitalize="words" />
         <TextField control={control} name="ownerName" label="Your name" autoCapitalize="words" autoComplete="name" />
       </FieldRow>
-      <ChoiceField control={control} name="nation" label="Where you’re registered" options={NATION_OPTIONS} />
+      <ChoiceField
+        control={control}
+        name="nation"
+        label="Where you’re registered"
+        options={NATION_OPTIONS}
+        variant={isPhone ? 'chips' : 'segments'}
+      />
       <FieldRow>
         <TextField
           control={control}

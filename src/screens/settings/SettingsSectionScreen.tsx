@@ -8,7 +8,7 @@ import { SETTINGS_SECTIONS, type SettingsSection, type SettingsSectionName } fro
 export function SettingsSectionPane({ section, onBack }: { section: SettingsSectionName; onBack?: () => void }) {
   const { title, isList, component: Content }: SettingsSection = SETTINGS_SECTIONS[section];
   return (
-    <Screen variant={isList ? 'fixed' : 'scroll'} header={<ScreenHeader title={title} onBack={onBack} />}>
+    <Screen variant={isList ? 'fixed' : 'form'} header={<ScreenHeader title={title} onBack={onBack} />}>
       <Content />
     </Screen>
   );
