@@ -7,6 +7,7 @@ import (
 	"wellies/server/internal/export"
 	"wellies/server/internal/invitation"
 	"wellies/server/internal/invoice"
+	"wellies/server/internal/payment"
 	"wellies/server/internal/photo"
 )
 
@@ -19,4 +20,5 @@ type Handlers struct {
 	Exporter    *export.Exporter
 	Invitations *invitation.Service
 	Invoices    *invoice.Service
+	Checkouts   *payment.CheckoutService
 }

@@ -19,12 +19,13 @@ var features = []func(a *App, handlers *api.Handlers){
 	registerPhotos,
 	registerObservations,
 	registerInvoices,
+	registerPayments,
 	registerInvitations,
 	registerMessages,
 }
 
 func registerSettings(a *App, _ *api.Handlers) {
-	a.Store.Register(setting.NewDefinition(false), audit.Definition)
+	a.Store.Register(setting.NewDefinition(a.Config.CardProvider.URL != ""), audit.Definition)
 	a.Jobs.SchedulePeriodic("auth:delete-expired-attempts", time.Hour, a.Auth.DeleteExpiredAttempts)
 }
 

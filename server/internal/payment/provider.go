@@ -15,7 +15,6 @@ const Currency = "GBP"
 // Errors that a Provider wraps.
 var (
 	ErrInvalidSignature = errors.New("signature does not match the body")
-	ErrUnknownCheckout  = errors.New("provider does not know the checkout")
 	ErrCheckoutRefused  = errors.New("provider refused to create the checkout")
 )
 

@@ -9,5 +9,3 @@ compatibility:
 output-options:
   skip-prune: true
   name-normalizer: ToCamelCaseWithInitialisms
-  exclude-tags:
-    - payments

@@ -106,8 +106,6 @@ func checkStatus(statusCode int) error {
 	switch statusCode {
 	case http.StatusOK, http.StatusCreated:
 		return nil
-	case http.StatusNotFound:
-		return payment.ErrUnknownCheckout
 	case http.StatusUnprocessableEntity:
 		return payment.ErrCheckoutRefused
 	default:
