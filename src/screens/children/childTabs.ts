@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { AttendanceTab } from '@/screens/attendance/AttendanceTab';
+import { ChildInvoicesTab } from '@/screens/invoices/ChildInvoicesTab';
 import { ChildMessagesTab } from '@/screens/messages/ChildMessagesTab';
 import { ChildObservationsTab } from '@/screens/observations/ChildObservationsTab';
 import type { Child } from '@/types/api';
@@ -14,6 +15,7 @@ export type ChildTab = ComponentType<{ child: Child }>;
 export const CHILD_TABS = {
   Attendance: AttendanceTab,
   Observations: ChildObservationsTab,
+  Invoices: ChildInvoicesTab,
   Messages: ChildMessagesTab,
   Profile: ProfileTab,
 };

@@ -15,6 +15,7 @@ export function TodayActionTiles() {
       color: 'pink',
       onPress: () => navigation.navigate('ObservationEditor', {}),
     },
+    { label: 'Invoice', icon: 'receipt', color: 'teal', onPress: () => navigation.navigate('InvoiceBuilder', {}) },
     { label: 'Add a child', icon: 'person-add', color: 'yellow', onPress: () => navigation.navigate('ChildForm', {}) },
   ];
 

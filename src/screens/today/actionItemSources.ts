@@ -1,7 +1,12 @@
 import { listMissingCheckOutItems } from '@/screens/attendance/missingCheckOutItems';
+import { listOverdueInvoiceItems } from '@/screens/invoices/overdueInvoiceItems';
 import { listUnreadMessageItems } from '@/screens/messages/unreadMessageItems';
 
 import type { ActionItemSource } from './actionItem';
 
 /** The sources of "Needs you", most urgent first. */
-export const ACTION_ITEM_SOURCES: readonly ActionItemSource[] = [listMissingCheckOutItems, listUnreadMessageItems];
+export const ACTION_ITEM_SOURCES: readonly ActionItemSource[] = [
+  listMissingCheckOutItems,
+  listUnreadMessageItems,
+  listOverdueInvoiceItems,
+];

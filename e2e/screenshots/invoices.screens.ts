@@ -1,0 +1,61 @@
+import { addManualLine, getLine, startInvoice } from '../support/invoiceActions';
+import { openTab } from '../support/openTab';
+import { test } from '../support/screenFixtures';
+
+test('invoice list and detail', async ({ demo, openDevice, capture }) => {
+  const device = await openDevice({ account: demo.childminder });
+  const { page } = device;
+  await openTab(page, 'Invoices');
+  await getLine(page, 'Childcare').first().waitFor();
+  await capture(page, 'invoices');
+
+  await page.getByRole('radio', { name: 'Draft' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await capture(page, 'invoice-delete-draft', ['landscape']);
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await page.getByRole('searchbox', { name: 'Search invoices' }).fill('Nobody');
+  await page.getByText('No invoices match').waitFor();
+  await capture(page, 'invoices-no-match', ['landscape']);
+  await page.getByRole('button', { name: 'Show all' }).click();
+
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await page.getByRole('radio', { name: 'Overdue' }).click();
+  await page.getByRole('button', { name: /^Freya Morgan.*Overdue/ }).click();
+  await capture(page, 'invoice-overdue');
+  await device.goOffline();
+  await capture(page, 'invoice-offline', ['phone']);
+});
+
+test('invoice builder', async ({ demo, openDevice, capture }) => {
+  const { page } = await openDevice({ account: demo.childminder });
+  await startInvoice(page, 'Theo Bell');
+  await addManualLine(page, 'Add meals', { Description: 'Lunches', Quantity: '3', 'Price each': '3' });
+  await addManualLine(page, 'Add funded hours', { Hours: '10' });
+  await capture(page, 'invoice-builder');
+
+  await page.getByRole('button', { name: 'Add other' }).click();
+  await page.getByRole('button', { name: 'Add line' }).click();
+  await capture(page, 'invoice-line-invalid', ['landscape', 'phone']);
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await page.getByRole('button', { name: 'Child, Theo Bell' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Zara Hussain' }).click();
+  await page.getByRole('textbox', { name: 'From' }).fill('8.1.2027');
+  await page.getByRole('textbox', { name: 'To', exact: true }).fill('12.1.2027');
+  await capture(page, 'invoice-builder-warnings');
+});
+
+test('invoices of a child', async ({ demo, openDevice, capture }) => {
+  const { page } = await openDevice({ account: demo.childminder });
+  await openTab(page, 'Children');
+  await page.getByRole('tablist', { name: 'Records' }).getByRole('tab', { name: 'Invoices' }).click();
+  await capture(page, 'child-invoices', ['landscape']);
+});
+
+test('no invoices', async ({ childminder, openDevice, capture }) => {
+  const { page } = await openDevice({ account: childminder });
+  await openTab(page, 'Invoices');
+  await page.getByText('No invoices yet').waitFor();
+  await capture(page, 'invoices-empty');
+});
