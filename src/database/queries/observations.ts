@@ -111,3 +111,13 @@ export async function getEditorRecords(
 export function countChildPhotos(reader: RecordReader, childId: Id): Promise<number> {
   return reader.count('photo', { childId });
 }
+
+/** Returns the comments on the observations dated fromDate or later, oldest first. */
+export async function listRecentComments(reader: RecordReader, fromDate: LocalDate): Promise<Comment[]> {
+  const observations = await reader.selectColumns<{ id: Id }>('observation', 'id', { fromDate });
+  return listFeedback(
+    reader,
+    'comment',
+    observations.map(({ id }) => id),
+  );
+}

@@ -1,6 +1,7 @@
 import { listMissingCheckOutItems } from '@/screens/attendance/missingCheckOutItems';
 import { listOverdueInvoiceItems } from '@/screens/invoices/overdueInvoiceItems';
 import { listUnreadMessageItems } from '@/screens/messages/unreadMessageItems';
+import { listNewCommentItems } from '@/screens/observations/newCommentItems';
 
 import type { ActionItemSource } from './actionItem';
 
@@ -8,5 +9,6 @@ import type { ActionItemSource } from './actionItem';
 export const ACTION_ITEM_SOURCES: readonly ActionItemSource[] = [
   listMissingCheckOutItems,
   listUnreadMessageItems,
+  listNewCommentItems,
   listOverdueInvoiceItems,
 ];
