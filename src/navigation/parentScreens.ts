@@ -7,12 +7,16 @@ import { ObservationScreen } from '@/screens/observations/ObservationScreen';
 import { ParentTimelineScreen } from '@/screens/observations/ParentTimelineScreen';
 import { AttendanceHistoryScreen } from '@/screens/parentHome/AttendanceHistoryScreen';
 import { ParentHomeScreen } from '@/screens/parentHome/ParentHomeScreen';
+import { ParentInvoiceScreen } from '@/screens/parentInvoices/ParentInvoiceScreen';
+import { ParentInvoicesScreen } from '@/screens/parentInvoices/ParentInvoicesScreen';
+import { useUnpaidInvoiceCount } from '@/screens/parentInvoices/useUnpaidInvoiceCount';
 import { RefusedChangesScreen } from '@/screens/sync/RefusedChangesScreen';
 
 /** Each value is a TabDefinition. Tabs are displayed in key order. */
 export const PARENT_TABS = {
   Home: { icon: 'home', component: ParentHomeScreen },
   Messages: { icon: 'chatbubbles', component: InboxScreen, useBadgeCount: useTotalUnreadCount },
+  Invoices: { icon: 'receipt', component: ParentInvoicesScreen, useBadgeCount: useUnpaidInvoiceCount },
   Account: { icon: 'person', component: AccountScreen, isPinnedToEnd: true },
 } as const;
 
@@ -20,6 +24,7 @@ export const PARENT_TABS = {
 export const PARENT_SCREENS = {
   AttendanceHistory: AttendanceHistoryScreen,
   Observation: ObservationScreen,
+  ParentInvoice: ParentInvoiceScreen,
   ParentTimeline: ParentTimelineScreen,
   RefusedChanges: RefusedChangesScreen,
   Privacy: PrivacyScreen,

@@ -16,6 +16,7 @@ import { useWorkspace } from '@/hooks/useWorkspace';
 import { useUnreadCounts } from '@/screens/messages/useUnreadCounts';
 import { LatestObservations } from '@/screens/observations/LatestObservations';
 import { useInterruptedEditorRecovery } from '@/screens/observations/useInterruptedEditorRecovery';
+import { UnpaidInvoiceCards } from '@/screens/parentInvoices/UnpaidInvoiceCards';
 import { spacing } from '@/styles/tokens';
 
 import { ChildDayCard } from './ChildDayCard';
@@ -45,6 +46,7 @@ function ParentHomeContent() {
         {days.map((day) => (
           <ChildDayCard key={day.child.id} day={day} today={today} unreadCount={unreadCounts[day.child.id] ?? 0} />
         ))}
+        <UnpaidInvoiceCards />
       </Column>
       <View style={hasTwoPanes && styles.observationColumn}>
         <LatestObservations />

@@ -2,6 +2,7 @@ import { listMissingCheckOutItems } from '@/screens/attendance/missingCheckOutIt
 import { listOverdueInvoiceItems } from '@/screens/invoices/overdueInvoiceItems';
 import { listUnreadMessageItems } from '@/screens/messages/unreadMessageItems';
 import { listNewCommentItems } from '@/screens/observations/newCommentItems';
+import { listRefundDueItems } from '@/screens/payments/refundDueItems';
 
 import type { ActionItemSource } from './actionItem';
 
@@ -11,4 +12,5 @@ export const ACTION_ITEM_SOURCES: readonly ActionItemSource[] = [
   listUnreadMessageItems,
   listNewCommentItems,
   listOverdueInvoiceItems,
+  listRefundDueItems,
 ];

@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { PagedList } from '@/components/layout/PagedList';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { SplitView } from '@/components/layout/SplitView';
+import { Column } from '@/components/layout/Stack';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { listParentInvoices } from '@/database/queries/parentInvoices';
+import { getBalancePence } from '@/domain/invoice/invoiceStatus';
+import { formatPence, sumBy } from '@/domain/money/pence';
+import { formatCount, getFirstName } from '@/domain/text/formatText';
+import { formatDateRange } from '@/domain/time/formatDate';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLayout } from '@/hooks/useLayout';
+import { useToday } from '@/hooks/useNow';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { InvoiceStatusChip } from '@/screens/invoices/InvoiceStatusChip';
+import { colors } from '@/styles/tokens';
+import type { Id, ParentInvoice } from '@/types/api';
+import { ParentInvoicePane } from './ParentInvoiceScreen';
+
+function BalanceCard({ invoices }: { invoices: readonly ParentInvoice[] }) {
+  const unpaidCount = invoices.filter((invoice) => getBalancePence(invoice) > 0).length;
+  return (
+    <Card variant="lead">
+      <Column gap="xs">
+        <Text variant="eyebrow">Total to pay</Text>
+        <Text variant="title">{formatPence(sumBy(invoices, getBalancePence))}</Text>
+        <Text variant="bodySmall" color={colors.textMuted}>
+          {unpaidCount === 0 ? 'You’re all paid up. Thank you!' : formatCount(unpaidCount, 'unpaid invoice')}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+export function ParentInvoicesScreen() {
+  const navigation = useAppNavigation();
+  const { hasTwoPanes } = useLayout();
+  const today = useToday();
+  const { data: invoices, error, retry, loadMore } = usePagedQuery(listParentInvoices, null);
+  const [selectedId, setSelectedId] = useState<Id>();
+  const header = <ScreenHeader title="Invoices" />;
+
+  // The first selection is stored, because paying an invoice moves it down the list.
+  if (selectedId === undefined && invoices?.[0]) {
+    setSelectedId(invoices[0].id);
+  }
+
+  if (error) {
+    return (
+      <Screen header={header}>
+        <ErrorState onRetry={retry} />
+      </Screen>
+    );
+  }
+  if (invoices?.length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState title="No invoices yet" message="When your childminder sends one, you can see and pay it here." />
+      </Screen>
+    );
+  }
+
+  function renderInvoice(invoice: ParentInvoice) {
+    const amount = formatPence(getBalancePence(invoice) || invoice.totalPence);
+    const period = formatDateRange({ start: invoice.periodStart, end: invoice.periodEnd });
+    return (
+      <ListRow
+        title={`${amount} · ${getFirstName(invoice.childName)}`}
+        subtitle={`${invoice.number}\n${period}`}
+        trailing={<InvoiceStatusChip invoice={invoice} today={today} isForParent />}
+        isSelected={hasTwoPanes ? invoice.id === selectedId : undefined}
+        onPress={() =>
+          hasTwoPanes ? setSelectedId(invoice.id) : navigation.navigate('ParentInvoice', { invoiceId: invoice.id })
+        }
+      />
+    );
+  }
+
+  return (
+    <SplitView
+      list={
+        <Screen variant="fixed" header={header}>
+          {invoices && <BalanceCard invoices={invoices} />}
+          <PagedList
+            items={invoices}
+            getKey={(invoice) => invoice.id}
+            renderItem={renderInvoice}
+            extraData={[selectedId, today, hasTwoPanes]}
+            onEndReached={loadMore}
+          />
+        </Screen>
+      }
+      detail={selectedId && <ParentInvoicePane key={selectedId} invoiceId={selectedId} />}
+    />
+  );
+}
