@@ -42,25 +42,25 @@ func NewServer(t testing.TB, configure ...func(cfg *config.Config)) *Server {
 	variables["PHOTO_STORAGE_URL"] = "file://" + t.TempDir()
 	cfg, err := config.Parse(variables)
 	require.NoError(t, err)
-	for _, configureServer := range configure {
-		configureServer(&cfg)
-	}
 
 	server := &Server{T: t, clock: &localenv.Clock{}, mailSink: sink}
 	server.SetTime(StartTime)
-	server.start(cfg)
+	server.start(cfg, configure)
 	require.NoError(t, server.App.DB.Exec(resetDatabaseSQL).Error)
 	return server
 }
 
 // StartPeer starts another server process that shares the database, Redis namespace and clock of s.
-func (s *Server) StartPeer() *Server {
+func (s *Server) StartPeer(configure ...func(cfg *config.Config)) *Server {
 	peer := &Server{T: s.T, clock: s.clock, mailSink: s.mailSink}
-	peer.start(s.App.Config)
+	peer.start(s.App.Config, configure)
 	return peer
 }
 
-func (s *Server) start(cfg config.Config) {
+func (s *Server) start(cfg config.Config, configure []func(cfg *config.Config)) {
+	for _, configureServer := range configure {
+		configureServer(&cfg)
+	}
 	var err error
 	s.App, err = app.New(s.T.Context(), cfg, s.clock.GetTime)
 	require.NoError(s.T, err)

@@ -19,7 +19,6 @@ import (
 	"wellies/server/internal/database"
 	"wellies/server/internal/datetime"
 	"wellies/server/internal/entity"
-	"wellies/server/internal/export"
 	"wellies/server/internal/job"
 	"wellies/server/internal/live"
 	"wellies/server/internal/mail"
@@ -71,7 +70,7 @@ func (a *App) createServices(clock datetime.Clock) (err error) {
 		return err
 	}
 
-	handlers := &api.Handlers{Store: a.Store, Auth: a.Auth, Exporter: &export.Exporter{Store: a.Store}}
+	handlers := &api.Handlers{Store: a.Store, Auth: a.Auth}
 	for _, registerFeature := range features {
 		registerFeature(a, handlers)
 	}

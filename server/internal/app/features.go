@@ -1,6 +1,7 @@
 package app
 
 import (
+	"context"
 	"time"
 
 	"wellies/server/internal/api"
@@ -12,11 +13,13 @@ import (
 )
 
 // features lists the functions that register each feature's entities, jobs and route services.
+// A function may use the services of an earlier one.
 var features = []func(a *App, handlers *api.Handlers){
 	registerAccounts,
 	registerSettings,
 	registerChildren,
 	registerPhotos,
+	registerExport,
 	registerObservations,
 	registerInvoices,
 	registerPayments,
@@ -25,8 +28,11 @@ var features = []func(a *App, handlers *api.Handlers){
 }
 
 func registerSettings(a *App, _ *api.Handlers) {
-	a.Store.Register(setting.NewDefinition(a.Config.CardProvider.URL != ""), audit.Definition)
-	a.Jobs.SchedulePeriodic("auth:delete-expired-attempts", time.Hour, a.Auth.DeleteExpiredAttempts)
+	hasCardProvider := a.Config.CardProvider.URL != ""
+	a.Store.Register(setting.NewDefinition(hasCardProvider), audit.Definition)
+	a.Jobs.SchedulePeriodic("setting:republish-card-acceptance", 10*time.Minute, func(ctx context.Context) error {
+		return setting.RepublishCardAcceptance(ctx, a.Store, hasCardProvider)
+	})
 }
 
 func registerChildren(a *App, _ *api.Handlers) {

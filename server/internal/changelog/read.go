@@ -24,6 +24,8 @@ type Snapshot struct {
 	// CutoffDate is the first date that counts as recent. Undated records are recent too.
 	CutoffDate datetime.Date
 	IsRecent   bool
+	// ExcludedEntity is an entity that the caller delivers separately.
+	ExcludedEntity string
 }
 
 // ListChanges returns up to limit changes after a position, including removals.
@@ -38,6 +40,7 @@ func ListSnapshot(db *gorm.DB, actor Actor, snapshot Snapshot, after Position, l
 	return actorView.readRecords(actorView.selectAfter(after).
 		Where(actorView.fieldsColumn+" IS NOT NULL").
 		Where(actorView.revisionColumn+" <= ?", snapshot.Revision).
+		Where("entity <> ?", snapshot.ExcludedEntity).
 		Where("coalesce(history_date >= ?, true) = ?", snapshot.CutoffDate, snapshot.IsRecent).
 		Limit(limit))
 }

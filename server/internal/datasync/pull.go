@@ -10,6 +10,7 @@ import (
 	"wellies/server/internal/changelog"
 	"wellies/server/internal/datetime"
 	"wellies/server/internal/entity"
+	"wellies/server/internal/setting"
 )
 
 const (
@@ -41,11 +42,9 @@ func Pull(ctx context.Context, store *entity.Store, member auth.Member, since st
 			SnapshotRevision: member.SettingRevision,
 			CutoffDate:       datetime.GetDate(store.GetTime(ctx)).AddDays(-recentDayCount),
 		}
-		totalCount, err := changelog.CountRecords(db, member.Actor)
-		if err != nil {
+		if err := startFullPull(db, member, &response); err != nil {
 			return response, err
 		}
-		response.TotalCount = &totalCount
 	}
 
 	// Authentication has already read the setting's revision, so an idle pull needs no query.
@@ -58,6 +57,20 @@ func Pull(ctx context.Context, store *entity.Store, member auth.Member, since st
 	response.HasRecentRecords = current.Phase != recentPhase
 	response.Cursor, err = current.encode()
 	return response, err
+}
+
+// startFullPull adds the total count and the setting's own record, without which a device can show no screen.
+func startFullPull(db *gorm.DB, member auth.Member, response *oapi.PullResponse) error {
+	totalCount, err := changelog.CountRecords(db, member.Actor)
+	if err != nil {
+		return err
+	}
+	response.TotalCount = &totalCount
+	record, isFound, err := changelog.FindRecord(db, member.Actor, setting.Table.Entity, member.SettingID)
+	if isFound {
+		response.Records = append(response.Records, record)
+	}
+	return err
 }
 
 func getResetReason(current cursor, member auth.Member) *oapi.ResetReason {
@@ -104,6 +117,7 @@ func listPhaseRecords(db *gorm.DB, actor changelog.Actor, current cursor, limit 
 	}
 	snapshot := changelog.Snapshot{
 		Revision: current.SnapshotRevision, CutoffDate: current.CutoffDate, IsRecent: current.Phase == recentPhase,
+		ExcludedEntity: setting.Table.Entity,
 	}
 	return changelog.ListSnapshot(db, actor, snapshot, current.After, limit)
 }

@@ -77,6 +77,9 @@ func applyOnce(tx *entity.Tx, mutation oapi.Mutation) (oapi.SyncRecord, error) {
 	if strings.ContainsRune(mutation.Entity, 0) {
 		return oapi.SyncRecord{}, apperror.NewInvalidField("entity", "must not contain the character U+0000")
 	}
+	if mutation.RecordID == uuid.Nil {
+		return oapi.SyncRecord{}, apperror.NewInvalidField("recordId", "must not be the nil UUID")
+	}
 	insert := tx.DB.Exec("INSERT INTO applied_mutations (setting_id, mutation_id) VALUES (?, ?) ON CONFLICT DO NOTHING",
 		tx.SettingID, mutation.MutationID)
 	if insert.Error != nil {

@@ -75,12 +75,17 @@ type Definition[T any] struct {
 // Registration is a Definition of any type.
 type Registration interface {
 	getEntity() string
+	getTableName() string
 	getListeners() []Listener
 	applyMutation(tx *Tx, mutation oapi.Mutation) error
 }
 
 func (d Definition[T]) getEntity() string {
 	return d.Table.Entity
+}
+
+func (d Definition[T]) getTableName() string {
+	return d.Table.Name
 }
 
 func (d Definition[T]) getListeners() []Listener {

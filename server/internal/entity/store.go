@@ -51,6 +51,11 @@ func (s *Store) ListEntities() []string {
 	return slices.Sorted(maps.Keys(s.definitions))
 }
 
+// GetTableName returns the SQL table of a registered entity.
+func (s *Store) GetTableName(entity string) string {
+	return s.definitions[entity].getTableName()
+}
+
 // GetDB returns a handle for reads outside a transaction.
 func (s *Store) GetDB(ctx context.Context) *gorm.DB {
 	return s.log.DB.WithContext(ctx)

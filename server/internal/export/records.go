@@ -23,7 +23,7 @@ const (
 	formulaPrefixes = "=+-@\t\r"
 )
 
-func addRecords(db *gorm.DB, settingID uuid.UUID, entityName string, archive *Archive) error {
+func addRecords(db *gorm.DB, settingID uuid.UUID, entityName string, archive *zipArchive) error {
 	jsonFile, err := archive.createFile("json/"+entityName+".json", zip.Deflate)
 	if err != nil {
 		return err

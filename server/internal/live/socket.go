@@ -90,9 +90,12 @@ func (h Handler) serveConnection(ctx context.Context, connection *websocket.Conn
 // notifyMember sends "pull" if anything changed for the member since previous, and returns the current state.
 func (h Handler) notifyMember(ctx context.Context, connection *websocket.Conn, token string, previous auth.Member) (auth.Member, error) {
 	current, err := h.authenticateMember(ctx, token, true)
-	if err != nil {
-		// The pull fails in the same way, which tells a revoked device to erase its records.
+	if apperror.HasCode(err, oapi.ErrorCodeMembershipRevoked) {
+		// The pull fails with the same code, which tells the device to erase its records.
 		return previous, errors.Join(err, writePull(connection))
+	}
+	if err != nil {
+		return previous, err
 	}
 	if current.AccessVersion == previous.AccessVersion {
 		after := changelog.Position{Revision: previous.SettingRevision}
