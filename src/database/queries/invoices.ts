@@ -3,7 +3,7 @@ import { getBalancePence, isOverdue } from '@/domain/invoice/invoiceStatus';
 import { sumBy } from '@/domain/money/pence';
 import { getMonthRange } from '@/domain/time/localDate';
 import type { Id, Invoice, InvoiceStatus, LocalDate, Pence } from '@/types/api';
-import { INVOICE_SEQUENCE } from '../invoiceIndexes';
+import { INVOICE_SEQUENCE } from '../schema/invoiceIndexes';
 import type { RecordFilter, RecordReader } from '../RecordReader';
 import { applyLocalPayments, sumReceivedPence } from './payments';
 

@@ -1,7 +1,7 @@
 import { sortChildrenByName } from '@/domain/child/childName';
 import type { Participant } from '@/domain/message/thread';
 import type { Id, Message, ParentChild, ParentRecordCatalog, Role } from '@/types/api';
-import { MESSAGE_POSITION } from '../messageTables';
+import { MESSAGE_POSITION } from '../schema/messageTables';
 import { PHOTO_UPLOAD_TOPIC } from '../photoUploads';
 import type { ParentRecordReader, RecordReader } from '../RecordReader';
 import { listFamilyMembers } from './children';

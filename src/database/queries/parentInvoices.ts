@@ -1,6 +1,6 @@
 import { getBalancePence } from '@/domain/invoice/invoiceStatus';
 import type { Id, ParentInvoice, ParentPayment, ParentSetting } from '@/types/api';
-import { INVOICE_SEQUENCE } from '../invoiceIndexes';
+import { INVOICE_SEQUENCE } from '../schema/invoiceIndexes';
 import type { ParentRecordReader } from '../RecordReader';
 import { getInvoicePaymentOptions } from './payments';
 import { getParentSetting } from './setting';

@@ -2,7 +2,7 @@ import { sumBy } from '@/domain/money/pence';
 import { allocatePayments, applyPayments, getRetainedPence, hasRefundDue } from '@/domain/payment/allocatePayments';
 import type { DateRange } from '@/domain/time/localDate';
 import type { Id, Invoice, Payment, Pence } from '@/types/api';
-import { REFUND_DUE_CONDITION } from '../paymentIndexes';
+import { REFUND_DUE_CONDITION } from '../schema/paymentIndexes';
 import type { ListOptions, RecordReader } from '../RecordReader';
 
 export interface RefundDue {
