@@ -5,6 +5,7 @@ import type { Inbox } from '../api/Inbox';
 import { seedAttendance } from './attendance';
 import type { Demo } from './Demo';
 import { seedFamilies } from './families';
+import { seedInvoices } from './invoices';
 import { seedMessages } from './messages';
 import { seedObservations } from './observations';
 import { seedParents } from './parents';
@@ -27,6 +28,7 @@ export async function seedDemo(api: ApiClient, inbox: Inbox, emailDomain: string
   const parents = await seedParents(childminder, guardians, inbox);
   const demo = { now, today, childminder, children, guardians, parents, attendance, inbox };
 
+  await seedInvoices(demo);
   await seedMessages(demo);
   await seedObservations(demo);
   return demo;

@@ -21,7 +21,10 @@ test('invoice list and detail', async ({ demo, openDevice, capture }) => {
 
   await page.setViewportSize({ width: 820, height: 1180 });
   await page.getByRole('radio', { name: 'Overdue' }).click();
-  await page.getByRole('button', { name: /^Freya Morgan.*Overdue/ }).click();
+  await page
+    .getByRole('button', { name: /^Freya Morgan.*Overdue/ })
+    .first()
+    .click();
   await capture(page, 'invoice-overdue');
   await device.goOffline();
   await capture(page, 'invoice-offline', ['phone']);
