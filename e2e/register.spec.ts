@@ -1,4 +1,5 @@
 import { createChildminder, createFamily } from '../dev/api/accounts';
+import { buildInvoice, buildManualLine, sendDraft } from '../dev/factories/invoices';
 import { buildAttendance, buildChild } from '../dev/factories/records';
 import { TODAY } from '../dev/testTime';
 import { expect, test } from './support/fixtures';
@@ -154,4 +155,31 @@ test('"Merge" applies a waiting check-out to the other device’s record', async
     .poll(() => childminder.api.list('attendance'))
     .toMatchObject([{ id: surviving.id, checkIn: surviving.checkIn, checkOut: `${TODAY}T08:55:00.000Z` }]);
   await expect(page.getByRole('button', { name: /needs a look/ })).toBeHidden();
+});
+
+test('an invoiced visit is locked and links to its invoice', async ({ childminder, openDevice }) => {
+  const { child } = await createFamily(childminder);
+  const record = await childminder.api.create(
+    'attendance',
+    buildAttendance(child, { date: YESTERDAY, start: '08:00', end: '13:00' }),
+  );
+  const attendance = {
+    id: record.id,
+    date: YESTERDAY,
+    checkIn: record.checkIn,
+    checkOut: `${YESTERDAY}T13:00:00.000Z`,
+  };
+  const line = buildManualLine({ source: 'attendance', category: 'paidHours', attendance });
+  await sendDraft(
+    childminder.api,
+    buildInvoice(child, { periodStart: YESTERDAY, periodEnd: YESTERDAY, lines: [line] }),
+  );
+  const { page } = await openDevice({ account: childminder });
+
+  await openTab(page, 'Children');
+  await page.getByRole('button', { name: 'Mon 11 Jan, 08:00–13:00, Invoiced' }).click();
+  await expect(page.getByRole('dialog', { name: 'This visit is locked' })).toBeVisible();
+  await pressButton(page, 'View invoice');
+
+  await expect(page.getByRole('heading', { name: /INV-0001/ })).toBeVisible();
 });

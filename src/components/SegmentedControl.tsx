@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { colors, radii, shadows, sizes, spacing } from '@/styles/tokens';
 
@@ -23,6 +24,14 @@ export function SegmentedControl<Value>({
   onChange,
   role = 'radio',
 }: SegmentedControlProps<Value>) {
+  const [initialValue] = useState(value);
+  const scrollRef = useRef<ScrollView>(null);
+
+  /** Leaves part of the previous tab in view, as a sign that the row scrolls. */
+  function scrollToSegment({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    scrollRef.current?.scrollTo({ x: Math.max(0, layout.x - sizes.touchTarget), animated: false });
+  }
+
   const segments = options.map((option) => {
     const isSelected = option.value === value;
     return (
@@ -32,6 +41,7 @@ export function SegmentedControl<Value>({
         aria-label={option.label}
         {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
         onPress={() => onChange(option.value)}
+        onLayout={isSelected && value === initialValue ? scrollToSegment : undefined}
         style={styles.target}
       >
         <View style={[styles.segment, isSelected && styles.selected]}>
@@ -56,7 +66,12 @@ export function SegmentedControl<Value>({
   }
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.scrollContent}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.scrollContent}
+      >
         {segments}
       </ScrollView>
     </View>

@@ -9,6 +9,7 @@ import { requestConfirmation } from '@/components/overlay/confirmation';
 import { SectionHeader } from '@/components/SectionHeader';
 import { listChildAttendance } from '@/database/queries/attendance';
 import { formatDate } from '@/domain/time/formatDate';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useNow';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { spacing } from '@/styles/tokens';
@@ -22,6 +23,7 @@ function formatMonth(record: Attendance | undefined): string | undefined {
 }
 
 export function AttendanceTab({ child }: { child: Child }) {
+  const navigation = useAppNavigation();
   const today = useToday();
   const { data: records, error, retry, loadMore } = usePagedQuery(listChildAttendance, child.id);
   const [editor, setEditor] = useState<{ record?: Attendance }>();
@@ -31,12 +33,15 @@ export function AttendanceTab({ child }: { child: Child }) {
     if (!record.invoiceId) {
       return setEditor({ record });
     }
-    await requestConfirmation({
+    const isInvoiceRequested = await requestConfirmation({
       title: 'This visit is locked',
       message: `${formatDate(record.date)} is on an invoice that you’ve sent. To change it, void that invoice first.`,
       confirmLabel: 'View invoice',
       cancelLabel: 'Close',
     });
+    if (isInvoiceRequested) {
+      navigation.navigate('InvoiceDetail', { invoiceId: record.invoiceId });
+    }
   }
 
   function renderRecord(record: Attendance, index: number) {

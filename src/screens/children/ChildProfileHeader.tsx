@@ -41,7 +41,7 @@ export function ChildProfileHeader({ child, status, onBack }: ChildProfileHeader
     <Row isWrapping>
       {child.archived && <Chip label="Archived" tone="grey" icon="archive" />}
       {!child.archived && status.kind !== 'notBooked' && <AttendanceStatusChip status={status} />}
-      <AllergyChip allergies={child.allergies} prefix="Allergy: " />
+      <AllergyChip allergies={child.allergies} prefix={isPhone ? '' : 'Allergy: '} />
       {child.photoConsent ? (
         <Chip label="Photos allowed" tone="purple" icon="camera" />
       ) : (

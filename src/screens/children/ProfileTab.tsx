@@ -19,6 +19,7 @@ import { getWeekdayName, listBookedWeekdays, listWeekdayTimes } from '@/domain/c
 import { formatWithRelationship, type FamilyMember } from '@/domain/child/family';
 import { formatPence } from '@/domain/money/pence';
 import { formatTimeRange } from '@/domain/time/formatDate';
+import { useLayout } from '@/hooks/useLayout';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
 import { InviteFamilyButton } from '@/screens/invitations/InviteFamilyButton';
@@ -36,6 +37,7 @@ async function getProfile(reader: RecordReader, childId: Id, today: LocalDate) {
 }
 
 function FamilyMemberRow({ guardian, link }: FamilyMember) {
+  const { isPhone } = useLayout();
   const details = [
     guardian.phone,
     guardian.email,
@@ -45,7 +47,7 @@ function FamilyMemberRow({ guardian, link }: FamilyMember) {
   return (
     <ListRow
       title={formatWithRelationship(guardian.name, guardian.relationship)}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={details.filter(Boolean).join(isPhone ? '\n' : ' · ')}
       leading={<Avatar id={guardian.id} name={guardian.name} size={44} />}
       action={
         guardian.phone !== '' && (

@@ -36,7 +36,7 @@ export function RegisterCard({ entry, today, onPress, onOpenMenu }: RegisterCard
   const { isPhone } = useLayout();
   const { child, bookings, records, status } = entry;
   const name = (
-    <Row style={styles.name}>
+    <Row style={isPhone && styles.fill}>
       <Text variant={isPhone ? 'bodyStrong' : 'subheading'} numberOfLines={1} style={styles.name}>
         {getShortChildName(child)}
       </Text>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -18,6 +19,7 @@ import { useWorkspace } from '@/hooks/useWorkspace';
 import { useInterruptedEditorRecovery } from '@/screens/observations/useInterruptedEditorRecovery';
 import type { LocalDate } from '@/types/api';
 
+import type { ActionItem } from './actionItem';
 import { ActionItemList } from './ActionItemList';
 import { GettingStartedCard } from './GettingStartedCard';
 import { HeadCountCard } from './HeadCountCard';
@@ -73,6 +75,7 @@ export function TodayScreen() {
   const { membership } = useWorkspace();
   const today = useToday();
   const { latestData: register, error, retry } = useLiveQuery(getRegister, today);
+  const [dialogItem, setDialogItem] = useState<ActionItem>();
   useInterruptedEditorRecovery();
 
   if (!register) {
@@ -93,7 +96,7 @@ export function TodayScreen() {
       sidePanel={
         <>
           {hasTwoPanes && headCountCard}
-          {!isFirstUse && <ActionItemList />}
+          {!isFirstUse && <ActionItemList onOpenDialog={setDialogItem} />}
           <GettingStartedCard today={today} />
           {hasEntries && <TimelineCard date={today} />}
         </>
@@ -109,6 +112,7 @@ export function TodayScreen() {
       ) : (
         <EmptyRegister isFirstUse={isFirstUse} />
       )}
+      {dialogItem?.renderDialog?.(() => setDialogItem(undefined))}
     </Screen>
   );
 }
