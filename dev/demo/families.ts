@@ -5,6 +5,7 @@ import { buildBookings, buildChild, buildGuardian, buildGuardianLink } from '../
 
 const FRIDAY = 5;
 
+/** An avatar's colour derives from the id, so the ids are fixed to give each child a different one in every run. */
 function buildChildren(today: LocalDate) {
   const getDob = (ageMonths: number, extraDays: number) => addDays(addMonths(today, -ageMonths), -extraDays);
   // Three families work shifts, so that Today is not empty when the demo is created at a weekend.
@@ -12,6 +13,7 @@ function buildChildren(today: LocalDate) {
 
   return {
     amara: buildChild({
+      id: '2c061fce-a5be-41da-948b-914d9273e37f',
       firstName: 'Amara',
       lastName: 'Okafor',
       dob: getDob(28, 9),
@@ -21,6 +23,7 @@ function buildChildren(today: LocalDate) {
       bookings: buildBookings('08:00', '17:30', [1, 2, 3, 4, ...weekendDays]),
     }),
     theo: buildChild({
+      id: '650dc4df-9b3b-4f79-8e40-cdd28ba20697',
       firstName: 'Theo',
       lastName: 'Bell',
       dob: getDob(37, 17),
@@ -28,6 +31,7 @@ function buildChildren(today: LocalDate) {
       bookings: buildBookings('08:00', '13:00', [1, 2, 4, ...weekendDays]),
     }),
     isla: buildChild({
+      id: 'f2360d6a-c5c7-436c-82f9-9c7d91938648',
       firstName: 'Isla',
       lastName: 'Kaur',
       dob: getDob(11, 4),
@@ -38,6 +42,7 @@ function buildChildren(today: LocalDate) {
       bookings: buildBookings('08:30', '16:00', [2, 3, ...weekendDays]),
     }),
     noah: buildChild({
+      id: '8a00061c-fc45-470a-8409-a96416b8bd46',
       firstName: 'Noah',
       lastName: 'Price',
       dob: getDob(56, 12),
@@ -45,6 +50,7 @@ function buildChildren(today: LocalDate) {
       bookings: buildBookings('09:00', '15:00', [2, 5]),
     }),
     freya: buildChild({
+      id: '8a8bf3de-4037-4d4e-80b7-d91ac934f290',
       firstName: 'Freya',
       lastName: 'Morgan',
       dob: getDob(74, 21),
@@ -52,6 +58,7 @@ function buildChildren(today: LocalDate) {
       bookings: buildBookings('07:30', '08:40'),
     }),
     zara: buildChild({
+      id: 'd2a5f829-463d-4dee-ab94-337b094e62c5',
       firstName: 'Zara',
       lastName: 'Hussain',
       dob: getDob(21, 6),
