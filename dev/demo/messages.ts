@@ -3,6 +3,8 @@ import { subMinutes } from 'date-fns';
 import type { Child } from '@/types/api';
 import type { Account } from '../api/accounts';
 import { buildMessage } from '../factories/messages';
+import { uploadPicture } from '../factories/observations';
+import type { PictureName } from '../pictures/pictures';
 import type { Demo } from './Demo';
 
 const MINUTES_PER_DAY = 24 * 60;
@@ -11,12 +13,20 @@ interface DemoMessage {
   sender: Account;
   ageMinutes: number;
   text: string;
+  pictureName?: PictureName;
 }
 
 async function seedThread({ now }: Demo, child: Child, messages: DemoMessage[]): Promise<void> {
-  for (const { sender, ageMinutes, text } of messages) {
+  for (const { sender, ageMinutes, text, pictureName } of messages) {
     const sentAt = subMinutes(now, ageMinutes).toISOString();
-    await sender.api.create('message', buildMessage(child.id, sender.session, { text, sentAt }));
+    const photoId = pictureName ? randomUUID() : null;
+    const message = await sender.api.create(
+      'message',
+      buildMessage(child.id, sender.session, { text, sentAt, photoId }),
+    );
+    if (pictureName && photoId) {
+      await uploadPicture(sender.api, 'message', message.id, photoId, pictureName);
+    }
   }
 }
 
@@ -37,7 +47,7 @@ export async function seedMessages(demo: Demo): Promise<void> {
     },
     { sender: emeka, ageMinutes: MINUTES_PER_DAY + 12, text: 'Of course. They’re by the door already!' },
     { sender: ngozi, ageMinutes: 48, text: 'She was up early, so she may want her nap sooner.' },
-    { sender: maya, ageMinutes: 20, text: 'Frosty walk first, then a nap!' },
+    { sender: maya, ageMinutes: 20, text: 'Frosty walk first, then a nap!', pictureName: 'park' },
   ]);
   await seedThread(demo, children.theo, [
     { sender: maya, ageMinutes: 4 * MINUTES_PER_DAY, text: 'Theo’s spare clothes are running low.' },

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -46,6 +47,8 @@ export function ChildDetailPane({ childId, initialTab = 'Attendance', onBack }: 
   const { latestData: detail, error, retry } = useLiveQuery(findChildWithStatus, childId, useToday());
   const [tabName, setTabName] = useState(initialTab);
   const { isPhone } = useLayout();
+  // Beside the keyboard, a small screen cannot hold both the header and the composer.
+  const isHeaderHidden = useKeyboardState((state) => state.isVisible) && isPhone && tabName === 'Messages';
   const restore = useRestoreChild();
 
   if (!detail) {
@@ -62,7 +65,10 @@ export function ChildDetailPane({ childId, initialTab = 'Attendance', onBack }: 
   const Tab: ChildTab = CHILD_TABS[tabName];
   const tabOptions = (Object.keys(CHILD_TABS) as ChildTabName[]).map((name) => ({ value: name, label: name }));
   return (
-    <Screen variant="fixed" header={<ChildProfileHeader child={child} status={status} onBack={onBack} />}>
+    <Screen
+      variant="fixed"
+      header={!isHeaderHidden && <ChildProfileHeader child={child} status={status} onBack={onBack} />}
+    >
       <View style={[styles.tabBar, !isPhone && styles.tabletTabBar]}>
         {child.archived && (
           <Notice

@@ -8,12 +8,15 @@ import { Text } from '@/components/Text';
 import { getInvitationState, type InvitationState } from '@/domain/invitation/invitationState';
 import { formatDate } from '@/domain/time/formatDate';
 import { toLocalDate } from '@/domain/time/londonTime';
+import { useLayout } from '@/hooks/useLayout';
 import { useNow } from '@/hooks/useNow';
 import { useIsOnline } from '@/hooks/useSyncState';
 import { colors, spacing } from '@/styles/tokens';
 import type { Guardian } from '@/types/api';
 
 import { useInvitationActions } from './useInvitationActions';
+
+const AVATAR_SIZE = 44;
 
 const STATE_CHIPS: Record<InvitationState, ChipProps> = {
   none: { label: 'Not invited', tone: 'grey', icon: 'remove-circle' },
@@ -23,6 +26,7 @@ const STATE_CHIPS: Record<InvitationState, ChipProps> = {
 };
 
 function InvitationButtons({ guardian, state }: { guardian: Guardian; state: InvitationState }) {
+  const { isPhone } = useLayout();
   const isOnline = useIsOnline();
   const { invitation, revocation } = useInvitationActions(guardian);
   const inviteLabel = state === 'none' ? 'Invite' : 'Resend';
@@ -33,16 +37,17 @@ function InvitationButtons({ guardian, state }: { guardian: Guardian; state: Inv
     return <Chip label={label} tone="yellow" icon="cloud-offline" />;
   }
   return (
-    <Row gap="xs">
+    <Row style={isPhone && styles.phoneButtons}>
       {state !== 'none' && (
         <Button
           label={revokeLabel}
           aria-label={
             state === 'joined' ? `Remove access for ${guardian.name}` : `Cancel invitation to ${guardian.name}`
           }
-          variant="muted"
+          variant={isPhone ? 'outline' : 'muted'}
           isLoading={revocation.isRunning}
           onPress={revocation.run}
+          style={styles.button}
         />
       )}
       {state !== 'joined' && (
@@ -53,6 +58,7 @@ function InvitationButtons({ guardian, state }: { guardian: Guardian; state: Inv
           variant={state === 'invited' ? 'soft' : 'primary'}
           isLoading={invitation.isRunning}
           onPress={invitation.run}
+          style={styles.button}
         />
       )}
     </Row>
@@ -65,7 +71,7 @@ export function InvitationRow({ guardian, detail }: { guardian: Guardian; detail
   return (
     <Row isWrapping justify="flex-end" style={styles.row}>
       <Row gap="md" align="flex-start" style={styles.person}>
-        <Avatar id={guardian.id} name={guardian.name} size={44} />
+        <Avatar id={guardian.id} name={guardian.name} size={AVATAR_SIZE} />
         <Column gap="xs" style={styles.text}>
           <Row isWrapping>
             <Text variant="label" style={styles.name}>
@@ -89,6 +95,8 @@ export function InvitationRow({ guardian, detail }: { guardian: Guardian; detail
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
   person: { flexBasis: 280, flexGrow: 1, flexShrink: 1 },
+  phoneButtons: { paddingLeft: AVATAR_SIZE + spacing.md, width: '100%' },
+  button: { flexGrow: 1 },
   text: { flex: 1 },
   name: { flexShrink: 1 },
 });

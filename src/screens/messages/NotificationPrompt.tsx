@@ -1,25 +1,32 @@
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { create } from 'zustand';
 
 import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { colors, radii, spacing } from '@/styles/tokens';
 
 import { useNotificationPermission } from './useNotificationPermission';
 
+/** A dismissal lasts until the app restarts, because this is the only control that requests the permission. */
+const useIsDismissed = create(() => false);
+
 /** Offers notifications inside a thread, so that the system prompt follows the user's own tap. */
 export function NotificationPrompt() {
   const { permission, requestPermission } = useNotificationPermission();
-  if (permission !== 'undetermined') {
+  const isDismissed = useIsDismissed();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  if (permission !== 'undetermined' || isDismissed || isKeyboardVisible) {
     return null;
   }
   return (
     <View style={styles.prompt}>
-      <Icon name="notifications" color={colors.primary} />
       <Text variant="labelMedium" color={colors.primary} style={styles.text}>
-        Get an alert when a message arrives
+        Get alerts for new messages
       </Text>
       <Button label="Turn on" aria-label="Turn on message alerts" variant="surface" onPress={requestPermission} />
+      <IconButton icon="close" label="Not now" color={colors.primary} onPress={() => useIsDismissed.setState(true)} />
     </View>
   );
 }
@@ -30,9 +37,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primarySoft,
     borderRadius: radii.tile,
     flexDirection: 'row',
-    gap: spacing.md,
+    gap: spacing.xs,
     margin: spacing.md,
-    marginBottom: spacing.xs,
     padding: spacing.xs + 2,
     paddingLeft: spacing.lg,
   },

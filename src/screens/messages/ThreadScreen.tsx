@@ -1,7 +1,9 @@
+import { Divider } from '@/components/DividedList';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { formatFirstNames } from '@/domain/message/thread';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLayout } from '@/hooks/useLayout';
 import type { ScreenProps } from '@/navigation/routes';
 import { ChildAvatar } from '@/screens/children/ChildAvatar';
 import type { Id } from '@/types/api';
@@ -11,6 +13,7 @@ import { useThread } from './useThread';
 
 export function ThreadPane({ childId, onBack }: { childId: Id; onBack?: () => void }) {
   const thread = useThread(childId).data;
+  const { isPhone } = useLayout();
   const header = (
     <ScreenHeader
       title={thread?.child.firstName ?? 'Messages'}
@@ -21,6 +24,7 @@ export function ThreadPane({ childId, onBack }: { childId: Id; onBack?: () => vo
   );
   return (
     <Screen variant="bare" header={header}>
+      {!isPhone && <Divider />}
       <ThreadView key={childId} childId={childId} />
     </Screen>
   );

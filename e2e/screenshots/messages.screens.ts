@@ -1,0 +1,94 @@
+import { createFamily } from '../../dev/api/accounts';
+import { buildMessage } from '../../dev/factories/messages';
+import { openThread, sendMessage } from '../support/messageActions';
+import { openTab } from '../support/openTab';
+import { test } from '../support/screenFixtures';
+import { openSettingsSection, pressButton } from '../support/settingsActions';
+
+test('inbox and thread', async ({ demo, openDevice, capture }) => {
+  const device = await openDevice({ account: demo.childminder });
+  const { page } = device;
+  await openTab(page, 'Messages');
+  await page.getByText('Choose a conversation').waitFor();
+  await capture(page, 'messages-inbox');
+
+  await openThread(page, 'Amara Okafor');
+  await capture(page, 'messages-split-view', ['landscape']);
+
+  await pressButton(page, 'Message all families');
+  await pressButton(page, 'Send message');
+  await capture(page, 'messages-broadcast-invalid');
+  await pressButton(page, 'Cancel');
+
+  await openThread(page, 'Zara Hussain');
+  await capture(page, 'messages-not-joined', ['landscape']);
+
+  await openTab(page, 'Children');
+  await page.getByRole('tab', { name: 'Messages', exact: true }).click();
+  await capture(page, 'child-messages', ['landscape']);
+});
+
+test('child messages on one pane', async ({ demo, openDevice, capture }) => {
+  const { page } = await openDevice({ account: demo.childminder, size: 'phone' });
+  await openTab(page, 'Children');
+  await page.getByRole('button', { name: /^Amara Okafor/ }).click();
+  await page.getByRole('tab', { name: 'Messages', exact: true }).click();
+  await capture(page, 'child-messages', ['portrait', 'phone']);
+});
+
+test('empty inbox and long content', async ({ childminder, openDevice, capture }) => {
+  const { page } = await openDevice({ account: childminder, size: 'phone' });
+  await openTab(page, 'Messages');
+  await capture(page, 'messages-empty');
+
+  const { child } = await createFamily(childminder, { firstName: 'Wilhelmina-Persephone '.repeat(3).slice(0, 60) });
+  await childminder.api.create(
+    'message',
+    buildMessage(child.id, childminder.session, { text: 'A very long day. '.repeat(290) }),
+  );
+  await page.getByRole('button', { name: /^Wilhelmina/ }).click();
+  await sendMessage(page, 'Far too long. '.repeat(400));
+  await capture(page, 'messages-long-content');
+});
+
+test('parent screens', async ({ demo, openDevice, capture }) => {
+  const device = await openDevice({ account: demo.parents.ngozi, size: 'phone' });
+  const { page } = device;
+  await page.getByRole('heading', { name: 'Amara' }).waitFor();
+  await capture(page, 'parent-home');
+
+  await pressButton(page, 'Attendance for Amara');
+  await capture(page, 'parent-attendance');
+  await pressButton(page, 'Back');
+
+  await openTab(page, 'Messages');
+  await page.getByRole('img', { name: 'Photo', exact: true }).waitFor();
+  await capture(page, 'parent-thread-permission', ['phone']);
+
+  await pressButton(page, 'Turn on message alerts');
+  await device.goOffline();
+  await sendMessage(page, 'Lovely, thank you!');
+  await capture(page, 'parent-thread-offline');
+});
+
+test('invitations', async ({ demo, openDevice, capture }) => {
+  const device = await openDevice({ account: demo.childminder, size: 'phone' });
+  const { page } = device;
+  await openSettingsSection(page, 'Parents and carers');
+  await capture(page, 'invitations');
+
+  await pressButton(page, 'Remove access for Ngozi Okafor');
+  await capture(page, 'invitations-revoke', ['landscape', 'phone']);
+  await pressButton(page, 'Cancel');
+
+  await device.goOffline();
+  await capture(page, 'invitations-offline', ['landscape', 'phone']);
+  await device.goOnline();
+
+  await pressButton(page, 'Back');
+  await openTab(page, 'Children');
+  await page.getByRole('button', { name: /^Theo Bell/ }).click();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await pressButton(page, 'Invitations');
+  await capture(page, 'invitations-family');
+});
