@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/hibiken/asynq"
@@ -66,7 +67,8 @@ func (r *Runner) SchedulePeriodic(name string, interval time.Duration, run func(
 func (r *Runner) Enqueue(ctx context.Context, taskType, payload string) {
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), enqueueTimeout)
 	defer cancel()
-	if _, err := r.client.EnqueueContext(ctx, r.newTask(taskType, payload)); err != nil {
+	task := asynq.NewTask(taskType, []byte(payload), asynq.Queue(r.queue), asynq.MaxRetry(0), asynq.Timeout(taskTimeout))
+	if _, err := r.client.EnqueueContext(ctx, task); err != nil {
 		slog.WarnContext(ctx, "enqueue failed", "task_type", taskType, "error", err)
 	}
 }
@@ -84,17 +86,6 @@ func (r *Runner) RunPeriodicJobs(ctx context.Context) error {
 
 // Run schedules and processes tasks until ctx is cancelled, and then waits for the active ones.
 func (r *Runner) Run(ctx context.Context) error {
-	scheduler := asynq.NewSchedulerFromRedisClient(r.redisClient, &asynq.SchedulerOpts{Logger: asynqLogger{}, LogLevel: asynq.WarnLevel})
-	for _, job := range r.periodicJobs {
-		if _, err := scheduler.Register("@every "+job.interval.String(), r.newTask(job.name, "")); err != nil {
-			return fmt.Errorf("schedule job %s: %w", job.name, err)
-		}
-	}
-	if err := scheduler.Start(); err != nil {
-		return fmt.Errorf("start scheduler: %w", err)
-	}
-	defer scheduler.Shutdown()
-
 	worker := asynq.NewServerFromRedisClient(r.redisClient, asynq.Config{
 		Concurrency:       workerCount,
 		Queues:            map[string]int{r.queue: 1},
@@ -107,10 +98,24 @@ func (r *Runner) Run(ctx context.Context) error {
 	}
 	defer worker.Shutdown()
 
+	var schedulers sync.WaitGroup
+	for _, job := range r.periodicJobs {
+		schedulers.Go(func() { r.enqueuePeriodically(ctx, job) })
+	}
 	<-ctx.Done()
+	schedulers.Wait()
 	return nil
 }
 
-func (r *Runner) newTask(taskType, payload string) *asynq.Task {
-	return asynq.NewTask(taskType, []byte(payload), asynq.Queue(r.queue), asynq.MaxRetry(0), asynq.Timeout(taskTimeout))
+func (r *Runner) enqueuePeriodically(ctx context.Context, job periodicJob) {
+	ticker := time.NewTicker(job.interval)
+	defer ticker.Stop()
+	for {
+		select {
+		case <-ctx.Done():
+			return
+		case <-ticker.C:
+			r.Enqueue(ctx, job.name, "")
+		}
+	}
 }

@@ -145,11 +145,11 @@ func (s *CheckoutService) reserveCheckout(tx *entity.Tx, invoiceID uuid.UUID) (C
 
 func getCheckout(db *gorm.DB, settingID, id uuid.UUID) (checkout, error) {
 	var stored checkout
-	err := db.Where("setting_id = ? AND id = ?", settingID, id).Take(&stored).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
+	query := db.Where("setting_id = ? AND id = ?", settingID, id).Find(&stored)
+	if query.Error == nil && query.RowsAffected == 0 {
 		return checkout{}, apperror.NewNotFound("checkout", id)
 	}
-	return stored, err
+	return stored, query.Error
 }
 
 func (c checkout) toResponse() oapi.Checkout {
