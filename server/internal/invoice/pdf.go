@@ -1,14 +1,19 @@
 package invoice
 
 import (
+	"strings"
+
 	"wellies/server/internal/api/oapi"
 	"wellies/server/internal/datetime"
 	"wellies/server/internal/money"
 	"wellies/server/internal/pdf"
 )
 
+var lineBreakReplacer = strings.NewReplacer(",\n", ", ", "\n", ", ")
+
 var lineColumns = []pdf.Column{
-	{Title: "Description", Weight: 5},
+	{Title: "Description", Weight: 4.2},
+	{Title: "Details", Weight: 3.7},
 	{Title: "Quantity", Weight: 1.5, Alignment: pdf.AlignRight},
 	{Title: "Price", Weight: 1.7, Alignment: pdf.AlignRight},
 	{Title: "Amount", Weight: 1.9, Alignment: pdf.AlignRight},
@@ -44,7 +49,7 @@ func RenderPDF(record oapi.Invoice) ([]byte, error) {
 
 // NewProviderBlock returns the childminder's name, address, contact details and registration number.
 func NewProviderBlock(provider oapi.InvoiceProvider) pdf.Block {
-	lines := []string{provider.Address, provider.Phone, provider.Email}
+	lines := []string{lineBreakReplacer.Replace(provider.Address), provider.Phone, provider.Email}
 	if provider.RegNumber != "" {
 		lines = append(lines, "Registration number "+provider.RegNumber)
 	}
@@ -68,7 +73,8 @@ func listLineCells(lines []oapi.InvoiceLine) [][]pdf.Cell {
 	rows := make([][]pdf.Cell, len(lines))
 	for index, line := range lines {
 		rows[index] = []pdf.Cell{
-			{Text: line.Label, Detail: line.Detail},
+			{Text: line.Label},
+			{Text: line.Detail},
 			{Text: formatQuantity(line.QuantityHundredths, line.Unit == oapi.QuantityUnitHours)},
 			{Text: money.FormatPence(line.UnitPence)},
 			{Text: money.FormatPence(line.AmountPence), IsBold: true},

@@ -4,27 +4,27 @@ import { UserFacingError } from '@/domain/UserFacingError';
 import type { Id, Invoice } from '@/types/api';
 import type { RecordWriter } from '../RecordWriter';
 
-async function requireDraftStatus(writer: RecordWriter, invoiceId: Id): Promise<void> {
-  const invoice = await writer.find('invoice', invoiceId);
+/** Returns null if there is no such invoice, and throws if it is no longer a draft. */
+async function findDraft(writer: RecordWriter, invoiceId: Id | null): Promise<Invoice | null> {
+  const invoice = invoiceId === null ? null : await writer.find('invoice', invoiceId);
   if (invoice && invoice.status !== 'draft') {
     throw new UserFacingError('This invoice is no longer a draft, so it can’t be changed.');
   }
+  return invoice;
 }
 
-/** Updates the draft invoiceId, or creates a draft if invoiceId is null. */
+/** Updates the draft invoiceId, or creates a draft if invoiceId is null or was deleted on another device. */
 export async function saveDraft(writer: RecordWriter, invoiceId: Id | null, fields: DraftFields): Promise<Invoice> {
   const errorMessage = getDraftError(fields);
   if (errorMessage !== null) {
     throw new UserFacingError(errorMessage);
   }
-  if (invoiceId === null) {
-    return writer.create('invoice', { ...fields, status: 'draft' });
-  }
-  await requireDraftStatus(writer, invoiceId);
-  return writer.update('invoice', invoiceId, fields);
+  const draft = await findDraft(writer, invoiceId);
+  return draft ? writer.update('invoice', draft.id, fields) : writer.create('invoice', { ...fields, status: 'draft' });
 }
 
 export async function deleteDraft(writer: RecordWriter, invoiceId: Id): Promise<void> {
-  await requireDraftStatus(writer, invoiceId);
-  await writer.delete('invoice', invoiceId);
+  if (await findDraft(writer, invoiceId)) {
+    await writer.delete('invoice', invoiceId);
+  }
 }

@@ -113,6 +113,6 @@ export function DraftLinesCard({ state, ratePence }: { state: InvoiceDraftState;
 
 const styles = StyleSheet.create({
   actionSpacer: { width: sizes.touchTarget },
-  addButton: { flexBasis: 154, flexGrow: 1 },
+  addButton: { flexGrow: 1, minWidth: 130 },
   fill: { flexGrow: 1 },
 });

@@ -35,7 +35,8 @@ function InvoiceLineRow({ line, isCompact }: { line: InvoiceLine; isCompact: boo
   const unitPrice = formatPence(line.unitPence);
   const amount = formatPence(line.amountPence);
   const calculation = `${quantity} × ${unitPrice}`;
-  const subtitle = [line.detail, isCompact && calculation].filter(Boolean).join(' · ');
+  const isSingleItem = line.unit === 'items' && line.quantityHundredths === 100;
+  const subtitle = [line.detail, isCompact && !isSingleItem && calculation].filter(Boolean).join(' · ');
 
   return (
     <Row

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { ChoiceChips } from '@/components/ChoiceChips';
@@ -34,7 +35,8 @@ const STATUS_OPTIONS: Option<InvoiceStatusFilter>[] = [
 
 export function InvoicesScreen() {
   const navigation = useAppNavigation();
-  const { hasTwoPanes } = useLayout();
+  const { hasTwoPanes, isPhone } = useLayout();
+  const insets = useSafeAreaInsets();
   const today = useToday();
   const [status, setStatus] = useState<InvoiceStatusFilter>('all');
   const [searchText, setSearchText] = useState('');
@@ -63,7 +65,7 @@ export function InvoicesScreen() {
       <InvoiceRow
         invoice={invoice}
         title={invoice.childName}
-        subtitle={hasTwoPanes ? number : `${number} · ${formatInvoicePeriod(invoice)}`}
+        subtitle={hasTwoPanes || isPhone ? number : `${number} · ${formatInvoicePeriod(invoice)}`}
         today={today}
         leading={<Avatar id={invoice.childId} name={invoice.childName} size={40} />}
         isSelected={hasTwoPanes ? invoice.id === selectedId : undefined}
@@ -123,10 +125,12 @@ export function InvoicesScreen() {
       }
       detail={
         <>
-          <View style={styles.totals}>
+          <View style={[styles.totals, { marginTop: insets.top }]}>
             <InvoiceTotalsRow onSelect={setStatus} />
           </View>
-          {selectedId && <InvoicePane key={selectedId} invoiceId={selectedId} />}
+          <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
+            {selectedId && <InvoicePane key={selectedId} invoiceId={selectedId} />}
+          </SafeAreaInsetsContext>
         </>
       }
     />
