@@ -1,6 +1,7 @@
 package attendance_test
 
 import (
+	"net/http"
 	"testing"
 
 	"github.com/google/uuid"
@@ -150,4 +151,32 @@ func TestArchiveChild_AcceptsChildWithMissingCheckOut(t *testing.T) {
 	childminder.CreateAttendance(childID, "2027-01-08T08:00:00Z", "")
 
 	childminder.Update("child", childID, apitest.Fields{"archived": true}).RequireApplied()
+}
+
+func createInvoicedAttendance(childminder *apitest.Client, childID uuid.UUID) (recordID, invoiceID uuid.UUID) {
+	record := childminder.CreateAttendance(childID, "2027-01-04T08:00:00Z", "2027-01-04T13:00:00Z")
+	sent := childminder.SendInvoice(childminder.CreateDraft(childID, apitest.NewAttendanceLine(record)).ID)
+	return record.ID, sent.ID
+}
+
+func TestUpdateAttendance_RejectsInvoicedRecord(t *testing.T) {
+	childminder, childID := createChildminderWithChild(t)
+	recordID, _ := createInvoicedAttendance(childminder, childID)
+
+	childminder.Update("attendance", recordID, apitest.Fields{"ratePence": 700}).RequireRejected(oapi.ErrorCodeAttendanceInvoiced)
+}
+
+func TestDeleteAttendance_RejectsInvoicedRecord(t *testing.T) {
+	childminder, childID := createChildminderWithChild(t)
+	recordID, _ := createInvoicedAttendance(childminder, childID)
+
+	childminder.Delete("attendance", recordID).RequireRejected(oapi.ErrorCodeAttendanceInvoiced)
+}
+
+func TestUpdateAttendance_AcceptsRecordOfVoidedInvoice(t *testing.T) {
+	childminder, childID := createChildminderWithChild(t)
+	recordID, invoiceID := createInvoicedAttendance(childminder, childID)
+	childminder.PostInvoiceAction(invoiceID, "void").RequireStatus(http.StatusOK)
+
+	childminder.Update("attendance", recordID, apitest.Fields{"ratePence": 700}).RequireApplied()
 }
