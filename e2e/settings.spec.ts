@@ -53,7 +53,7 @@ test('a new rate can be applied to uninvoiced visits', async ({ childminder, ope
   await pressButton(page, 'Save');
   await page
     .getByRole('dialog')
-    .getByRole('button', { name: /^(Apply|Update)/ })
+    .getByRole('button', { name: /^Update/ })
     .click();
 
   await expect.poll(() => childminder.api.list('attendance')).toMatchObject([{ ratePence: 650 }]);

@@ -18,7 +18,7 @@ const VARIANTS = {
   muted: { color: colors.textMuted, style: {} },
   dashed: {
     color: colors.primary,
-    style: { borderColor: colors.header, borderStyle: 'dashed', borderWidth: 2, paddingHorizontal: spacing.md },
+    style: { borderColor: colors.header, borderStyle: 'dashed', borderWidth: 2, paddingHorizontal: spacing.sm },
   },
   danger: { color: colors.textInverse, style: { backgroundColor: colors.danger } },
   dangerSoft: { color: tones.red.text, style: { backgroundColor: tones.red.fill } },
