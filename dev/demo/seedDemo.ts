@@ -9,6 +9,7 @@ import { seedInvoices } from './invoices';
 import { seedMessages } from './messages';
 import { seedObservations } from './observations';
 import { seedParents } from './parents';
+import { seedPayments } from './payments';
 
 const SETTING_DETAILS = {
   address: '14 Orchard Close\nBristol\nBS7 8QT',
@@ -28,7 +29,7 @@ export async function seedDemo(api: ApiClient, inbox: Inbox, emailDomain: string
   const parents = await seedParents(childminder, guardians, inbox);
   const demo = { now, today, childminder, children, guardians, parents, attendance, inbox };
 
-  await seedInvoices(demo);
+  await seedPayments(demo, await seedInvoices(demo));
   await seedMessages(demo);
   await seedObservations(demo);
   return demo;
