@@ -1,10 +1,13 @@
 import { createFamily } from '../../dev/api/accounts';
 import { buildObservation, createObservation } from '../../dev/factories/observations';
 import { STORAGE_KEYS } from '../../dev/standIns/storageKeys';
+import { VIEWPORTS } from '../support/Device';
 import { choosePictures, openNewObservation, openObservationsTab, writeNote } from '../support/observationActions';
 import { expect, test } from '../support/screenFixtures';
 
-for (const size of ['landscape', 'portrait', 'phone'] as const) {
+const ALL_SIZES = ['landscape', 'portrait', 'phone'] as const;
+
+for (const size of ALL_SIZES) {
   test(`Observations tab, ${size}`, async ({ demo, openDevice, capture }) => {
     const { page } = await openDevice({ account: demo.childminder, size });
     await openObservationsTab(page, 'Amara');
@@ -49,8 +52,11 @@ test('Observation editor', async ({ demo, openDevice, capture }) => {
 
   await device.setStorageItem(STORAGE_KEYS.isPhotoAccessDenied, 'true');
   await page.getByRole('button', { name: 'Camera: take a photo of Amara' }).click();
-  await page.getByRole('button', { name: 'Open settings' }).scrollIntoViewIfNeeded();
-  await capture(page, 'observation-editor-access-denied');
+  for (const size of ALL_SIZES) {
+    await page.setViewportSize(VIEWPORTS[size]);
+    await page.getByRole('button', { name: 'Open settings' }).scrollIntoViewIfNeeded();
+    await capture(page, 'observation-editor-access-denied', [size]);
+  }
 });
 
 test('Observations, for a parent', async ({ demo, openDevice, capture }) => {

@@ -31,14 +31,17 @@ export function choosePictures(page: Page, firstName: string, pictureNames: Pict
 
 /** Returns the paths of the photo files that the browser's stand-in for the file system holds. */
 export function listStoredPhotoPaths(page: Page): Promise<string[]> {
-  return page.evaluate(
-    () =>
-      new Promise<string[]>((resolve) => {
-        const opening = indexedDB.open('keyval-store');
-        opening.onsuccess = () => {
-          const listing = opening.result.transaction('keyval').objectStore('keyval').getAllKeys();
-          listing.onsuccess = () => resolve(listing.result.map(String).filter((path) => path.includes('/photos/')));
-        };
-      }),
-  );
+  return page.evaluate(async (databaseName) => {
+    // Opening the database before the app has would create it without its object store.
+    if (!(await indexedDB.databases()).some(({ name }) => name === databaseName)) {
+      return [];
+    }
+    return new Promise<string[]>((resolve) => {
+      const opening = indexedDB.open(databaseName);
+      opening.onsuccess = () => {
+        const listing = opening.result.transaction('keyval').objectStore('keyval').getAllKeys();
+        listing.onsuccess = () => resolve(listing.result.map(String).filter((path) => path.includes('/photos/')));
+      };
+    });
+  }, 'keyval-store');
 }

@@ -1,17 +1,18 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { Column } from '@/components/layout/Stack';
-import { SectionHeader } from '@/components/SectionHeader';
+import { Column, Row } from '@/components/layout/Stack';
+import { Text } from '@/components/Text';
 import { listAreaCounts } from '@/database/queries/observations';
 import { addMonths } from '@/domain/time/localDate';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLayout } from '@/hooks/useLayout';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
 import { WithdrawnConsentNotice } from '@/screens/photos/WithdrawnConsentNotice';
-import { spacing } from '@/styles/tokens';
+import { colors, spacing } from '@/styles/tokens';
 import type { Child } from '@/types/api';
 import { AreaChart } from './AreaChart';
 import { ObservationCard } from './ObservationCard';
@@ -21,22 +22,26 @@ const CHART_MONTH_COUNT = 3;
 
 export function ChildObservationsTab({ child }: { child: Child }) {
   const navigation = useAppNavigation();
+  const { isPhone } = useLayout();
   const [areaName, setAreaName] = useState<string>();
   const { data: areaCounts } = useLiveQuery(listAreaCounts, child.id, addMonths(useToday(), -CHART_MONTH_COUNT));
 
   const header = (
     <Column gap="md">
-      <SectionHeader
-        title={`Last ${CHART_MONTH_COUNT} months`}
-        hint={areaName ? `Showing ${areaName}` : 'Tap an area to filter'}
-        action={
-          <Button
-            label="New observation"
-            icon="add"
-            onPress={() => navigation.navigate('ObservationEditor', { childId: child.id })}
-          />
-        }
-      />
+      <Row gap="md">
+        <View style={styles.titles}>
+          <Text variant="subheading" role="heading">{`Last ${CHART_MONTH_COUNT} months`}</Text>
+          <Text variant="caption" color={colors.textMuted} numberOfLines={1}>
+            {areaName ? `Showing ${areaName}` : 'Tap an area to filter'}
+          </Text>
+        </View>
+        <Button
+          label={isPhone ? 'New' : 'New observation'}
+          aria-label="New observation"
+          icon="add"
+          onPress={() => navigation.navigate('ObservationEditor', { childId: child.id })}
+        />
+      </Row>
       {areaCounts && (
         <Card style={styles.chartCard}>
           <AreaChart areaCounts={areaCounts} selectedAreaName={areaName} onSelect={setAreaName} />
@@ -68,5 +73,6 @@ export function ChildObservationsTab({ child }: { child: Child }) {
 }
 
 const styles = StyleSheet.create({
+  titles: { flex: 1 },
   chartCard: { padding: spacing.sm },
 });

@@ -12,6 +12,7 @@ import { listVisiblePhotos } from '@/database/queries/photos';
 import { MAX_PHOTO_COUNT } from '@/domain/observation/observationForm';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { ChildAvatar } from '@/screens/children/ChildAvatar';
+import { PhotoAccessNotice } from '@/screens/photos/PhotoAccessNotice';
 import { PhotoButton } from '@/screens/photos/PhotoButton';
 import { PhotoUploadNotice } from '@/screens/photos/PhotoUploadNotice';
 import type { ImageSource } from '@/services/device/adapters';
@@ -22,12 +23,13 @@ interface EntryPhotosProps {
   child: Child;
   photoIds: Id[];
   isPicking: boolean;
+  deniedSource: ImageSource | null;
   onAdd: (source: ImageSource) => void;
   onRemove: (photoId: Id) => void;
 }
 
 /** One child's photos in the editor. */
-export function EntryPhotos({ child, photoIds, isPicking, onAdd, onRemove }: EntryPhotosProps) {
+export function EntryPhotos({ child, photoIds, isPicking, deniedSource, onAdd, onRemove }: EntryPhotosProps) {
   const { latestData: photos = [] } = useLiveQuery(listVisiblePhotos, photoIds);
   const isFull = photoIds.length >= MAX_PHOTO_COUNT;
   const isDisabled = !child.photoConsent || isFull || isPicking;
@@ -111,6 +113,7 @@ export function EntryPhotos({ child, photoIds, isPicking, onAdd, onRemove }: Ent
           {`An observation can have up to ${MAX_PHOTO_COUNT} photos. Remove one to add another.`}
         </Text>
       )}
+      <PhotoAccessNotice deniedSource={deniedSource} />
       <PhotoUploadNotice photos={photos} />
     </Card>
   );

@@ -11,7 +11,6 @@ import type { EditorRecords } from '@/database/queries/observations';
 import { listSelectableAreaNames } from '@/domain/observation/developmentAreas';
 import { formatList } from '@/domain/text/formatText';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { PhotoAccessNotice } from '@/screens/photos/PhotoAccessNotice';
 import { spacing } from '@/styles/tokens';
 import { EntryPhotos } from './EntryPhotos';
 import { ObservationFields } from './ObservationFields';
@@ -36,7 +35,8 @@ function describeSaveState({ mode, isDraftStored, canAutosave, values }: Observa
 export function ObservationEditor({ start, records }: { start: EditorStart; records: EditorRecords }) {
   const navigation = useAppNavigation();
   const editor = useObservationEditor(start);
-  const { deniedSource, pickingObservationId, toggleChild, addPhotos, removePhoto } = useEditorEntries(editor);
+  const { deniedSource, lastPickObservationId, isPicking, toggleChild, addPhotos, removePhoto } =
+    useEditorEntries(editor);
   const { mode, form, values, saveDraft, share, deleteDraft } = editor;
   const selections = values.entries.flatMap((entry) => {
     const child = records.children.find(({ id }) => id === entry.childId);
@@ -61,14 +61,14 @@ export function ObservationEditor({ start, records }: { start: EditorStart; reco
       <Card>
         <DateField control={form.control} name="date" label="Date" maxDate={editor.today} />
       </Card>
-      <PhotoAccessNotice deniedSource={deniedSource} />
       {selections.length === 0 && <Notice variant="info" icon="camera" message="Choose a child to add photos." />}
       {selections.map(({ entry, child }) => (
         <EntryPhotos
           key={entry.observationId}
           child={child}
           photoIds={entry.photoIds}
-          isPicking={pickingObservationId === entry.observationId}
+          isPicking={isPicking && lastPickObservationId === entry.observationId}
+          deniedSource={lastPickObservationId === entry.observationId ? deniedSource : null}
           onAdd={(source) => addPhotos(entry, source)}
           onRemove={removePhoto}
         />

@@ -7,10 +7,12 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { listAllChildren } from '@/database/queries/children';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
-import { sizes } from '@/styles/tokens';
 import type { Id } from '@/types/api';
 import { ParentObservationCard } from './ParentObservationCard';
 import { TimelineList } from './TimelineList';
+
+/** Keeps a whole card, with its photo, on screen on a tablet. */
+const MAX_TIMELINE_WIDTH = 560;
 
 export function ParentTimelineScreen() {
   const navigation = useAppNavigation();
@@ -41,5 +43,5 @@ export function ParentTimelineScreen() {
 }
 
 const styles = StyleSheet.create({
-  timeline: { alignSelf: 'center', flex: 1, maxWidth: sizes.form, width: '100%' },
+  timeline: { alignSelf: 'center', flex: 1, maxWidth: MAX_TIMELINE_WIDTH, width: '100%' },
 });

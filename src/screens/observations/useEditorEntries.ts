@@ -13,8 +13,8 @@ import type { ObservationEditorState } from './useObservationEditor';
 /** Changes which children the note is for, and each one's photos. */
 export function useEditorEntries({ mode, form, writeDraft }: ObservationEditorState) {
   const workspace = useWorkspace();
-  const { pick, isPicking, deniedSource } = usePhotoPicker();
-  const [pickingObservationId, setPickingObservationId] = useState<Id>();
+  const { pick, deniedSource } = usePhotoPicker();
+  const [lastPickObservationId, setLastPickObservationId] = useState<Id>();
   const getEntries = () => form.getValues('entries');
   const setEntries = (entries: ObservationEntry[]) => form.setValue('entries', entries, { shouldValidate: true });
 
@@ -39,11 +39,11 @@ export function useEditorEntries({ mode, form, writeDraft }: ObservationEditorSt
   });
 
   const addPhotos = useAsyncAction(async ({ observationId, photoIds }: ObservationEntry, source: ImageSource) => {
+    setLastPickObservationId(observationId);
     // Android may destroy the app while the camera is open, so the draft is stored first.
     if (mode !== 'shared' && !(await writeDraft())) {
       return;
     }
-    setPickingObservationId(observationId);
     const maxCount = MAX_PHOTO_COUNT - photoIds.length;
     const pendingPick = {
       ownerEntity: 'observation' as const,
@@ -61,7 +61,8 @@ export function useEditorEntries({ mode, form, writeDraft }: ObservationEditorSt
 
   return {
     deniedSource,
-    pickingObservationId: isPicking ? pickingObservationId : undefined,
+    lastPickObservationId,
+    isPicking: addPhotos.isRunning,
     toggleChild: toggleChild.run,
     addPhotos: addPhotos.run,
     removePhoto,

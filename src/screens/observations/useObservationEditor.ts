@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
 import { requestConfirmation } from '@/components/overlay/confirmation';
 import { showToast } from '@/components/overlay/toast';
 import { deleteDrafts, saveObservations } from '@/database/commands/observations';
@@ -29,6 +29,14 @@ export interface EditorStart {
 }
 
 export type ObservationEditorState = ReturnType<typeof useObservationEditor>;
+
+/** The chips cannot take focus, so the error beside them may be off screen. */
+function showFirstError(errors: FieldErrors<ObservationForm>): void {
+  const message = Object.values(errors)[0]?.message;
+  if (message) {
+    showToast({ message, isError: true });
+  }
+}
 
 export function useObservationEditor({ mode, storedValues, initialValues }: EditorStart) {
   const { database, adapters } = useWorkspace();
@@ -109,18 +117,10 @@ export function useObservationEditor({ mode, storedValues, initialValues }: Edit
   });
 
   const share = useAsyncAction(() =>
-    form.handleSubmit(
-      async (validValues) => {
-        await writeValues(validValues, 'shared');
-        closeEditor(mode === 'shared' ? 'Changes saved' : 'Shared with parents');
-      },
-      // The chips cannot take focus, so their error may be off screen.
-      (errors) =>
-        showToast({
-          message: (errors.entries ?? errors.date ?? errors.note ?? errors.areas ?? errors.nextStep)?.message ?? '',
-          isError: true,
-        }),
-    )(),
+    form.handleSubmit(async (validValues) => {
+      await writeValues(validValues, 'shared');
+      closeEditor(mode === 'shared' ? 'Changes saved' : 'Shared with parents');
+    }, showFirstError)(),
   );
 
   const deleteDraft = useAsyncAction(async (childNames: string) => {

@@ -1,0 +1,27 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getShortChildName } from '@/domain/child/childName';
+import { getAuthStore } from '@/stores/authStore';
+import { createTestDevice, renderApp } from '../../../dev/testing/renderApp';
+
+const NOTE = 'Built a tower of nine blocks.';
+
+test('restores the draft with its photo after Android destroys the app while the camera is open', async () => {
+  const device = await createTestDevice('childminder');
+  const { adapters, server } = device;
+  server.records.put('child', { ...server.child, photoConsent: true });
+  const pick = jest.spyOn(adapters.imagePicker, 'pick').mockReturnValue(new Promise(() => undefined));
+  renderApp(device);
+  fireEvent.press(await screen.findByLabelText('Observation'));
+  fireEvent.press(await screen.findByLabelText(getShortChildName(server.child)));
+  fireEvent.changeText(screen.getByLabelText('What did you see?'), NOTE);
+  fireEvent.press(await screen.findByLabelText(/^Camera/));
+  await waitFor(() => expect(pick).toHaveBeenCalled());
+
+  screen.unmount();
+  await getAuthStore(adapters).getState().active?.workspace.close();
+  const imagePicker = { ...adapters.imagePicker, takeInterruptedResult: async () => ['file:///cache/camera.jpg'] };
+  renderApp({ ...device, adapters: { ...adapters, imagePicker } });
+
+  expect(await screen.findByDisplayValue(NOTE)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('View photo')).toBeOnTheScreen();
+});
