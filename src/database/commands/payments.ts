@@ -41,6 +41,9 @@ export async function markInvoicePaid(
   if (amountPence > 0) {
     const reversalCount = payments.filter((payment) => payment.reversedAt !== null).length;
     const id = deriveId('markPaid', invoiceId, reversalCount);
+    if (await writer.find('payment', id)) {
+      throw new UserFacingError('An earlier try wasn’t accepted. Discard it in “Changes that need a look” first.');
+    }
     await recordPayment(writer, invoiceId, { ...details, id, amountPence });
   }
 }

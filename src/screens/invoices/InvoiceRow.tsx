@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cardStyles } from '@/components/Card';
+import { Chip } from '@/components/Chip';
 import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { getDisplayStatus } from '@/domain/invoice/invoiceStatus';
 import { formatPence } from '@/domain/money/pence';
 import { formatDateRange } from '@/domain/time/formatDate';
 import { colors, radii, spacing } from '@/styles/tokens';
 import type { Invoice, LocalDate } from '@/types/api';
-import { InvoiceStatusChip, STATUS_CHIPS } from './InvoiceStatusChip';
+import { getStatusChipProps } from './InvoiceStatusChip';
 
 export function formatInvoicePeriod({ periodStart, periodEnd }: Invoice): string {
   return formatDateRange({ start: periodStart, end: periodEnd });
@@ -23,16 +23,18 @@ interface InvoiceRowProps {
   leading?: ReactNode;
   /** Defined in the list pane of a SplitView. Elsewhere the row is a card. */
   isSelected?: boolean;
+  isForParent?: boolean;
   onPress: () => void;
 }
 
-export function InvoiceRow({ invoice, title, subtitle, today, leading, isSelected, onPress }: InvoiceRowProps) {
+export function InvoiceRow(props: InvoiceRowProps) {
+  const { invoice, title, subtitle, leading, isSelected, onPress } = props;
   const total = formatPence(invoice.totalPence);
-  const statusLabel = STATUS_CHIPS[getDisplayStatus(invoice, today)].label;
+  const statusChip = getStatusChipProps(props);
 
   return (
     <Touchable
-      aria-label={`${title}, ${subtitle}, ${total}, ${statusLabel}`}
+      aria-label={`${title}, ${subtitle}, ${total}, ${statusChip.label}`}
       onPress={onPress}
       style={[isSelected === undefined ? cardStyles.card : styles.paneRow, isSelected && styles.selected]}
     >
@@ -53,7 +55,7 @@ export function InvoiceRow({ invoice, title, subtitle, today, leading, isSelecte
                 {subtitle}
               </Text>
             </View>
-            <InvoiceStatusChip invoice={invoice} today={today} />
+            <Chip {...statusChip} />
           </Row>
         </Column>
       </Row>

@@ -2,7 +2,7 @@ import { Chip, type ChipProps } from '@/components/Chip';
 import { getDisplayStatus, type InvoiceDisplayStatus, type InvoiceStatusFields } from '@/domain/invoice/invoiceStatus';
 import type { LocalDate } from '@/types/api';
 
-export const STATUS_CHIPS: Record<InvoiceDisplayStatus, Required<ChipProps>> = {
+const STATUS_CHIPS: Record<InvoiceDisplayStatus, Required<ChipProps>> = {
   draft: { label: 'Draft', tone: 'grey', icon: 'create' },
   sent: { label: 'Sent', tone: 'yellow', icon: 'paper-plane' },
   partPaid: { label: 'Part paid', tone: 'yellow', icon: 'pie-chart' },
@@ -20,7 +20,11 @@ interface InvoiceStatusChipProps {
   isForParent?: boolean;
 }
 
-export function InvoiceStatusChip({ invoice, today, isForParent = false }: InvoiceStatusChipProps) {
+export function getStatusChipProps({ invoice, today, isForParent = false }: InvoiceStatusChipProps): ChipProps {
   const status = getDisplayStatus(invoice, today);
-  return <Chip {...(isForParent && status === 'sent' ? PARENT_SENT_CHIP : STATUS_CHIPS[status])} />;
+  return isForParent && status === 'sent' ? PARENT_SENT_CHIP : STATUS_CHIPS[status];
+}
+
+export function InvoiceStatusChip(props: InvoiceStatusChipProps) {
+  return <Chip {...getStatusChipProps(props)} />;
 }

@@ -1,4 +1,8 @@
+import type { ComponentProps } from 'react';
+import { View } from 'react-native';
+import { usePane } from '@/components/layout/SplitView';
 import { Notice } from '@/components/Notice';
+import { spacing } from '@/styles/tokens';
 import type { CardPaymentState } from './useCardPayment';
 
 interface CardPaymentNoticeProps {
@@ -8,25 +12,45 @@ interface CardPaymentNoticeProps {
   errorMessage: string | undefined;
 }
 
-export function CardPaymentNotice({ state, hasBalance, errorMessage }: CardPaymentNoticeProps) {
+function getNoticeProps({
+  state,
+  hasBalance,
+  errorMessage,
+}: CardPaymentNoticeProps): ComponentProps<typeof Notice> | null {
   if (state === 'paid') {
-    return (
-      <Notice
-        variant="info"
-        icon="checkmark-circle"
-        title="Payment received"
-        message="Thank you! Your receipt is below."
-      />
-    );
+    return {
+      variant: 'info',
+      icon: 'checkmark-circle',
+      title: 'Payment received',
+      message: 'Thank you! Your receipt is below.',
+    };
   }
   if (!hasBalance) {
     return null;
   }
   if (state === 'checking') {
-    return <Notice variant="info" icon="hourglass" title="Checking payment…" message="There’s no need to pay again." />;
+    return {
+      variant: 'info',
+      icon: 'hourglass',
+      title: 'Checking payment…',
+      message: 'Please don’t pay again just yet.',
+    };
   }
   if (state === 'notCompleted' || errorMessage !== undefined) {
-    return <Notice variant="error" title="Payment not completed" message={errorMessage ?? 'You can try again.'} />;
+    return { variant: 'error', title: 'Payment not completed', message: errorMessage ?? 'You can try again.' };
   }
   return null;
+}
+
+/** Belongs in the screen's header, so that it is visible however far the invoice was scrolled. */
+export function CardPaymentNotice(props: CardPaymentNoticeProps) {
+  const { gutter } = usePane();
+  const noticeProps = getNoticeProps(props);
+  return (
+    noticeProps && (
+      <View style={{ paddingHorizontal: gutter, paddingTop: spacing.md, paddingBottom: spacing.sm }}>
+        <Notice {...noticeProps} />
+      </View>
+    )
+  );
 }

@@ -5,8 +5,8 @@ import { Text } from '@/components/Text';
 import { formatDueDate, getBalancePence, isOverdue } from '@/domain/invoice/invoiceStatus';
 import { formatPence } from '@/domain/money/pence';
 import { getFirstName } from '@/domain/text/formatText';
-import { formatDateRange } from '@/domain/time/formatDate';
 import { useToday } from '@/hooks/useNow';
+import { formatInvoicePeriod } from '@/screens/invoices/InvoiceRow';
 import { InvoiceStatusChip } from '@/screens/invoices/InvoiceStatusChip';
 import { colors } from '@/styles/tokens';
 import type { ParentInvoice } from '@/types/api';
@@ -30,7 +30,7 @@ export function InvoiceAmountCard({ invoice }: { invoice: ParentInvoice }) {
     <Card>
       <Column gap="sm" align="center">
         <Text variant="eyebrow" align="center">
-          {getFirstName(invoice.childName)} · {formatDateRange({ start: invoice.periodStart, end: invoice.periodEnd })}
+          {getFirstName(invoice.childName)} · {formatInvoicePeriod(invoice)}
         </Text>
         <Text
           variant="display"

@@ -38,7 +38,7 @@ function InvoiceContent({ details, onBack }: { details: ParentInvoiceDetails; on
           icon={isOnline ? 'card' : 'cloud-offline'}
           size="large"
           isDisabled={!isOnline}
-          isLoading={cardPayment.isBusy}
+          isLoading={isOnline && cardPayment.isBusy}
           onPress={cardPayment.pay}
         />
       )}
@@ -54,22 +54,28 @@ function InvoiceContent({ details, onBack }: { details: ParentInvoiceDetails; on
     <Screen
       variant="form"
       header={
-        <ScreenHeader
-          title={`Invoice ${invoice.number}`}
-          onBack={onBack}
-          actions={
-            <IconButton
-              icon="download-outline"
-              label="Save PDF"
-              isDisabled={sharePdf.isRunning}
-              onPress={sharePdf.run}
-            />
-          }
-        />
+        <>
+          <ScreenHeader
+            title={`Invoice ${invoice.number}`}
+            onBack={onBack}
+            actions={
+              <IconButton
+                icon="download-outline"
+                label="Save PDF"
+                isDisabled={sharePdf.isRunning}
+                onPress={sharePdf.run}
+              />
+            }
+          />
+          <CardPaymentNotice
+            state={cardPayment.state}
+            hasBalance={hasBalance}
+            errorMessage={cardPayment.errorMessage}
+          />
+        </>
       }
       footer={hasBalance && paymentButtons}
     >
-      <CardPaymentNotice state={cardPayment.state} hasBalance={hasBalance} errorMessage={cardPayment.errorMessage} />
       <InvoiceAmountCard invoice={invoice} />
       {payments.length > 0 && <ReceiptsCard invoice={invoice} payments={payments} />}
       <Card variant="list">

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
@@ -7,18 +8,16 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { SplitView } from '@/components/layout/SplitView';
 import { Column } from '@/components/layout/Stack';
-import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { listParentInvoices } from '@/database/queries/parentInvoices';
 import { getBalancePence } from '@/domain/invoice/invoiceStatus';
 import { formatPence, sumBy } from '@/domain/money/pence';
 import { formatCount, getFirstName } from '@/domain/text/formatText';
-import { formatDateRange } from '@/domain/time/formatDate';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { useToday } from '@/hooks/useNow';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { InvoiceStatusChip } from '@/screens/invoices/InvoiceStatusChip';
+import { formatInvoicePeriod, InvoiceRow } from '@/screens/invoices/InvoiceRow';
 import { colors } from '@/styles/tokens';
 import type { Id, ParentInvoice } from '@/types/api';
 import { ParentInvoicePane } from './ParentInvoiceScreen';
@@ -67,13 +66,14 @@ export function ParentInvoicesScreen() {
   }
 
   function renderInvoice(invoice: ParentInvoice) {
-    const amount = formatPence(getBalancePence(invoice) || invoice.totalPence);
-    const period = formatDateRange({ start: invoice.periodStart, end: invoice.periodEnd });
     return (
-      <ListRow
-        title={`${amount} · ${getFirstName(invoice.childName)}`}
-        subtitle={`${invoice.number}\n${period}`}
-        trailing={<InvoiceStatusChip invoice={invoice} today={today} isForParent />}
+      <InvoiceRow
+        invoice={invoice}
+        title={`${getFirstName(invoice.childName)} · ${invoice.number}`}
+        subtitle={formatInvoicePeriod(invoice)}
+        today={today}
+        leading={!hasTwoPanes && <Avatar id={invoice.childId} name={invoice.childName} size={40} />}
+        isForParent
         isSelected={hasTwoPanes ? invoice.id === selectedId : undefined}
         onPress={() =>
           hasTwoPanes ? setSelectedId(invoice.id) : navigation.navigate('ParentInvoice', { invoiceId: invoice.id })

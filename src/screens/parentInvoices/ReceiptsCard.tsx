@@ -1,6 +1,6 @@
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
+import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { formatPence } from '@/domain/money/pence';
@@ -8,6 +8,7 @@ import { describePayment, getPaymentTitle } from '@/domain/payment/describePayme
 import { useToday } from '@/hooks/useNow';
 import { PAYMENT_METHOD_ICONS } from '@/screens/payments/paymentIcons';
 import { useShareReceipt } from '@/screens/payments/useShareReceipt';
+import { colors } from '@/styles/tokens';
 import type { ParentInvoice, ParentPayment } from '@/types/api';
 
 function ReceiptRow({ invoice, payment }: { invoice: ParentInvoice; payment: ParentPayment }) {
@@ -23,11 +24,11 @@ function ReceiptRow({ invoice, payment }: { invoice: ParentInvoice; payment: Par
       subtitle={describePayment(payment, today) + refundNote}
       leading={<IconTile {...PAYMENT_METHOD_ICONS[payment.method]} />}
       action={
-        <Button
-          label="Receipt"
-          aria-label={`Receipt for ${title}`}
-          variant="text"
-          isLoading={shareReceipt.isRunning}
+        <IconButton
+          icon="download-outline"
+          label={`Receipt for ${title}`}
+          color={colors.primary}
+          isDisabled={shareReceipt.isRunning}
           onPress={shareReceipt.run}
         />
       }
@@ -37,7 +38,7 @@ function ReceiptRow({ invoice, payment }: { invoice: ParentInvoice; payment: Par
 
 export function ReceiptsCard({ invoice, payments }: { invoice: ParentInvoice; payments: readonly ParentPayment[] }) {
   return (
-    <Card variant="list" title="Payments">
+    <Card variant="list" title="Payments and receipts">
       <DividedList>
         {payments.map((payment) => (
           <ReceiptRow key={payment.id} invoice={invoice} payment={payment} />

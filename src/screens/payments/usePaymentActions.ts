@@ -52,7 +52,7 @@ export function usePaymentActions(invoice: Invoice, payment: Payment) {
     {
       label: 'Share receipt',
       icon: 'receipt',
-      description: isOnline ? 'A PDF that suits a Universal Credit claim' : 'Connect to send',
+      description: isOnline ? 'A PDF that suits a Universal Credit claim' : 'Connect to share',
       onPress: shareReceipt.run,
     },
   ];
