@@ -1,6 +1,7 @@
 import { createCardProvider } from './createCardProvider';
 
-const { PUBLIC_URL: publicUrl, CONFIRMATION_URL: confirmationUrl } = process.env;
+const publicUrl = process.env.PUBLIC_URL;
+const confirmationUrl = process.env.CONFIRMATION_URL;
 if (!publicUrl || !confirmationUrl) {
   throw new Error('PUBLIC_URL and CONFIRMATION_URL must be set.');
 }

@@ -2,7 +2,7 @@ import { Chip, type ChipProps } from '@/components/Chip';
 import { getDisplayStatus, type InvoiceDisplayStatus, type InvoiceStatusFields } from '@/domain/invoice/invoiceStatus';
 import type { LocalDate } from '@/types/api';
 
-const STATUS_CHIPS: Record<InvoiceDisplayStatus, Required<ChipProps>> = {
+export const STATUS_CHIPS: Record<InvoiceDisplayStatus, Required<ChipProps>> = {
   draft: { label: 'Draft', tone: 'grey', icon: 'create' },
   sent: { label: 'Sent', tone: 'yellow', icon: 'paper-plane' },
   partPaid: { label: 'Part paid', tone: 'yellow', icon: 'pie-chart' },
