@@ -1,6 +1,7 @@
 import { createFamily, createParent } from '../dev/api/accounts';
 import { buildObservation, createObservation } from '../dev/factories/observations';
 import { STORAGE_KEYS } from '../dev/standIns/storageKeys';
+import { VIEWPORTS } from './support/Device';
 import { expect, test } from './support/fixtures';
 import {
   chooseFiles,
@@ -55,6 +56,21 @@ test('a shared observation reaches the parent live, and her feedback comes back'
   await page.getByRole('textbox', { name: 'Add a comment' }).fill('Ten tomorrow.');
   await page.getByRole('button', { name: 'Send comment' }).click();
   await expect(parentPage.getByText('Ten tomorrow.')).toBeVisible();
+});
+
+test('a half-typed comment survives rotating the tablet', async ({ childminder, openDevice }) => {
+  const { child } = await createFamily(childminder, AMARA);
+  await createObservation(childminder.api, buildObservation(child));
+  const { page } = await openDevice({ account: childminder });
+  await openObservationsTab(page, 'Amara');
+  await page.getByText(NOTE).click();
+  const field = page.getByRole('textbox', { name: 'Add a comment' });
+  await field.fill('Ten tomorrow');
+
+  await page.setViewportSize(VIEWPORTS.portrait);
+
+  await expect.poll(async () => (await field.boundingBox())?.width).toBeGreaterThan(VIEWPORTS.portrait.width / 2);
+  await expect(field).toHaveValue('Ten tomorrow');
 });
 
 test('unsharing leaves no copy on the parent’s device', async ({ childminder, inbox, openDevice }) => {

@@ -54,7 +54,8 @@ test('Observation editor', async ({ demo, openDevice, capture }) => {
   await page.getByRole('button', { name: 'Camera: take a photo of Amara' }).click();
   for (const size of ALL_SIZES) {
     await page.setViewportSize(VIEWPORTS[size]);
-    await page.getByRole('button', { name: 'Open settings' }).scrollIntoViewIfNeeded();
+    // A change of layout remounts the side panel.
+    await expect(() => page.getByRole('button', { name: 'Open settings' }).scrollIntoViewIfNeeded()).toPass();
     await capture(page, 'observation-editor-access-denied', [size]);
   }
 });

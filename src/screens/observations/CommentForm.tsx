@@ -1,28 +1,17 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
 import { TextField } from '@/components/form/TextField';
 import { IconButton } from '@/components/IconButton';
 import { addComment } from '@/database/commands/observations';
-import { freeTextSchema } from '@/domain/validation/fieldSchemas';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { colors } from '@/styles/tokens';
 import type { Observation } from '@/types/api';
 import { useAuthorship } from './useAuthorship';
+import type { CommentFormState } from './useCommentForm';
 
-const commentSchema = z.object({ text: freeTextSchema });
-
-export function CommentForm({ observation }: { observation: Observation }) {
+export function CommentForm({ observation, form }: { observation: Observation; form: CommentFormState }) {
   const { database } = useWorkspace();
   const getAuthorship = useAuthorship();
-  const { control, handleSubmit, reset } = useForm({
-    defaultValues: { text: '' },
-    resolver: zodResolver(commentSchema),
-  });
-  const hasText = useWatch({ control, name: 'text' }).trim() !== '';
-  useUnsavedChangesGuard(hasText);
+  const { control, handleSubmit, reset, hasText } = form;
 
   const submission = useAsyncAction(() =>
     handleSubmit(async ({ text }) => {

@@ -14,6 +14,7 @@ import { colors, radii, spacing } from '@/styles/tokens';
 import type { Comment } from '@/types/api';
 import { CommentForm } from './CommentForm';
 import { FeedbackSummary } from './FeedbackSummary';
+import type { CommentFormState } from './useCommentForm';
 
 function CommentRow({ comment }: { comment: Comment }) {
   const { user } = useWorkspace();
@@ -39,11 +40,8 @@ function CommentRow({ comment }: { comment: Comment }) {
   );
 }
 
-export function CommentsCard({
-  details: { observation, child, acknowledgements, comments },
-}: {
-  details: ObservationDetails;
-}) {
+export function CommentsCard({ details, form }: { details: ObservationDetails; form: CommentFormState }) {
+  const { observation, child, acknowledgements, comments } = details;
   const { membership } = useWorkspace();
   const readers =
     membership.role === 'parent'
@@ -55,7 +53,7 @@ export function CommentsCard({
       {comments.map((comment) => (
         <CommentRow key={comment.id} comment={comment} />
       ))}
-      {observation.status === 'shared' && <CommentForm observation={observation} />}
+      {observation.status === 'shared' && <CommentForm observation={observation} form={form} />}
       <Text variant="caption" color={colors.textMuted}>
         {observation.status === 'shared' ? `${readers} can read comments.` : 'Share this observation to comment on it.'}
       </Text>

@@ -12,12 +12,14 @@ import { CommentsCard } from './CommentsCard';
 import { AcknowledgeButton, ChildminderActions } from './ObservationActions';
 import { ObservationContent } from './ObservationContent';
 import { ObservationPlaceholder } from './ObservationPlaceholder';
+import { useCommentForm } from './useCommentForm';
 
 /** Shows one observation to either role. */
 export function ObservationScreen({ route }: ScreenProps<{ observationId: Id }>) {
   const navigation = useAppNavigation();
   const { membership } = useWorkspace();
   const { data: details, error, retry } = useLiveQuery(findObservationDetails, route.params.observationId);
+  const commentForm = useCommentForm();
   if (!details) {
     return <ObservationPlaceholder isMissing={details === null} error={error} onRetry={retry} />;
   }
@@ -39,7 +41,7 @@ export function ObservationScreen({ route }: ScreenProps<{ observationId: Id }>)
           ) : (
             <ChildminderActions details={details} />
           )}
-          <CommentsCard details={details} />
+          <CommentsCard details={details} form={commentForm} />
         </>
       }
     >
