@@ -2,7 +2,7 @@ import { differenceInMinutes } from 'date-fns';
 import { toTimestamp } from '@/domain/time/londonTime';
 import type { Attendance } from '@/types/api';
 
-export const LATE_GRACE_MINUTES = 10;
+const LATE_GRACE_MINUTES = 10;
 
 type Visit = Pick<Attendance, 'date' | 'checkIn' | 'checkOut' | 'bookings'>;
 

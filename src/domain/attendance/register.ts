@@ -40,7 +40,7 @@ export function partitionRegister(entries: readonly RegisterEntry[]) {
   };
 }
 
-export interface PickUp {
+interface PickUp {
   entry: RegisterEntry;
   time: LocalTime;
 }

@@ -28,7 +28,7 @@ export function isOverlapping(first: VisitTimes, second: VisitTimes): boolean {
   return first.checkIn < getEffectiveEnd(second) && second.checkIn < getEffectiveEnd(first);
 }
 
-export function formatAlreadyInMessage(firstName: string, openRecord: VisitTimes): string {
+function formatAlreadyInMessage(firstName: string, openRecord: VisitTimes): string {
   return `${firstName} is already checked in, since ${toLocalTime(openRecord.checkIn)}.`;
 }
 

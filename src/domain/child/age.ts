@@ -5,7 +5,7 @@ import type { LocalDate } from '@/types/api';
 const MONTHS_PER_YEAR = 12;
 
 /** Returns the complete years, and the complete months after them, from dob to date. */
-export function getAge(dob: LocalDate, date: LocalDate): { years: number; months: number } {
+function getAge(dob: LocalDate, date: LocalDate): { years: number; months: number } {
   const monthCount = Math.max(0, countMonthsBetween(dob, date));
   return { years: Math.floor(monthCount / MONTHS_PER_YEAR), months: monthCount % MONTHS_PER_YEAR };
 }
