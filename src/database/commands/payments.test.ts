@@ -4,6 +4,7 @@ import { buildInvoice } from '../../../dev/factories/invoices';
 import { buildChild } from '../../../dev/factories/records';
 import { openTestDatabase } from '../../../dev/testing/openTestDatabase';
 import type { Database } from '../Database';
+import { storeBatchResults, takeBatch } from '../outbox/uploadBatches';
 import { applyLocalPayments, listInvoicePayments } from '../queries/payments';
 import { storeServerRecords } from '../serverRecords';
 import { markInvoicePaid, recordPayment, reversePayment } from './payments';
@@ -85,4 +86,15 @@ test('marking paid after a reversal records a new payment', async () => {
   await markPaid(database);
 
   expect(await listPayments(database)).toMatchObject([{ reversedAt: NOW }, { reversedAt: null, amountPence: 53_500 }]);
+});
+
+test('marking paid is refused while a rejected attempt is in the outbox', async () => {
+  const database = await openDatabase();
+  await markPaid(database);
+  await database.write(async (writer) => {
+    const batch = await takeBatch(writer);
+    await storeBatchResults(writer, batch, [{ mutationId: batch[0].mutationId, status: 'rejected' }]);
+  });
+
+  await expect(markPaid(database)).rejects.toThrow(UserFacingError);
 });
