@@ -3,8 +3,12 @@ import type { ConnectivityAdapter } from '@/services/device/adapters';
 import { handleRequest, type HttpRequest, type HttpResponse } from '../inMemoryServer/handleRequest';
 import type { InMemoryServer } from '../inMemoryServer/InMemoryServer';
 
+export interface Network extends ConnectivityAdapter {
+  send(request: HttpRequest): HttpResponse | Promise<HttpResponse>;
+}
+
 /** Connects the app to an InMemoryServer, and can be disconnected. */
-export class TestNetwork implements ConnectivityAdapter {
+export class TestNetwork implements Network {
   private isConnected = true;
   private readonly listeners = new Set<(isConnected: boolean) => void>();
 

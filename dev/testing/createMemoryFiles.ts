@@ -1,9 +1,9 @@
 import type { FileAdapter } from '@/services/device/adapters';
 import { isDescendantPath, listChildNames } from '../standIns/filePaths';
-import type { TestNetwork } from './TestNetwork';
+import type { Network } from './TestNetwork';
 
 /** Returns an empty file system in memory, whose transfers go through network. */
-export function createMemoryFiles(network: TestNetwork): FileAdapter {
+export function createMemoryFiles(network: Network): FileAdapter {
   const contentsByPath = new Map<string, unknown>();
 
   return {
@@ -30,7 +30,7 @@ export function createMemoryFiles(network: TestNetwork): FileAdapter {
     },
 
     async download(path, { url, headers }) {
-      const { status, body } = network.send({ method: 'get', url, authorization: headers.Authorization });
+      const { status, body } = await network.send({ method: 'get', url, authorization: headers.Authorization });
       if (status !== 200) {
         throw new Error(`GET ${url} answered ${status}.`);
       }
@@ -39,7 +39,7 @@ export function createMemoryFiles(network: TestNetwork): FileAdapter {
 
     async upload(path, { url, headers }) {
       const request = { method: 'post', url, authorization: headers.Authorization, body: contentsByPath.get(path) };
-      const { status, body } = network.send(request);
+      const { status, body } = await network.send(request);
       return { status, body: JSON.stringify(body) };
     },
   };

@@ -3,7 +3,7 @@ import type { Adapters, ClockAdapter, LiveSocket, TokenStoreAdapter } from '@/se
 import { createMemoryFiles } from './createMemoryFiles';
 import { createTestImagePicker } from './createTestImagePicker';
 import { createSqlJsDatabaseAdapter } from './sqlJsDatabase';
-import type { TestNetwork } from './TestNetwork';
+import type { Network } from './TestNetwork';
 import { TestNotifications } from './TestNotifications';
 
 function createMemoryTokenStore(): TokenStoreAdapter {
@@ -25,7 +25,7 @@ function openIdleSocket(): LiveSocket {
 }
 
 /** Returns the adapters of a newly installed app, in memory. A test injects a fault by replacing one of them. */
-export function createTestAdapters(network: TestNetwork, clock: ClockAdapter): Adapters {
+export function createTestAdapters(network: Network, clock: ClockAdapter): Adapters {
   return {
     apiUrl: 'http://in-memory.invalid',
     createId: randomUUID,

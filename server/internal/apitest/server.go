@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"net/http/httptest"
+	"net/url"
 	"sync"
 	"testing"
 	"time"
@@ -39,7 +40,7 @@ func NewServer(t testing.TB, configure ...func(cfg *config.Config)) *Server {
 	variables["DATABASE_URL"] = borrowDatabase(t)
 	variables["REDIS_NAMESPACE"] = generateName()
 	variables["SMTP_URL"] = "smtp://" + sink.address
-	variables["PHOTO_STORAGE_URL"] = "file://" + t.TempDir()
+	variables["PHOTO_STORAGE_URL"] = (&url.URL{Scheme: "file", Path: t.TempDir()}).String()
 	cfg, err := config.Parse(variables)
 	require.NoError(t, err)
 
