@@ -554,6 +554,7 @@ components:
           guardianLink,
           attendance,
           auditEntry,
+          ownChild,
           invoice,
           payment,
           observation,
@@ -570,6 +571,7 @@ components:
         guardianLink: { $ref: '#/components/schemas/GuardianLink' }
         attendance: { $ref: '#/components/schemas/Attendance' }
         auditEntry: { $ref: '#/components/schemas/AuditEntry' }
+        ownChild: { $ref: '#/components/schemas/OwnChild' }
         invoice: { $ref: '#/components/schemas/Invoice' }
         payment: { $ref: '#/components/schemas/Payment' }
         observation: { $ref: '#/components/schemas/Observation' }
@@ -729,6 +731,12 @@ components:
         bankAccountNumber: { type: string, pattern: '^([0-9]{8})?$' }
         merchantId: { $ref: '#/components/schemas/ShortText' }
         remindersEnabled: { type: boolean }
+        ratioLimits:
+          type: array
+          description: The limits that the childminder changed from the guidance of their nation.
+          items: { $ref: '#/components/schemas/RatioLimit' }
+          maxItems: 28
+          x-oapi-codegen-extra-tags: { gorm: 'serializer:json' }
         invoiceCounter:
           {
             type: integer,
@@ -769,7 +777,8 @@ components:
         bankSortCode: { type: string, pattern: '^([0-9]{6})?$' }
         bankAccountNumber: { type: string, pattern: '^([0-9]{8})?$' }
         acceptsCards: { type: boolean }
-    AuditAction: { type: string, enum: [capacityOverride, attendanceEdited, attendanceRemoved, paymentReversed] }
+    AuditAction:
+      { type: string, enum: [capacityOverride, ratioOverride, attendanceEdited, attendanceRemoved, paymentReversed] }
     AuditEntry:
       type: object
       description: 'Append-only. The app creates overrides; the server creates the rest.'
@@ -792,12 +801,53 @@ components:
         childName: { $ref: '#/components/schemas/ShortText' }
         headCount: { type: integer }
         capacity: { type: integer }
+        ratioBreaches: { type: array, items: { $ref: '#/components/schemas/RatioCount' }, maxItems: 7 }
+        ratioException: { $ref: '#/components/schemas/RatioException' }
         previousCheckIn: { $ref: '#/components/schemas/Timestamp' }
         previousCheckOut: { $ref: '#/components/schemas/Timestamp' }
         checkIn: { $ref: '#/components/schemas/Timestamp' }
         checkOut: { $ref: '#/components/schemas/Timestamp' }
         invoiceNumber: { $ref: '#/components/schemas/ShortText' }
         amountPence: { $ref: '#/components/schemas/Pence' }
+
+    # Ratios
+    AgeGroup: { type: string, enum: [underOne, underFive, young, preSchool, underEight, underTwelve, underSixteen] }
+    RatioException: { type: string, enum: [siblings, ownChild, continuityOfCare] }
+    RatioMaximum: { type: integer, minimum: 0, maximum: 20 }
+    RatioLimit:
+      type: object
+      additionalProperties: false
+      required: [nation, ageGroup, maximum]
+      properties:
+        nation: { $ref: '#/components/schemas/Nation' }
+        ageGroup: { $ref: '#/components/schemas/AgeGroup' }
+        maximum: { $ref: '#/components/schemas/RatioMaximum' }
+    RatioCount:
+      type: object
+      additionalProperties: false
+      required: [ageGroup, childCount, maximum]
+      properties:
+        ageGroup: { $ref: '#/components/schemas/AgeGroup' }
+        childCount: { type: integer }
+        maximum: { $ref: '#/components/schemas/RatioMaximum' }
+    OwnChild:
+      type: object
+      description: A child of the childminder's own, who counts towards ratios while in her care.
+      additionalProperties: false
+      required: [id, firstName, dob, schoolStartDate, isAlwaysPresent, bookings, isPresentInHolidays]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        firstName: { $ref: '#/components/schemas/Name' }
+        dob: { $ref: '#/components/schemas/LocalDate' }
+        schoolStartDate: { allOf: [{ $ref: '#/components/schemas/LocalDate' }], nullable: true }
+        isAlwaysPresent: { type: boolean }
+        bookings:
+          type: array
+          description: The weekly times in her care, unless isAlwaysPresent.
+          items: { $ref: '#/components/schemas/Booking' }
+          maxItems: 42
+          x-oapi-codegen-extra-tags: { gorm: 'serializer:json' }
+        isPresentInHolidays: { type: boolean, description: In her care all day outside term dates. }
 
     # Children
     TimeRange:
@@ -828,6 +878,7 @@ components:
         allergies: { $ref: '#/components/schemas/FreeText' }
         medicalNotes: { $ref: '#/components/schemas/FreeText' }
         photoConsent: { type: boolean }
+        schoolStartDate: { allOf: [{ $ref: '#/components/schemas/LocalDate' }], nullable: true }
         ratePenceOverride: { allOf: [{ $ref: '#/components/schemas/RatePence' }], nullable: true }
         bookings:
           type: array

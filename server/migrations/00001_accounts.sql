@@ -53,6 +53,7 @@ CREATE TABLE setting_details (
     bank_account_number text NOT NULL,
     merchant_id         text NOT NULL,
     reminders_enabled   boolean NOT NULL,
+    ratio_limits        jsonb,
     invoice_counter     integer NOT NULL CHECK (invoice_counter >= 0),
     created_at          timestamptz NOT NULL
 );

@@ -7,6 +7,7 @@ CREATE TABLE children (
     first_name          text NOT NULL,
     last_name           text NOT NULL,
     dob                 date NOT NULL,
+    school_start_date   date CHECK (school_start_date > dob),
     allergies           text NOT NULL,
     medical_notes       text NOT NULL,
     photo_consent       boolean NOT NULL,
@@ -14,6 +15,18 @@ CREATE TABLE children (
     bookings            jsonb NOT NULL,
     archived            boolean NOT NULL,
     updated_at          timestamptz NOT NULL,
+    PRIMARY KEY (setting_id, id)
+);
+
+CREATE TABLE own_children (
+    setting_id             uuid NOT NULL REFERENCES settings ON DELETE CASCADE,
+    id                     uuid NOT NULL,
+    first_name             text NOT NULL,
+    dob                    date NOT NULL,
+    school_start_date      date CHECK (school_start_date > dob),
+    is_always_present      boolean NOT NULL,
+    bookings               jsonb NOT NULL,
+    is_present_in_holidays boolean NOT NULL,
     PRIMARY KEY (setting_id, id)
 );
 
@@ -91,4 +104,4 @@ CREATE TABLE audit_entries (
 DROP TABLE audit_entries, attendance, guardian_links;
 DROP FUNCTION get_attendance_period;
 ALTER TABLE memberships DROP CONSTRAINT memberships_guardian_fkey;
-DROP TABLE guardians, children;
+DROP TABLE guardians, own_children, children;

@@ -9,6 +9,7 @@ import (
 	"wellies/server/internal/audit"
 	"wellies/server/internal/child"
 	"wellies/server/internal/guardian"
+	"wellies/server/internal/ratio"
 	"wellies/server/internal/setting"
 )
 
@@ -37,4 +38,5 @@ func registerSettings(a *App, _ *api.Handlers) {
 
 func registerChildren(a *App, _ *api.Handlers) {
 	a.Store.Register(child.Definition, guardian.Definition, guardian.LinkDefinition, attendance.Definition)
+	a.Store.Register(ratio.OwnChildDefinition)
 }

@@ -14,7 +14,7 @@ import (
 )
 
 // deviceActions lists the actions that a mutation may create. The server creates the others.
-var deviceActions = []oapi.AuditAction{oapi.AuditActionCapacityOverride}
+var deviceActions = []oapi.AuditAction{oapi.AuditActionCapacityOverride, oapi.AuditActionRatioOverride}
 
 // Table stores audit entries.
 var Table = entity.Table[oapi.AuditEntry]{Entity: "auditEntry", Name: "audit_entries"}

@@ -53,6 +53,9 @@ func prepareChild(tx *entity.Tx, stored, record *oapi.Child) error {
 			return err
 		}
 	}
+	if err := ValidateSchoolStartDate(record.SchoolStartDate, record.Dob); err != nil {
+		return err
+	}
 	record.UpdatedAt = new(datetime.NewTimestamp(tx.Now))
 	return ValidateBookings("bookings", record.Bookings)
 }
@@ -63,6 +66,14 @@ func validateDateOfBirth(dateOfBirth, today datetime.Date) error {
 	}
 	if dateOfBirth < datetime.GetDate(today.GetStartTime().AddDate(-maxAgeYears, 0, 0)) {
 		return apperror.NewInvalidField("dob", fmt.Sprintf("must be at most %d years ago", maxAgeYears))
+	}
+	return nil
+}
+
+// ValidateSchoolStartDate returns invalid_request unless schoolStartDate is nil or after dateOfBirth.
+func ValidateSchoolStartDate(schoolStartDate *datetime.Date, dateOfBirth datetime.Date) error {
+	if schoolStartDate != nil && *schoolStartDate <= dateOfBirth {
+		return apperror.NewInvalidField("schoolStartDate", "must be after dob")
 	}
 	return nil
 }

@@ -8,7 +8,10 @@ import { getChild, hasRetainedRecords, listFamilyMembers, listGuardians } from '
 import type { RecordWriter } from '../RecordWriter';
 
 /** Returns the fields that differ from loaded, so that a save keeps what another device changed meanwhile. */
-function pickEditedFields<Fields extends object>(fields: Fields, loaded: NoInfer<Fields> | undefined): Partial<Fields> {
+function pickEditedFields<Fields extends object>(
+  fields: Fields,
+  loaded: NoInfer<Partial<Fields>> | undefined,
+): Partial<Fields> {
   const editedEntries = Object.entries(fields).filter(
     ([name, value]) => JSON.stringify(value) !== JSON.stringify(loaded?.[name as keyof Fields]),
   );

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { formatPenceAsDecimal } from '@/domain/money/pence';
+import { validateSchoolStartDate } from '@/domain/ratio/schoolStartDate';
 import { addYears } from '@/domain/time/localDate';
 import {
   allowBlank,
@@ -78,17 +79,20 @@ const familyMemberSchema = z.object({
 });
 
 export function createChildFormSchema(today: LocalDate, storedDob?: LocalDate) {
-  return z.object({
-    firstName: createNameSchema('Enter their first name.'),
-    lastName: createNameSchema('Enter their last name.'),
-    dob: createDobSchema(today, storedDob),
-    bookings: bookingsSchema,
-    family: z.array(familyMemberSchema).min(1, 'Add at least one parent or carer.'),
-    allergies: freeTextSchema,
-    medicalNotes: freeTextSchema,
-    photoConsent: z.boolean(),
-    ratePenceOverride: allowBlank(createPenceSchema(SCHEMA_LIMITS.RatePence)),
-  });
+  return z
+    .object({
+      firstName: createNameSchema('Enter their first name.'),
+      lastName: createNameSchema('Enter their last name.'),
+      dob: createDobSchema(today, storedDob),
+      schoolStartDate: allowBlank(dateSchema),
+      bookings: bookingsSchema,
+      family: z.array(familyMemberSchema).min(1, 'Add at least one parent or carer.'),
+      allergies: freeTextSchema,
+      medicalNotes: freeTextSchema,
+      photoConsent: z.boolean(),
+      ratePenceOverride: allowBlank(createPenceSchema(SCHEMA_LIMITS.RatePence)),
+    })
+    .superRefine(validateSchoolStartDate);
 }
 
 export type ChildFormValues = z.input<ReturnType<typeof createChildFormSchema>>;
@@ -121,6 +125,7 @@ export function buildChildFormValues(stored: StoredChild | null): ChildFormValue
     firstName: child?.firstName ?? '',
     lastName: child?.lastName ?? '',
     dob: child?.dob ?? '',
+    schoolStartDate: child?.schoolStartDate ?? '',
     bookings: sortBookings(child?.bookings ?? []),
     family: stored?.family.length
       ? stored.family.map(({ guardian, link }) => buildFamilyMemberValues(guardian, link))

@@ -20,6 +20,7 @@ import type { AuditAction, AuditEntry, LocalDate } from '@/types/api';
 
 const ACTION_ICONS: Record<AuditAction, { icon: IconName; tone: Tone }> = {
   capacityOverride: { icon: 'people', tone: 'yellow' },
+  ratioOverride: { icon: 'shield-half', tone: 'yellow' },
   attendanceEdited: { icon: 'create', tone: 'teal' },
   attendanceRemoved: { icon: 'trash', tone: 'red' },
   paymentReversed: { icon: 'arrow-undo', tone: 'purple' },
@@ -27,7 +28,7 @@ const ACTION_ICONS: Record<AuditAction, { icon: IconName; tone: Tone }> = {
 
 const ACTIONS_BY_FILTER = {
   All: [],
-  Capacity: ['capacityOverride'],
+  Capacity: ['capacityOverride', 'ratioOverride'],
   Register: ['attendanceEdited', 'attendanceRemoved'],
   Payments: ['paymentReversed'],
 } satisfies Record<string, AuditAction[]>;
@@ -70,7 +71,7 @@ export function AuditLogSection() {
           <EmptyState
             isCompact
             title="Nothing logged"
-            message="Going over capacity, correcting the register and reversing a payment are all noted here."
+            message="Going over capacity or a ratio, correcting the register and reversing a payment are all noted here."
           />
         }
       />

@@ -43,6 +43,11 @@ const ENTITY_PRESENTERS: { [Entity in EntityName]: EntityPresenter<RecordCatalog
     openEditor: (navigation, { childId }) => navigation.navigate('ChildDetail', { childId, tab: 'Attendance' }),
     Resolution: DuplicateVisitResolution,
   },
+  ownChild: {
+    label: 'Your own child',
+    getDetail: (ownChild) => ownChild.firstName,
+    openEditor: (navigation) => navigation.navigate('Settings'),
+  },
   auditEntry: { label: 'Audit log entry' },
   invoice: {
     label: 'Invoice',

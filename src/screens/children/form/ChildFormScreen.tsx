@@ -15,6 +15,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useSyncState } from '@/hooks/useSyncState';
 import type { ScreenProps } from '@/navigation/routes';
+import { SchoolStartField } from '@/screens/ratios/SchoolStartField';
 import type { Id } from '@/types/api';
 
 import { BookingFields } from './BookingFields';
@@ -46,6 +47,7 @@ function ChildForm({ stored, otherChildren, defaultRatePence, hasRetainedRecords
             maxDate={addDays(today, -1)}
           />
         </FieldRow>
+        <SchoolStartField control={control} name="schoolStartDate" />
       </Card>
       <BookingFields control={control} />
       <FamilyFields control={control} otherChildren={otherChildren} />
