@@ -8,7 +8,7 @@ import type { ApiClient } from '../api/ApiClient';
 import { downloadFile } from '../api/fileTransfers';
 import type { Adapters, Unsubscribe } from '../device/adapters';
 
-export const MAX_PHOTO_SIDE_LENGTH = 2048;
+const MAX_PHOTO_SIDE_LENGTH = 2048;
 
 function getPhotoId(fileName: string): Id {
   return fileName.split('.')[0] ?? fileName;
