@@ -422,6 +422,8 @@ components:
             card_unavailable,
             provider_unavailable,
             invalid_signature,
+            record_signed,
+            signature_outdated,
             observation_shared,
             photo_consent_required,
             photo_limit_reached,
@@ -560,6 +562,13 @@ components:
           observation,
           comment,
           acknowledgement,
+          childProfile,
+          contact,
+          accident,
+          medicinePermission,
+          medicineDose,
+          signature,
+          correction,
           photo,
           message,
           readMark,
@@ -577,6 +586,13 @@ components:
         observation: { $ref: '#/components/schemas/Observation' }
         comment: { $ref: '#/components/schemas/Comment' }
         acknowledgement: { $ref: '#/components/schemas/Acknowledgement' }
+        childProfile: { $ref: '#/components/schemas/ChildProfile' }
+        contact: { $ref: '#/components/schemas/Contact' }
+        accident: { $ref: '#/components/schemas/Accident' }
+        medicinePermission: { $ref: '#/components/schemas/MedicinePermission' }
+        medicineDose: { $ref: '#/components/schemas/MedicineDose' }
+        signature: { $ref: '#/components/schemas/Signature' }
+        correction: { $ref: '#/components/schemas/Correction' }
         photo: { $ref: '#/components/schemas/Photo' }
         message: { $ref: '#/components/schemas/Message' }
         readMark: { $ref: '#/components/schemas/ReadMark' }
@@ -596,6 +612,11 @@ components:
           observation,
           comment,
           acknowledgement,
+          accident,
+          medicinePermission,
+          medicineDose,
+          signature,
+          correction,
           photo,
           message,
           readMark,
@@ -611,6 +632,11 @@ components:
         observation: { $ref: '#/components/schemas/Observation' }
         comment: { $ref: '#/components/schemas/Comment' }
         acknowledgement: { $ref: '#/components/schemas/Acknowledgement' }
+        accident: { $ref: '#/components/schemas/ParentAccident' }
+        medicinePermission: { $ref: '#/components/schemas/MedicinePermission' }
+        medicineDose: { $ref: '#/components/schemas/MedicineDose' }
+        signature: { $ref: '#/components/schemas/Signature' }
+        correction: { $ref: '#/components/schemas/Correction' }
         photo: { $ref: '#/components/schemas/Photo' }
         message: { $ref: '#/components/schemas/Message' }
         readMark: { $ref: '#/components/schemas/ReadMark' }
@@ -1209,6 +1235,214 @@ components:
         observationId: { $ref: '#/components/schemas/Id' }
         authorUserId: { $ref: '#/components/schemas/Id' }
         authorName: { $ref: '#/components/schemas/Name' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+
+    # Child records
+    ChildProfile:
+      type: object
+      description: 'The private part of the record of one child. Devices derive its id from childId.'
+      additionalProperties: false
+      required: [id, childId, address, parentalResponsibility, dietaryNeeds, gpName, gpPhone]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        address: { type: string, maxLength: 500 }
+        parentalResponsibility: { type: string, maxLength: 500 }
+        dietaryNeeds: { type: string, maxLength: 500 }
+        gpName: { $ref: '#/components/schemas/ShortText' }
+        gpPhone: { $ref: '#/components/schemas/Phone' }
+    Contact:
+      type: object
+      description: 'An emergency contact or authorised collector who is not a guardian.'
+      additionalProperties: false
+      required: [id, childId, name, relationship, phone, isEmergencyContact, canCollect, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        name: { $ref: '#/components/schemas/Name' }
+        relationship: { type: string, maxLength: 60 }
+        phone: { $ref: '#/components/schemas/Phone' }
+        isEmergencyContact: { type: boolean }
+        canCollect: { type: boolean }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+
+    # Accidents and medicines
+    AccidentKind: { type: string, enum: [accident, existingInjury] }
+    BodyArea:
+      type: string
+      description: "Left and right are the child's."
+      enum:
+        [
+          forehead,
+          rightCheek,
+          leftCheek,
+          nose,
+          mouth,
+          backOfHead,
+          neck,
+          chest,
+          abdomen,
+          groin,
+          upperBack,
+          lowerBack,
+          buttocks,
+          rightShoulder,
+          leftShoulder,
+          rightArm,
+          leftArm,
+          rightElbow,
+          leftElbow,
+          rightHand,
+          leftHand,
+          rightThigh,
+          leftThigh,
+          rightKnee,
+          leftKnee,
+          rightShin,
+          leftShin,
+          rightCalf,
+          leftCalf,
+          rightFoot,
+          leftFoot,
+        ]
+    Accident:
+      type: object
+      description: 'Once it has a signature, only isSerious and regulatorNotifiedOn can change.'
+      additionalProperties: false
+      required:
+        [
+          id,
+          childId,
+          date,
+          occurredAt,
+          kind,
+          location,
+          description,
+          injury,
+          bodyAreas,
+          firstAid,
+          savedAt,
+          isSerious,
+          regulatorNotifiedOn,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        date: { $ref: '#/components/schemas/LocalDate' }
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
+        kind: { $ref: '#/components/schemas/AccidentKind' }
+        location: { $ref: '#/components/schemas/ShortText' }
+        description: { type: string, minLength: 1, maxLength: 5000 }
+        injury: { type: string, minLength: 1, maxLength: 200 }
+        bodyAreas:
+          type: array
+          items: { $ref: '#/components/schemas/BodyArea' }
+          uniqueItems: true
+          x-oapi-codegen-extra-tags: { gorm: 'serializer:json' }
+        firstAid: { $ref: '#/components/schemas/FreeText' }
+        savedAt: { $ref: '#/components/schemas/Timestamp' }
+        isSerious: { type: boolean }
+        regulatorNotifiedOn: { allOf: [{ $ref: '#/components/schemas/LocalDate' }], nullable: true }
+    ParentAccident:
+      type: object
+      description: 'The properties that a signature covers. savedAt changes with any of the others.'
+      additionalProperties: false
+      required: [id, childId, date, occurredAt, kind, location, description, injury, bodyAreas, firstAid, savedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        date: { $ref: '#/components/schemas/LocalDate' }
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
+        kind: { $ref: '#/components/schemas/AccidentKind' }
+        location: { $ref: '#/components/schemas/ShortText' }
+        description: { $ref: '#/components/schemas/FreeText' }
+        injury: { $ref: '#/components/schemas/ShortText' }
+        bodyAreas: { type: array, items: { $ref: '#/components/schemas/BodyArea' } }
+        firstAid: { $ref: '#/components/schemas/FreeText' }
+        savedAt: { $ref: '#/components/schemas/Timestamp' }
+    MedicinePermission:
+      type: object
+      description: 'A request until it has a signature. Only withdrawnAt can change, and only once.'
+      additionalProperties: false
+      required:
+        [
+          id,
+          childId,
+          medicineName,
+          reason,
+          dose,
+          minIntervalHours,
+          startDate,
+          endDate,
+          instructions,
+          isRequestedInApp,
+          savedAt,
+          withdrawnAt,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        medicineName: { $ref: '#/components/schemas/Name' }
+        reason: { $ref: '#/components/schemas/ShortText' }
+        dose: { $ref: '#/components/schemas/Name' }
+        minIntervalHours: { type: integer, minimum: 0, maximum: 24 }
+        startDate: { $ref: '#/components/schemas/LocalDate' }
+        endDate: { allOf: [{ $ref: '#/components/schemas/LocalDate' }], nullable: true }
+        instructions: { $ref: '#/components/schemas/FreeText' }
+        isRequestedInApp: { type: boolean, description: 'Whether the family is mailed a request to sign.' }
+        savedAt: { $ref: '#/components/schemas/Timestamp' }
+        withdrawnAt: { allOf: [{ $ref: '#/components/schemas/Timestamp' }], nullable: true }
+        withdrawnByName: { type: string, readOnly: true }
+    DoseFlag: { type: string, enum: [permissionWithdrawn, permissionMissing] }
+    MedicineDose:
+      type: object
+      description: 'Never changed or deleted. flag is set if no permission covered givenAt.'
+      additionalProperties: false
+      required: [id, childId, permissionId, date, givenAt, medicineName, dose, note, isEarly, savedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        permissionId: { $ref: '#/components/schemas/Id' }
+        date: { $ref: '#/components/schemas/LocalDate' }
+        givenAt: { $ref: '#/components/schemas/Timestamp' }
+        medicineName: { $ref: '#/components/schemas/Name' }
+        dose: { $ref: '#/components/schemas/Name' }
+        note: { $ref: '#/components/schemas/FreeText' }
+        isEarly: { type: boolean, description: 'The childminder confirmed a dose inside the minimum interval.' }
+        savedAt: { $ref: '#/components/schemas/Timestamp' }
+        flag: { allOf: [{ $ref: '#/components/schemas/DoseFlag' }], readOnly: true }
+    SignableEntity: { type: string, enum: [accident, medicinePermission, medicineDose] }
+    Signature:
+      type: object
+      description: "A parent's confirmation in their app, or a signature drawn on the childminder's device."
+      additionalProperties: false
+      required: [id, childId, date, subjectEntity, subjectId, subjectSavedAt, signerName, drawing, signedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        date: { $ref: '#/components/schemas/LocalDate' }
+        subjectEntity: { $ref: '#/components/schemas/SignableEntity' }
+        subjectId: { $ref: '#/components/schemas/Id' }
+        subjectSavedAt: { $ref: '#/components/schemas/Timestamp' }
+        signerName: { $ref: '#/components/schemas/Name' }
+        drawing:
+          type: string
+          description: "SVG path data in a 600 x 240 view box. Empty for a parent's confirmation."
+          pattern: '^[ML0-9 ]*$'
+          maxLength: 20000
+        signedAt: { $ref: '#/components/schemas/Timestamp' }
+    Correction:
+      type: object
+      description: 'A dated addition to a record that cannot change.'
+      additionalProperties: false
+      required: [id, childId, date, subjectEntity, subjectId, text, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        date: { $ref: '#/components/schemas/LocalDate' }
+        subjectEntity: { $ref: '#/components/schemas/SignableEntity' }
+        subjectId: { $ref: '#/components/schemas/Id' }
+        text: { type: string, minLength: 1, maxLength: 5000 }
         createdAt: { $ref: '#/components/schemas/Timestamp' }
 
     # Photos

@@ -22,6 +22,7 @@ var features = []func(a *App, handlers *api.Handlers){
 	registerPhotos,
 	registerExport,
 	registerObservations,
+	registerCareRecords,
 	registerInvoices,
 	registerPayments,
 	registerInvitations,

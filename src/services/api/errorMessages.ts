@@ -53,6 +53,9 @@ const MESSAGES_BY_CODE: Record<ErrorCode, string> = {
   provider_unavailable: 'The card service isn’t answering. Nothing was charged. Please try again.',
   invalid_signature: 'The payment couldn’t be confirmed.',
 
+  record_signed: 'A parent has already signed this record, so it can’t be changed. Add a correction instead.',
+  signature_outdated: 'This record was changed before the signature arrived. It needs to be read and signed again.',
+
   observation_shared: 'This observation has been shared. Unshare it before deleting it.',
   photo_consent_required: 'Photos aren’t allowed for this child.',
   photo_limit_reached: 'An observation can have up to 6 photos.',
