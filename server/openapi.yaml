@@ -408,6 +408,10 @@ components:
             attendance_in_future,
             attendance_invoiced,
             check_out_before_check_in,
+            end_before_start,
+            contract_overlap,
+            contract_over_invoiced_attendance,
+            absence_in_past,
             invoice_not_draft,
             invoice_not_sent,
             invoice_paid,
@@ -572,6 +576,12 @@ components:
           photo,
           message,
           readMark,
+          contract,
+          councilPayment,
+          term,
+          closure,
+          absence,
+          extraBooking,
         ]
       properties:
         setting: { $ref: '#/components/schemas/Setting' }
@@ -581,6 +591,12 @@ components:
         attendance: { $ref: '#/components/schemas/Attendance' }
         auditEntry: { $ref: '#/components/schemas/AuditEntry' }
         ownChild: { $ref: '#/components/schemas/OwnChild' }
+        contract: { $ref: '#/components/schemas/Contract' }
+        councilPayment: { $ref: '#/components/schemas/CouncilPayment' }
+        term: { $ref: '#/components/schemas/Term' }
+        closure: { $ref: '#/components/schemas/Closure' }
+        absence: { $ref: '#/components/schemas/Absence' }
+        extraBooking: { $ref: '#/components/schemas/ExtraBooking' }
         invoice: { $ref: '#/components/schemas/Invoice' }
         payment: { $ref: '#/components/schemas/Payment' }
         observation: { $ref: '#/components/schemas/Observation' }
@@ -620,6 +636,11 @@ components:
           photo,
           message,
           readMark,
+          contract,
+          term,
+          closure,
+          absence,
+          extraBooking,
         ]
       properties:
         setting: { $ref: '#/components/schemas/ParentSetting' }
@@ -627,6 +648,11 @@ components:
         guardian: { $ref: '#/components/schemas/ParentGuardian' }
         guardianLink: { $ref: '#/components/schemas/ParentGuardianLink' }
         attendance: { $ref: '#/components/schemas/ParentAttendance' }
+        contract: { $ref: '#/components/schemas/ParentContract' }
+        term: { $ref: '#/components/schemas/Term' }
+        closure: { $ref: '#/components/schemas/Closure' }
+        absence: { $ref: '#/components/schemas/Absence' }
+        extraBooking: { $ref: '#/components/schemas/ExtraBooking' }
         invoice: { $ref: '#/components/schemas/ParentInvoice' }
         payment: { $ref: '#/components/schemas/ParentPayment' }
         observation: { $ref: '#/components/schemas/Observation' }
@@ -1014,6 +1040,150 @@ components:
         checkIn: { $ref: '#/components/schemas/Timestamp' }
         checkOut: { allOf: [{ $ref: '#/components/schemas/Timestamp' }], nullable: true }
         bookings: { type: array, items: { $ref: '#/components/schemas/TimeRange' } }
+
+    # Contracts and the schedule
+    BookingWeeks: { type: string, enum: [all, term, holiday] }
+    FundingWeeks: { type: string, enum: [all, term] }
+    Percent: { type: integer, minimum: 0, maximum: 100 }
+    ContractBooking:
+      type: object
+      additionalProperties: false
+      required: [weekday, start, end, weeks]
+      properties:
+        weekday: { $ref: '#/components/schemas/Weekday' }
+        start: { $ref: '#/components/schemas/LocalTime' }
+        end: { $ref: '#/components/schemas/LocalTime' }
+        weeks: { $ref: '#/components/schemas/BookingWeeks' }
+    Funding:
+      type: object
+      additionalProperties: false
+      required: [weeklyHoursHundredths, weeks, code, reconfirmBy, councilRatePence]
+      properties:
+        weeklyHoursHundredths: { type: integer, minimum: 1, maximum: 5000 }
+        weeks: { $ref: '#/components/schemas/FundingWeeks' }
+        code: { type: string, pattern: '^([0-9]{11})?$' }
+        reconfirmBy: { allOf: [{ $ref: '#/components/schemas/LocalDate' }], nullable: true }
+        councilRatePence: { $ref: '#/components/schemas/RatePence' }
+    ChargePercent:
+      type: object
+      description: 'The share of the rate that is charged for each kind of missed day.'
+      additionalProperties: false
+      required: [childSick, familyHoliday, settingClosed, bankHoliday]
+      properties:
+        childSick: { $ref: '#/components/schemas/Percent' }
+        familyHoliday: { $ref: '#/components/schemas/Percent' }
+        settingClosed: { $ref: '#/components/schemas/Percent' }
+        bankHoliday: { $ref: '#/components/schemas/Percent' }
+    Contract:
+      type: object
+      description: 'The contracts of one child never overlap.'
+      additionalProperties: false
+      required:
+        [
+          id,
+          childId,
+          startsOn,
+          endsOn,
+          ratePence,
+          bookings,
+          funding,
+          foodPencePerDay,
+          consumablesPencePerDay,
+          chargePercent,
+          equalPaymentsAnnualPence,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        startsOn: { $ref: '#/components/schemas/LocalDate' }
+        endsOn: { allOf: [{ $ref: '#/components/schemas/LocalDate' }], nullable: true }
+        ratePence: { $ref: '#/components/schemas/RatePence' }
+        bookings:
+          type: array
+          items: { $ref: '#/components/schemas/ContractBooking' }
+          maxItems: 42
+          x-oapi-codegen-extra-tags: { gorm: 'serializer:json' }
+        funding:
+          allOf: [{ $ref: '#/components/schemas/Funding' }]
+          nullable: true
+          x-oapi-codegen-extra-tags: { gorm: 'serializer:json' }
+        foodPencePerDay: { $ref: '#/components/schemas/RatePence' }
+        consumablesPencePerDay: { $ref: '#/components/schemas/RatePence' }
+        chargePercent:
+          allOf: [{ $ref: '#/components/schemas/ChargePercent' }]
+          x-oapi-codegen-extra-tags: { gorm: 'serializer:json' }
+        equalPaymentsAnnualPence:
+          type: integer
+          minimum: 0
+          maximum: 100000000
+          nullable: true
+          description: The agreed total of a year that is billed in 12 equal payments.
+    ParentContract:
+      type: object
+      additionalProperties: false
+      required: [id, childId, startsOn, endsOn, bookings]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        startsOn: { $ref: '#/components/schemas/LocalDate' }
+        endsOn: { allOf: [{ $ref: '#/components/schemas/LocalDate' }], nullable: true }
+        bookings: { type: array, items: { $ref: '#/components/schemas/ContractBooking' } }
+    CouncilPayment:
+      type: object
+      description: 'date is the day the money was received, and termStart the first day of the funding term that it pays for.'
+      additionalProperties: false
+      required: [id, date, termStart, amountPence, reference]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        date: { $ref: '#/components/schemas/LocalDate' }
+        termStart: { $ref: '#/components/schemas/LocalDate' }
+        amountPence: { type: integer, minimum: 1, maximum: 100000000 }
+        reference: { $ref: '#/components/schemas/ShortText' }
+    Term:
+      type: object
+      description: 'School dates without a holiday in them, so half term divides a term into two records.'
+      additionalProperties: false
+      required: [id, name, start, end]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { $ref: '#/components/schemas/Name' }
+        start: { $ref: '#/components/schemas/LocalDate' }
+        end: { $ref: '#/components/schemas/LocalDate' }
+    Closure:
+      type: object
+      additionalProperties: false
+      required: [id, reason, start, end]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        reason: { $ref: '#/components/schemas/ShortText' }
+        start: { $ref: '#/components/schemas/LocalDate' }
+        end: { $ref: '#/components/schemas/LocalDate' }
+    AbsenceKind: { type: string, enum: [childSick, familyHoliday] }
+    Absence:
+      type: object
+      description: 'A parent can create one, change end and note of their own, or delete it, but never for a date before today.'
+      additionalProperties: false
+      required: [id, childId, kind, start, end, note]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        kind: { $ref: '#/components/schemas/AbsenceKind' }
+        start: { $ref: '#/components/schemas/LocalDate' }
+        end: { $ref: '#/components/schemas/LocalDate' }
+        note: { type: string, maxLength: 1000 }
+        reportedByUserId: { allOf: [{ $ref: '#/components/schemas/Id' }], readOnly: true }
+        reportedByName: { allOf: [{ $ref: '#/components/schemas/Name' }], readOnly: true }
+        reportedAt: { allOf: [{ $ref: '#/components/schemas/Timestamp' }], readOnly: true }
+    ExtraBooking:
+      type: object
+      additionalProperties: false
+      required: [id, childId, date, start, end]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        date: { $ref: '#/components/schemas/LocalDate' }
+        start: { $ref: '#/components/schemas/LocalTime' }
+        end: { $ref: '#/components/schemas/LocalTime' }
 
     # Invoices
     InvoiceStatus: { type: string, enum: [draft, sent, paid, void] }

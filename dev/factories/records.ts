@@ -3,6 +3,7 @@ import { getCareTerms } from '@/domain/attendance/careTerms';
 import { isLatePickUp } from '@/domain/attendance/lateness';
 import { toTimestamp } from '@/domain/time/londonTime';
 import type { Attendance, Booking, Child, Guardian, GuardianLink, LocalDate, LocalTime, Setting } from '@/types/api';
+import { buildSchedule } from './schedule';
 
 // Each function returns a valid record with a new id. A caller overrides only the fields that matter to it.
 
@@ -101,7 +102,7 @@ export function buildAttendance(
     checkIn: toTimestamp(date, start),
     checkOut: end ? toTimestamp(date, end) : null,
     collectedBy: '',
-    ...getCareTerms({ child, setting: buildSetting() }, date),
+    ...getCareTerms({ child, setting: buildSetting(), schedule: buildSchedule() }, date),
     ...overrides,
   };
   return { late: isLatePickUp(record), ...record };

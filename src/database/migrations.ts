@@ -4,6 +4,7 @@ import { CREATE_MESSAGE_TABLES } from './schema/messageTables';
 import { CREATE_OBSERVATION_INDEXES } from './schema/observationIndexes';
 import { CREATE_PAYMENT_INDEXES } from './schema/paymentIndexes';
 import { CREATE_PHOTO_TABLES } from './schema/photoTables';
+import { CREATE_SCHEDULE_INDEXES } from './schema/scheduleIndexes';
 import { CREATE_SYNC_TABLES } from './schema/syncTables';
 import { runInTransaction, type SqlConnection } from './sqlConnection';
 
@@ -16,6 +17,7 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_OBSERVATION_INDEXES,
   CREATE_PAYMENT_INDEXES,
   CREATE_MESSAGE_TABLES,
+  CREATE_SCHEDULE_INDEXES,
 ];
 
 export async function migrate(connection: SqlConnection, migrations = MIGRATIONS): Promise<void> {

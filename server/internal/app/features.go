@@ -19,6 +19,7 @@ var features = []func(a *App, handlers *api.Handlers){
 	registerAccounts,
 	registerSettings,
 	registerChildren,
+	registerSchedule,
 	registerPhotos,
 	registerExport,
 	registerObservations,

@@ -12,7 +12,7 @@ import {
   listAdjacentAttendance,
   listOpenAttendance,
   listOutdatedAttendance,
-  loadCareTermsLookup,
+  loadCareTerms,
 } from '../queries/attendance';
 import { getChild } from '../queries/children';
 import { getSetting } from '../queries/setting';
@@ -81,8 +81,8 @@ export async function addVisit(
   context: WriteContext,
 ): Promise<Attendance> {
   const child = await getChild(writer, childId);
-  const getTerms = await loadCareTermsLookup(writer);
-  const checkInFields = buildCheckInFields(childId, input.checkIn, getTerms(child, toLocalDate(input.checkIn)));
+  const terms = await loadCareTerms(writer, child, toLocalDate(input.checkIn));
+  const checkInFields = buildCheckInFields(childId, input.checkIn, terms);
   const fields = { ...checkInFields, ...buildCheckOutFields(checkInFields, input.checkOut ?? null, input.collectedBy) };
 
   await validateAgainstRegister(writer, child, fields, context.now);
@@ -102,7 +102,7 @@ export async function editVisit(
   const record = await getEditableRecord(writer, recordId);
   const child = await getChild(writer, record.childId);
   const date = toLocalDate(input.checkIn);
-  const terms = date === record.date ? record : (await loadCareTermsLookup(writer))(child, date);
+  const terms = date === record.date ? record : await loadCareTerms(writer, child, date);
   const checkInFields = buildCheckInFields(child.id, input.checkIn, terms);
   const fields = { ...checkInFields, ...buildCheckOutFields(checkInFields, input.checkOut ?? null, input.collectedBy) };
 

@@ -3,21 +3,34 @@ import { getCareTerms, type CareTerms } from '@/domain/attendance/careTerms';
 import { findUsualCollector, type Collection, type RegisterEntry } from '@/domain/attendance/register';
 import { pickOutdatedTerms, type TermsChange } from '@/domain/attendance/termsChange';
 import { isOverlapping } from '@/domain/attendance/visitValidation';
-import { addDays } from '@/domain/time/localDate';
+import { addDays, type DateRange } from '@/domain/time/localDate';
 import { toLocalDate } from '@/domain/time/londonTime';
 import type { Attendance, Child, Id, LocalDate } from '@/types/api';
 import type { RecordFilter, RecordReader } from '../RecordReader';
 import { listAllChildren, listFamilyMembersOfAll } from './children';
+import { loadSchedule } from './schedule';
 import { getSetting } from './setting';
 
 const COLLECTION_HISTORY_DAY_COUNT = 14;
 const NEWEST_FIRST = `date DESC, data ->> 'checkIn' DESC`;
+const IS_UNDER_CONTRACT = `EXISTS (
+  SELECT 1 FROM records AS contract WHERE contract.entity = 'contract' AND contract.child_id = records.child_id
+    AND records.date BETWEEN contract.data ->> 'startsOn' AND coalesce(contract.data ->> 'endsOn', records.date))`;
 const OPEN_RECORDS: RecordFilter = { where: `data ->> 'checkOut' IS NULL`, index: 'open_attendance_by_date' };
 
-/** Loads the records that decide terms once, and returns a function that gives any child's terms for any date. */
-export async function loadCareTermsLookup(reader: RecordReader): Promise<(child: Child, date: LocalDate) => CareTerms> {
+/** Loads the records that decide terms once, and returns a function that gives any child's terms for a date in range. */
+export async function loadCareTermsLookup(
+  reader: RecordReader,
+  range: DateRange,
+): Promise<(child: Child, date: LocalDate) => CareTerms> {
   const setting = await getSetting(reader);
-  return (child, date) => getCareTerms({ child, setting }, date);
+  const schedule = await loadSchedule(reader, range);
+  return (child, date) => getCareTerms({ child, setting, schedule }, date);
+}
+
+export async function loadCareTerms(reader: RecordReader, child: Child, date: LocalDate): Promise<CareTerms> {
+  const getTerms = await loadCareTermsLookup(reader, { start: date, end: date });
+  return getTerms(child, date);
 }
 
 /** Returns the records of date, without those that the server rejected as duplicates of another device's. */
@@ -47,7 +60,7 @@ export async function listRegisterEntries(reader: RecordReader, date: LocalDate)
   const children = (await listAllChildren(reader)).filter(
     (child) => !child.archived || dayRecords.some(({ childId }) => childId === child.id),
   );
-  const getTerms = await loadCareTermsLookup(reader);
+  const getTerms = await loadCareTermsLookup(reader, { start: date, end: date });
   const collections = await listRecentCollections(reader, date);
   const familyMembers = await listFamilyMembersOfAll(
     reader,
@@ -118,21 +131,25 @@ export interface OutdatedAttendance {
   terms: Partial<CareTerms>;
 }
 
-/** Returns the uninvoiced records that change would alter, oldest first. */
+/** Returns the uninvoiced records that change would alter, oldest first. A contract's terms price its own dates. */
 export async function listOutdatedAttendance(
   reader: RecordReader,
   change: TermsChange,
   fromDate?: LocalDate,
 ): Promise<OutdatedAttendance[]> {
-  const getTerms = await loadCareTermsLookup(reader);
   const children = await listAllChildren(reader);
   const records = await reader.list('attendance', {
     childId: change.childId,
     fromDate,
-    where: `data ->> 'invoiceId' IS NULL`,
+    where: `data ->> 'invoiceId' IS NULL AND NOT ${IS_UNDER_CONTRACT}`,
     excludeRejected: true,
     orderBy: 'date',
   });
+  const [firstRecord, lastRecord] = [records[0], records[records.length - 1]];
+  if (!firstRecord || !lastRecord) {
+    return [];
+  }
+  const getTerms = await loadCareTermsLookup(reader, { start: firstRecord.date, end: lastRecord.date });
   return records.flatMap((record) => {
     const child = children.find(({ id }) => id === record.childId);
     const terms = child ? pickOutdatedTerms(change, child, record, getTerms(child, record.date)) : {};

@@ -1,4 +1,4 @@
-import { listBookedTimes } from '@/domain/child/bookings';
+import { getScheduledDay, type Schedule } from '@/domain/schedule/scheduledDay';
 import type { Attendance, Child, LocalDate, Setting } from '@/types/api';
 
 /** The terms of one child on one date. A record keeps a copy, so that later changes leave past days alone. */
@@ -6,15 +6,17 @@ export type CareTerms = Pick<Attendance, 'bookings' | 'ratePence' | 'lateFeePenc
 
 /** The records that decide a child's terms. */
 export interface CareTermsSource {
-  child: Pick<Child, 'bookings' | 'ratePenceOverride'>;
+  child: Pick<Child, 'id' | 'bookings' | 'ratePenceOverride'>;
   setting: Pick<Setting, 'defaultRatePence' | 'lateFeePence'>;
+  schedule: Schedule;
 }
 
 /** Returns the bookings, hourly rate and late fee that apply on date. A ratePenceOverride of 0 means free. */
-export function getCareTerms({ child, setting }: CareTermsSource, date: LocalDate): CareTerms {
+export function getCareTerms({ child, setting, schedule }: CareTermsSource, date: LocalDate): CareTerms {
+  const { bookings, contract } = getScheduledDay(schedule, child, date);
   return {
-    bookings: listBookedTimes(child.bookings, date),
-    ratePence: child.ratePenceOverride ?? setting.defaultRatePence,
+    bookings,
+    ratePence: contract?.ratePence ?? child.ratePenceOverride ?? setting.defaultRatePence,
     lateFeePence: setting.lateFeePence,
   };
 }

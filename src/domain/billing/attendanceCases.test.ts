@@ -4,6 +4,8 @@ import { sumBy } from '@/domain/money/pence';
 import { MINUTES_PER_HOUR, toLocalDate } from '@/domain/time/londonTime';
 import type { Attendance } from '@/types/api';
 import cases from './__fixtures__/attendance.json';
+import { buildChild } from '../../../dev/factories/records';
+import { buildSchedule } from '../../../dev/factories/schedule';
 import { buildDraft } from './buildDraft';
 
 const CHILD_ID = 'child';
@@ -11,7 +13,10 @@ const CHILD_ID = 'child';
 /** Checks the child in and out as the register does. */
 function recordVisits({ attendance, bookings, ratePenceOverride, ...setting }: (typeof cases)[number]): Attendance[] {
   return attendance.map(({ checkIn, checkOut }, index) => {
-    const terms = getCareTerms({ child: { bookings, ratePenceOverride }, setting }, toLocalDate(checkIn));
+    const terms = getCareTerms(
+      { child: buildChild({ bookings, ratePenceOverride }), setting, schedule: buildSchedule() },
+      toLocalDate(checkIn),
+    );
     const openRecord = buildCheckInFields(CHILD_ID, checkIn, terms);
     return { id: `record-${index}`, ...openRecord, ...buildCheckOutFields(openRecord, checkOut) };
   });

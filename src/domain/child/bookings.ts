@@ -1,5 +1,6 @@
+import { formatTimeRange } from '@/domain/time/formatDate';
 import { getWeekday } from '@/domain/time/localDate';
-import type { Booking, LocalDate, TimeRange, Weekday } from '@/types/api';
+import type { Booking, BookingWeeks, LocalDate, TimeRange, Weekday } from '@/types/api';
 
 const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 const MIN_DAYS_IN_SPAN = 3;
@@ -48,6 +49,19 @@ export function formatBookedDays(bookings: readonly Booking[]): string {
   return isSpan
     ? `${getShortWeekdayName(first)}–${getShortWeekdayName(last)}`
     : weekdays.map(getShortWeekdayName).join(', ');
+}
+
+const WEEKS_SUFFIXES: Record<BookingWeeks, string> = { all: '', term: ' in term time', holiday: ' in holidays' };
+
+/** Returns "08:00–13:00, 15:15–18:00 in term time" for a child's or a contract's bookings. */
+export function formatWeekdayBookings(
+  bookings: readonly (Booking & { weeks?: BookingWeeks })[],
+  weekday: Weekday,
+): string {
+  return sortBookings(bookings)
+    .filter((booking) => booking.weekday === weekday)
+    .map((booking) => formatTimeRange(booking) + WEEKS_SUFFIXES[booking.weeks ?? 'all'])
+    .join(', ');
 }
 
 const DEFAULT_TIMES: TimeRange = { start: '08:00', end: '17:00' };

@@ -10,7 +10,7 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Notice } from '@/components/Notice';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SkeletonList } from '@/components/Skeleton';
-import { listDayAttendance, loadCareTermsLookup } from '@/database/queries/attendance';
+import { listDayAttendance, loadCareTerms } from '@/database/queries/attendance';
 import { findChild } from '@/database/queries/children';
 import type { RecordReader } from '@/database/RecordReader';
 import { getAttendanceStatus } from '@/domain/attendance/attendanceStatus';
@@ -31,9 +31,9 @@ async function findChildWithStatus(reader: RecordReader, childId: Id, today: Loc
   if (!child) {
     return null;
   }
-  const getTerms = await loadCareTermsLookup(reader);
+  const { bookings } = await loadCareTerms(reader, child, today);
   const records = (await listDayAttendance(reader, today)).filter((record) => record.childId === childId);
-  return { child, status: getAttendanceStatus(records, getTerms(child, today).bookings, today) };
+  return { child, status: getAttendanceStatus(records, bookings, today) };
 }
 
 interface ChildDetailPaneProps {

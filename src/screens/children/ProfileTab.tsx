@@ -11,14 +11,14 @@ import { ListRow } from '@/components/ListRow';
 import { SkeletonList } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { ValueRow } from '@/components/ValueRow';
-import { loadCareTermsLookup } from '@/database/queries/attendance';
+import { loadCareTerms } from '@/database/queries/attendance';
+import { loadSchedule } from '@/database/queries/schedule';
 import { getChild, listFamilyMembers } from '@/database/queries/children';
 import type { RecordReader } from '@/database/RecordReader';
 import { hasAllergies } from '@/domain/child/allergies';
-import { getWeekdayName, listBookedWeekdays, listWeekdayTimes } from '@/domain/child/bookings';
+import { getWeekdayName, listBookedWeekdays, formatWeekdayBookings } from '@/domain/child/bookings';
 import { formatWithRelationship, type FamilyMember } from '@/domain/child/family';
 import { formatPence } from '@/domain/money/pence';
-import { formatTimeRange } from '@/domain/time/formatDate';
 import { useLayout } from '@/hooks/useLayout';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
@@ -29,10 +29,14 @@ import type { Child, Id, LocalDate } from '@/types/api';
 import { callContact } from './callContact';
 
 async function getProfile(reader: RecordReader, childId: Id, today: LocalDate) {
-  const getTerms = await loadCareTermsLookup(reader);
+  const child = await getChild(reader, childId);
+  const {
+    contracts: [contract],
+  } = await loadSchedule(reader, { start: today, end: today }, childId);
   return {
     family: await listFamilyMembers(reader, childId),
-    ratePence: getTerms(await getChild(reader, childId), today).ratePence,
+    ratePence: (await loadCareTerms(reader, child, today)).ratePence,
+    bookings: contract?.bookings ?? child.bookings,
   };
 }
 
@@ -71,7 +75,7 @@ export function ProfileTab({ child }: { child: Child }) {
   if (!data) {
     return <SkeletonList />;
   }
-  const weekdays = listBookedWeekdays(child.bookings);
+  const weekdays = listBookedWeekdays(data.bookings);
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
@@ -90,7 +94,7 @@ export function ProfileTab({ child }: { child: Child }) {
             <ValueRow
               key={weekday}
               label={getWeekdayName(weekday)}
-              value={listWeekdayTimes(child.bookings, weekday).map(formatTimeRange).join(', ')}
+              value={formatWeekdayBookings(data.bookings, weekday)}
             />
           ))}
           <ValueRow label="Hourly rate" value={data.ratePence === 0 ? 'Free' : formatPence(data.ratePence)} />

@@ -8,8 +8,6 @@ import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import type { ChildDay } from '@/database/queries/parentHome';
 import { getAttendanceStatus } from '@/domain/attendance/attendanceStatus';
-import { formatDaySummary } from '@/domain/attendance/daySummary';
-import { listBookedTimes } from '@/domain/child/bookings';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { AttendanceStatusChip } from '@/screens/attendance/AttendanceStatusChip';
 import { ChildAvatar } from '@/screens/children/ChildAvatar';
@@ -22,9 +20,9 @@ interface ChildDayCardProps {
   unreadCount: number;
 }
 
-export function ChildDayCard({ day: { child, visits }, today, unreadCount }: ChildDayCardProps) {
+export function ChildDayCard({ day: { child, visits, scheduledDay, summary }, today, unreadCount }: ChildDayCardProps) {
   const navigation = useAppNavigation();
-  const status = getAttendanceStatus(visits, listBookedTimes(child.bookings, today), today);
+  const status = getAttendanceStatus(visits, scheduledDay.bookings, today);
   const unreadSuffix = unreadCount > 0 ? `, ${unreadCount} unread` : '';
 
   return (
@@ -43,7 +41,7 @@ export function ChildDayCard({ day: { child, visits }, today, unreadCount }: Chi
             )}
           </Row>
           <Text variant="bodySmall" color={colors.textMuted}>
-            {child.archived ? 'Past records are still here' : formatDaySummary(visits, child.bookings, today)}
+            {child.archived ? 'Past records are still here' : summary}
           </Text>
         </View>
       </Row>

@@ -3,7 +3,7 @@ import type { RecordChange } from '@/database/outbox/refusedChanges';
 import type { EntityName } from '@/database/RecordReader';
 import { getChildName } from '@/domain/child/childName';
 import { formatPence } from '@/domain/money/pence';
-import { formatDateRange } from '@/domain/time/formatDate';
+import { formatDate, formatDateRange, formatTimeRange } from '@/domain/time/formatDate';
 import { toLocalTime } from '@/domain/time/londonTime';
 import type { useAppNavigation } from '@/hooks/useAppNavigation';
 import { DuplicateVisitResolution } from '@/screens/attendance/DuplicateVisitResolution';
@@ -47,6 +47,15 @@ const ENTITY_PRESENTERS: { [Entity in EntityName]: EntityPresenter<RecordCatalog
     label: 'Your own child',
     getDetail: (ownChild) => ownChild.firstName,
     openEditor: (navigation) => navigation.navigate('Settings'),
+  },
+  contract: { label: 'Contract', getDetail: (contract) => `From ${formatDate(contract.startsOn, 'year')}` },
+  councilPayment: { label: 'Council payment', getDetail: (payment) => formatPence(payment.amountPence) },
+  term: { label: 'Term dates', getDetail: formatDateRange },
+  closure: { label: 'Closure', getDetail: formatDateRange },
+  absence: { label: 'Absence', getDetail: formatDateRange },
+  extraBooking: {
+    label: 'Extra day',
+    getDetail: (booking) => `${formatDate(booking.date)}, ${formatTimeRange(booking)}`,
   },
   auditEntry: { label: 'Audit log entry' },
   invoice: {

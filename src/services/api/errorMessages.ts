@@ -37,6 +37,12 @@ const MESSAGES_BY_CODE: Record<ErrorCode, string> = {
   attendance_invoiced: 'This visit is on an invoice that has been sent. Void the invoice to change it.',
   check_out_before_check_in: 'Check-out can’t be before check-in.',
 
+  end_before_start: 'The end can’t be before the start.',
+  contract_overlap: 'This child has another contract on some of these dates. End that one first, or change the dates.',
+  contract_over_invoiced_attendance:
+    'Some of these days have already been invoiced from the register. Start the contract after them, or void that invoice.',
+  absence_in_past: 'Only your childminder can change days that have passed. Send them a message instead.',
+
   invoice_not_draft: 'This invoice is no longer a draft, so it can’t be changed.',
   invoice_not_sent: 'This invoice hasn’t been sent, or has been voided.',
   invoice_paid: 'This invoice has been paid.',
