@@ -6,18 +6,23 @@ import type { Demo } from '../../dev/demo/Demo';
 import { seedDemo } from '../../dev/demo/seedDemo';
 import { ROOT_DIRECTORY } from '../../dev/stack/paths';
 import { DEFAULT_NOW } from '../../dev/testTime';
+import { listAxeViolations, listOverflowingText, resetTextScale, scaleText } from './accessibility';
 import { VIEWPORTS, type DeviceSize } from './Device';
 import { getEnvironment } from './environment';
 import { test as deviceTest, expect } from './fixtures';
 
 const ALL_SIZES = Object.keys(VIEWPORTS) as DeviceSize[];
 const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+const LARGE_TEXT_SCALE = 2;
 const SEED_TIMEOUT_MILLISECONDS = 300_000;
 
-interface TestFixtures {
-  /** Runs on each named state at each size. It saves a screenshot; a project can substitute another inspection. */
-  inspectScreen(page: Page, screenName: string): Promise<void>;
-  /** Names the state that page shows, inspects it at each of sizes, and restores the size. */
+export interface ScreenOptions {
+  /** What capture does with each state. The Playwright project sets it. */
+  inspection: 'screenshots' | 'accessibility';
+}
+
+interface TestFixtures extends ScreenOptions {
+  /** Names the state that page shows, inspects it at sizes, and restores the size. */
   capture(page: Page, stateName: string, sizes?: DeviceSize[]): Promise<void>;
 }
 
@@ -46,6 +51,28 @@ async function saveScreenshot(page: Page, screenName: string): Promise<void> {
   await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, `${screenName}.png`), animations: 'disabled' });
 }
 
+async function saveScreenshots(page: Page, stateName: string, sizes: DeviceSize[]): Promise<void> {
+  for (const size of sizes) {
+    await page.setViewportSize(VIEWPORTS[size]);
+    await waitUntilStable(page);
+    await saveScreenshot(page, `${stateName}.${size}`);
+  }
+}
+
+/** Runs axe at the size that the scenario uses, then checks 200% text at the narrowest of sizes. */
+async function checkAccessibility(page: Page, stateName: string, sizes: DeviceSize[]): Promise<void> {
+  await waitUntilStable(page);
+  expect.soft(await listAxeViolations(page), `axe violations in ${stateName}`).toEqual([]);
+
+  const narrowestSize = ALL_SIZES.findLast((size) => sizes.includes(size)) ?? 'phone';
+  await page.setViewportSize(VIEWPORTS[narrowestSize]);
+  await waitUntilStable(page);
+  await scaleText(page, LARGE_TEXT_SCALE);
+  await saveScreenshot(page, `large-text/${stateName}.${narrowestSize}`);
+  expect.soft(await listOverflowingText(page), `text off the screen at 200% in ${stateName}`).toEqual([]);
+  await resetTextScale(page);
+}
+
 export const test = deviceTest.extend<TestFixtures, WorkerFixtures>({
   demo: [
     async ({}, provide, { workerIndex }) => {
@@ -57,17 +84,13 @@ export const test = deviceTest.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker', timeout: SEED_TIMEOUT_MILLISECONDS },
   ],
 
-  inspectScreen: ({}, provide) => provide(saveScreenshot),
+  inspection: ['screenshots', { option: true }],
 
-  capture: ({ inspectScreen }, provide) =>
+  capture: ({ inspection }, provide) =>
     provide(async (page, stateName, sizes = ALL_SIZES) => {
       const originalViewport = page.viewportSize() ?? VIEWPORTS.landscape;
       await page.mouse.move(0, 0);
-      for (const size of sizes) {
-        await page.setViewportSize(VIEWPORTS[size]);
-        await waitUntilStable(page);
-        await inspectScreen(page, `${stateName}.${size}`);
-      }
+      await (inspection === 'accessibility' ? checkAccessibility : saveScreenshots)(page, stateName, sizes);
       await page.setViewportSize(originalViewport);
     }),
 });
