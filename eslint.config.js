@@ -73,7 +73,7 @@ module.exports = defineConfig([
   layerConfigs,
   {
     // Playwright reads a fixture's dependencies from its destructured parameter, even when there are none.
-    files: ['e2e/**'],
+    files: ['e2e/**', 'dev/bench/**'],
     rules: { 'no-empty-pattern': 'off' },
   },
   {

@@ -18,9 +18,9 @@ export function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-async function runMaintenanceStatement(statement: string): Promise<void> {
+export async function runStatement(databaseUrl: string, statement: string): Promise<void> {
   const client = new pg.Client({
-    connectionString: getDatabaseUrl('postgres'),
+    connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MILLISECONDS,
   });
   await client.connect();
@@ -29,6 +29,10 @@ async function runMaintenanceStatement(statement: string): Promise<void> {
   } finally {
     await client.end();
   }
+}
+
+export function runMaintenanceStatement(statement: string): Promise<void> {
+  return runStatement(getDatabaseUrl('postgres'), statement);
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

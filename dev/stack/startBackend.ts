@@ -18,7 +18,7 @@ export interface BackendOptions {
   dataDirectory: string;
 }
 
-export interface Backend extends Service {
+export interface Backend extends Omit<Service, 'processId'> {
   apiUrl: string;
   inboxUrl: string;
 }
@@ -79,8 +79,8 @@ export function defineServer({ ports, databaseUrl, redisNamespace, dataDirectory
 }
 
 /** Without the Git stamp, Go skips linking when no source file changed. */
-function buildServer(): Promise<void> {
-  return runCommand('go', ['-C', 'server', 'build', '-buildvcs=false', '-o', SERVER_BINARY_PATH, './dev']);
+async function buildServer(): Promise<void> {
+  await runCommand('go', ['-C', 'server', 'build', '-buildvcs=false', '-o', SERVER_BINARY_PATH, './dev']);
 }
 
 /** Builds and starts everything that the app talks to. The server creates and migrates the database. */

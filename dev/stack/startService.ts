@@ -15,6 +15,7 @@ export interface ServiceDefinition {
 }
 
 export interface Service {
+  processId: number | undefined;
   /** Resolves when the process ends, with a sentence that says which one and where its log is. */
   exitMessage: Promise<string>;
   stop(): Promise<void>;
@@ -52,6 +53,7 @@ export async function startService(definition: ServiceDefinition, logDirectory: 
   });
 
   return {
+    processId: child.pid,
     exitMessage,
     async stop() {
       child.kill();

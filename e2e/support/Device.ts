@@ -21,6 +21,8 @@ export interface DeviceOptions {
   size?: DeviceSize;
   /** Overrides the address of the run's server. */
   apiUrl?: string;
+  /** Runs before the app first starts. */
+  beforeStart?(page: Page): Promise<void>;
 }
 
 function serveFromDisk(route: Route): Promise<void> {
@@ -68,6 +70,7 @@ export class Device {
     clock.addListener((offsetMilliseconds) =>
       device.setStorageItem(STORAGE_KEYS.clockOffsetMilliseconds, String(offsetMilliseconds)),
     );
+    await options.beforeStart?.(device.page);
     await device.restart();
     return device;
   }

@@ -1,9 +1,9 @@
-import { createHash } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync, readFileSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import type { Server } from 'node:http';
 import path from 'node:path';
 import express from 'express';
+import { computeInputHash } from '../../dev/stack/computeInputHash';
 import { LOOPBACK_HOST } from '../../dev/stack/network';
 import { ROOT_DIRECTORY } from '../../dev/stack/paths';
 import { runCommand } from '../../dev/stack/runCommand';
@@ -22,24 +22,9 @@ const INPUT_PATHS = [
   'src',
 ];
 
-function listFiles(inputPath: string): string[] {
-  return statSync(inputPath).isDirectory()
-    ? readdirSync(inputPath).flatMap((name) => listFiles(path.join(inputPath, name)))
-    : [inputPath];
-}
-
-function computeInputHash(): string {
-  const hash = createHash('sha256');
-  const filePaths = INPUT_PATHS.flatMap((inputPath) => listFiles(path.join(ROOT_DIRECTORY, inputPath)));
-  for (const filePath of filePaths.filter((candidate) => !candidate.includes('.test.'))) {
-    hash.update(filePath).update(readFileSync(filePath));
-  }
-  return hash.digest('hex');
-}
-
 /** Exports the browser preview, unless the last export had the same inputs. */
 export async function exportPreview(): Promise<void> {
-  const inputHash = computeInputHash();
+  const inputHash = computeInputHash(INPUT_PATHS);
   if (existsSync(INPUT_HASH_PATH) && readFileSync(INPUT_HASH_PATH, 'utf8') === inputHash) {
     return;
   }

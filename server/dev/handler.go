@@ -3,6 +3,8 @@ package main
 import (
 	"encoding/json"
 	"net/http"
+	"net/http/pprof"
+	"strconv"
 	"time"
 
 	"wellies/server/internal/app"
@@ -35,6 +37,12 @@ func newDevHandler(application *app.App, clock *localenv.Clock) http.Handler {
 		}
 		writer.WriteHeader(http.StatusNoContent)
 	})
+	counter := &queryCounter{Interface: application.DB.Logger}
+	application.DB.Logger = counter
+	mux.HandleFunc("GET /dev/query-count", func(writer http.ResponseWriter, _ *http.Request) {
+		_, _ = writer.Write(strconv.AppendInt(nil, counter.count.Load(), 10))
+	})
+	mux.HandleFunc("GET /dev/cpu-profile", pprof.Profile)
 	return allowAnyOrigin(applyRequestTime(mux))
 }
 
