@@ -328,6 +328,20 @@ paths:
           headers: { Cache-Control: { required: true, schema: { type: string } } }
           content: { image/jpeg: { schema: { type: string, format: binary } } }
         default: { $ref: '#/components/responses/Error' }
+  /reports/pdf:
+    post:
+      operationId: renderReportPdf
+      x-max-body-bytes: 4194304
+      tags: [reports]
+      summary: 'Lays out a report for the childminder. Beyond 1,000 pages or 300 photos it answers request_too_large.'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/Report' } } }
+      responses:
+        '200':
+          description: OK
+          content: { application/pdf: { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Error' }
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -582,6 +596,9 @@ components:
           closure,
           absence,
           extraBooking,
+          diaryEntry,
+          progressCheck,
+          renewal,
         ]
       properties:
         setting: { $ref: '#/components/schemas/Setting' }
@@ -612,6 +629,9 @@ components:
         photo: { $ref: '#/components/schemas/Photo' }
         message: { $ref: '#/components/schemas/Message' }
         readMark: { $ref: '#/components/schemas/ReadMark' }
+        diaryEntry: { $ref: '#/components/schemas/DiaryEntry' }
+        progressCheck: { $ref: '#/components/schemas/ProgressCheck' }
+        renewal: { $ref: '#/components/schemas/Renewal' }
     ParentRecordCatalog:
       type: object
       description: 'The schema of each entity that a parent receives.'
@@ -641,6 +661,8 @@ components:
           closure,
           absence,
           extraBooking,
+          diaryEntry,
+          progressCheck,
         ]
       properties:
         setting: { $ref: '#/components/schemas/ParentSetting' }
@@ -666,6 +688,8 @@ components:
         photo: { $ref: '#/components/schemas/Photo' }
         message: { $ref: '#/components/schemas/Message' }
         readMark: { $ref: '#/components/schemas/ReadMark' }
+        diaryEntry: { $ref: '#/components/schemas/DiaryEntry' }
+        progressCheck: { $ref: '#/components/schemas/ProgressCheck' }
     RecordFields: { type: object, additionalProperties: true, x-go-type: json.RawMessage }
     SyncRecord:
       type: object
@@ -1614,6 +1638,140 @@ components:
         subjectId: { $ref: '#/components/schemas/Id' }
         text: { type: string, minLength: 1, maxLength: 5000 }
         createdAt: { $ref: '#/components/schemas/Timestamp' }
+
+    # Diary
+    DiaryKind: { type: string, enum: [meal, bottle, nap, nappy] }
+    MealType: { type: string, enum: [breakfast, snack, lunch, tea] }
+    Portion: { type: string, enum: [all, most, some, none] }
+    NappyType: { type: string, enum: [wet, soiled, dry, potty] }
+    DiaryEntry:
+      type: object
+      description: 'The properties of the other kinds are null or empty.'
+      additionalProperties: false
+      required:
+        [id, childId, date, kind, occurredAt, note, mealType, portion, millilitres, nappyType, endedAt, checkTimes]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        date: { $ref: '#/components/schemas/LocalDate' }
+        kind: { $ref: '#/components/schemas/DiaryKind' }
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
+        note: { type: string, maxLength: 500 }
+        mealType: { allOf: [{ $ref: '#/components/schemas/MealType' }], nullable: true }
+        portion: { allOf: [{ $ref: '#/components/schemas/Portion' }], nullable: true }
+        millilitres: { type: integer, minimum: 0, maximum: 500, nullable: true }
+        nappyType: { allOf: [{ $ref: '#/components/schemas/NappyType' }], nullable: true }
+        endedAt: { allOf: [{ $ref: '#/components/schemas/Timestamp' }], nullable: true }
+        checkTimes:
+          type: array
+          description: 'The sleep checks of a nap. An update adds to them and never removes one.'
+          items: { $ref: '#/components/schemas/Timestamp' }
+          maxItems: 200
+          x-oapi-codegen-extra-tags: { gorm: 'serializer:json' }
+
+    # Reports
+    ProgressCheck:
+      type: object
+      description: 'The progress check at age two. Devices derive its id from childId.'
+      additionalProperties: false
+      required: [id, childId, date, communication, physical, personal, strengths, supportNeeded, plan, isShared]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        date: { $ref: '#/components/schemas/LocalDate' }
+        communication: { $ref: '#/components/schemas/FreeText' }
+        physical: { $ref: '#/components/schemas/FreeText' }
+        personal: { $ref: '#/components/schemas/FreeText' }
+        strengths: { $ref: '#/components/schemas/FreeText' }
+        supportNeeded: { $ref: '#/components/schemas/FreeText' }
+        plan: { $ref: '#/components/schemas/FreeText' }
+        isShared: { type: boolean }
+    Renewal:
+      type: object
+      additionalProperties: false
+      required: [id, name, dueDate]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { $ref: '#/components/schemas/Name' }
+        dueDate: { $ref: '#/components/schemas/LocalDate' }
+    Report:
+      type: object
+      additionalProperties: false
+      required: [title, subtitle, sections]
+      properties:
+        title: { $ref: '#/components/schemas/ShortText' }
+        subtitle: { $ref: '#/components/schemas/ShortText' }
+        sections: { type: array, items: { $ref: '#/components/schemas/ReportSection' } }
+    ReportSection:
+      type: object
+      description: 'Its parts are laid out in the order of these properties.'
+      additionalProperties: false
+      properties:
+        heading: { type: string, maxLength: 300, x-go-type-skip-optional-pointer: true }
+        highlight: { $ref: '#/components/schemas/ReportHighlight' }
+        paragraph: { type: string, maxLength: 5000, x-go-type-skip-optional-pointer: true }
+        fields:
+          type: array
+          description: 'A field with an empty value is left out.'
+          items: { $ref: '#/components/schemas/ReportField' }
+          x-go-type-skip-optional-pointer: true
+        table: { $ref: '#/components/schemas/ReportTable' }
+        totals:
+          type: array
+          description: 'The last one is emphasised.'
+          items: { $ref: '#/components/schemas/ReportField' }
+          maxItems: 20
+          x-go-type-skip-optional-pointer: true
+        photoIds:
+          type: array
+          items: { $ref: '#/components/schemas/Id' }
+          x-go-type-skip-optional-pointer: true
+        signatures:
+          type: array
+          items: { $ref: '#/components/schemas/ReportSignature' }
+          x-go-type-skip-optional-pointer: true
+        note: { type: string, maxLength: 5000, x-go-type-skip-optional-pointer: true }
+    ReportHighlight:
+      type: object
+      additionalProperties: false
+      required: [label, value, detail]
+      properties:
+        label: { $ref: '#/components/schemas/ShortText' }
+        value: { $ref: '#/components/schemas/ShortText' }
+        detail: { $ref: '#/components/schemas/ShortText' }
+    ReportField:
+      type: object
+      additionalProperties: false
+      required: [label, value]
+      properties:
+        label: { $ref: '#/components/schemas/ShortText' }
+        value: { $ref: '#/components/schemas/FreeText' }
+    ReportTable:
+      type: object
+      additionalProperties: false
+      required: [columns, rows]
+      properties:
+        columns: { type: array, minItems: 1, maxItems: 8, items: { $ref: '#/components/schemas/ReportColumn' } }
+        rows: { type: array, items: { type: array, maxItems: 8, items: { $ref: '#/components/schemas/FreeText' } } }
+    ReportColumn:
+      type: object
+      additionalProperties: false
+      required: [title, weight]
+      properties:
+        title: { $ref: '#/components/schemas/ShortText' }
+        weight: { type: number, minimum: 1, maximum: 10, description: 'Its width relative to the other columns.' }
+        isRightAligned: { type: boolean, x-go-type-skip-optional-pointer: true }
+    ReportSignature:
+      type: object
+      additionalProperties: false
+      required: [caption, drawing]
+      properties:
+        caption: { $ref: '#/components/schemas/ShortText' }
+        drawing:
+          type: string
+          description: 'SVG path data in a 600 x 240 view box, or empty.'
+          pattern: '^[ML0-9 ]*$'
+          maxLength: 20000
 
     # Photos
     PhotoOwnerEntity: { type: string, enum: [observation, message] }

@@ -9,6 +9,7 @@ import (
 	"wellies/server/internal/invoice"
 	"wellies/server/internal/payment"
 	"wellies/server/internal/photo"
+	"wellies/server/internal/report"
 )
 
 // Handlers implements oapi.StrictServerInterface, with one file for each tag in openapi.yaml.
@@ -21,4 +22,5 @@ type Handlers struct {
 	Invitations *invitation.Service
 	Invoices    *invoice.Service
 	Checkouts   *payment.CheckoutService
+	Reports     *report.Renderer
 }

@@ -28,6 +28,8 @@ var features = []func(a *App, handlers *api.Handlers){
 	registerPayments,
 	registerInvitations,
 	registerMessages,
+	registerDiary,
+	registerReports,
 }
 
 func registerSettings(a *App, _ *api.Handlers) {

@@ -4,6 +4,7 @@ package pdf
 
 import (
 	"bytes"
+	"errors"
 	"fmt"
 	"time"
 
@@ -12,6 +13,12 @@ import (
 
 // ContentType is the media type of a rendered Document.
 const ContentType = "application/pdf"
+
+// MaxPageCount bounds the time and memory that one Document takes.
+const MaxPageCount = 1000
+
+// ErrTooManyPages is the error of Render for content that needs more than MaxPageCount pages.
+var ErrTooManyPages = errors.New("page count exceeds MaxPageCount")
 
 const (
 	headerPadding      = 12.0
@@ -99,6 +106,9 @@ func (d *Document) drawFooter(pageNumber int) {
 }
 
 func (d *Document) addPage() {
+	if d.canvas.PageCount() == MaxPageCount {
+		d.canvas.SetError(ErrTooManyPages)
+	}
 	d.canvas.AddPage()
 	d.cursorY = contentTop
 }

@@ -82,6 +82,9 @@ func (d *Document) addRow(r row) {
 }
 
 func (d *Document) drawRow(r row) {
+	if d.canvas.Err() {
+		return
+	}
 	if r.drawBackground != nil {
 		r.drawBackground(d.cursorY, r.getHeight())
 	}

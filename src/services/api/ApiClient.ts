@@ -1,10 +1,22 @@
-import { create as createAxios, type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import {
+  create as createAxios,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponseTransformer,
+} from 'axios';
 import axiosRetry, { exponentialDelay, isNetworkError } from 'axios-retry';
 import type { Session } from '@/types/api';
 import { type ApiError, hasErrorCode, toRequestError } from './errors';
 
 const REQUEST_TIMEOUT_MILLISECONDS = 15_000;
+const FILE_REQUEST_TIMEOUT_MILLISECONDS = 180_000;
 const RENEW_PATH = '/auth/renew';
+
+/** A request for a file receives bytes even when the server answers with a JSON error. */
+const decodeFileResponse: AxiosResponseTransformer = (data: ArrayBuffer, headers) =>
+  headers.has('Content-Type', (value) => value.includes('json'))
+    ? JSON.parse(new TextDecoder().decode(data))
+    : new Uint8Array(data);
 
 export interface Authentication {
   token: string;
@@ -49,6 +61,19 @@ export class ApiClient {
 
   post<Response = void>(path: string, body?: object): Promise<Response> {
     return this.runAuthenticated(() => this.send<Response>({ method: 'post', url: path, data: body }));
+  }
+
+  postForFile(path: string, body: object): Promise<Uint8Array> {
+    return this.runAuthenticated(() =>
+      this.send<Uint8Array>({
+        method: 'post',
+        url: path,
+        data: body,
+        responseType: 'arraybuffer',
+        transformResponse: decodeFileResponse,
+        timeout: FILE_REQUEST_TIMEOUT_MILLISECONDS,
+      }),
+    );
   }
 
   /** Replaces the token and reports the account's current memberships. */
