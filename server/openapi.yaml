@@ -599,6 +599,11 @@ components:
           diaryEntry,
           progressCheck,
           renewal,
+          expense,
+          otherIncome,
+          journey,
+          regularJourney,
+          taxYearOptions,
         ]
       properties:
         setting: { $ref: '#/components/schemas/Setting' }
@@ -632,6 +637,11 @@ components:
         diaryEntry: { $ref: '#/components/schemas/DiaryEntry' }
         progressCheck: { $ref: '#/components/schemas/ProgressCheck' }
         renewal: { $ref: '#/components/schemas/Renewal' }
+        expense: { $ref: '#/components/schemas/Expense' }
+        otherIncome: { $ref: '#/components/schemas/OtherIncome' }
+        journey: { $ref: '#/components/schemas/Journey' }
+        regularJourney: { $ref: '#/components/schemas/RegularJourney' }
+        taxYearOptions: { $ref: '#/components/schemas/TaxYearOptions' }
     ParentRecordCatalog:
       type: object
       description: 'The schema of each entity that a parent receives.'
@@ -1774,7 +1784,7 @@ components:
           maxLength: 20000
 
     # Photos
-    PhotoOwnerEntity: { type: string, enum: [observation, message] }
+    PhotoOwnerEntity: { type: string, enum: [observation, message, expense] }
     PhotoSize: { type: string, enum: [thumbnail, full] }
     Photo:
       type: object
@@ -1814,3 +1824,83 @@ components:
         childId: { $ref: '#/components/schemas/Id' }
         userId: { $ref: '#/components/schemas/Id' }
         sequence: { type: integer, format: int64, minimum: 0 }
+
+    # Bookkeeping
+    ExpenseCategory:
+      type: string
+      enum:
+        [
+          food,
+          toys,
+          outings,
+          equipment,
+          cleaning,
+          training,
+          insurance,
+          administration,
+          heating,
+          housing,
+          furnishings,
+          other,
+        ]
+    ExpenseMethod: { type: string, enum: [agreement, actualCosts] }
+    MilesHundredths: { type: integer, minimum: 1, maximum: 5000000 }
+    Expense:
+      type: object
+      description: 'date is the day it was paid. amountPence is the whole cost, before businessPercent.'
+      additionalProperties: false
+      required: [id, date, category, description, amountPence, businessPercent, photoId]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        date: { $ref: '#/components/schemas/LocalDate' }
+        category: { $ref: '#/components/schemas/ExpenseCategory' }
+        description: { $ref: '#/components/schemas/ShortText' }
+        amountPence: { type: integer, minimum: 1, maximum: 100000000 }
+        businessPercent: { type: integer, minimum: 0, maximum: 100 }
+        photoId: { allOf: [{ $ref: '#/components/schemas/Id' }], nullable: true }
+    OtherIncome:
+      type: object
+      description: 'date is the day the money was received. Only income that isForChildcare counts towards wear and tear.'
+      additionalProperties: false
+      required: [id, date, description, amountPence, isForChildcare]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        date: { $ref: '#/components/schemas/LocalDate' }
+        description: { $ref: '#/components/schemas/ShortText' }
+        amountPence: { type: integer, minimum: 1, maximum: 100000000 }
+        isForChildcare: { type: boolean }
+    Journey:
+      type: object
+      additionalProperties: false
+      required: [id, date, name, milesHundredths]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        date: { $ref: '#/components/schemas/LocalDate' }
+        name: { $ref: '#/components/schemas/Name' }
+        milesHundredths: { $ref: '#/components/schemas/MilesHundredths' }
+    RegularJourney:
+      type: object
+      description: 'A template. A Journey copies its fields, so editing it leaves past mileage unchanged.'
+      additionalProperties: false
+      required: [id, name, milesHundredths]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { $ref: '#/components/schemas/Name' }
+        milesHundredths: { $ref: '#/components/schemas/MilesHundredths' }
+    TaxYearOptions:
+      type: object
+      description: 'taxYear is the year of its 6 April. Each nullable property overrides a value computed from the register.'
+      additionalProperties: false
+      required: [id, taxYear, preferredMethod, weeklyHours, heatingPercent, housingPercent, outsideIncomePence]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        taxYear: { type: integer, minimum: 2011, maximum: 2998 }
+        preferredMethod: { $ref: '#/components/schemas/ExpenseMethod' }
+        weeklyHours: { type: integer, minimum: 0, maximum: 168, nullable: true }
+        heatingPercent: { type: integer, minimum: 0, maximum: 100, nullable: true }
+        housingPercent: { type: integer, minimum: 0, maximum: 100, nullable: true }
+        outsideIncomePence:
+          type: integer
+          minimum: 0
+          maximum: 100000000
+          description: 'Gross income that is not recorded here and counts only towards the Making Tax Digital threshold.'

@@ -1,4 +1,5 @@
 import { CREATE_ATTENDANCE_INDEXES } from './schema/attendanceIndexes';
+import { CREATE_BOOKKEEPING_INDEXES } from './schema/bookkeepingIndexes';
 import { CREATE_INVOICE_INDEXES } from './schema/invoiceIndexes';
 import { CREATE_MESSAGE_TABLES } from './schema/messageTables';
 import { CREATE_OBSERVATION_INDEXES } from './schema/observationIndexes';
@@ -18,6 +19,7 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_PAYMENT_INDEXES,
   CREATE_MESSAGE_TABLES,
   CREATE_SCHEDULE_INDEXES,
+  CREATE_BOOKKEEPING_INDEXES,
 ];
 
 export async function migrate(connection: SqlConnection, migrations = MIGRATIONS): Promise<void> {

@@ -28,6 +28,7 @@ var features = []func(a *App, handlers *api.Handlers){
 	registerPayments,
 	registerInvitations,
 	registerMessages,
+	registerBookkeeping,
 	registerDiary,
 	registerReports,
 }

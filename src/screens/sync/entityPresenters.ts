@@ -85,6 +85,11 @@ const ENTITY_PRESENTERS: { [Entity in EntityName]: EntityPresenter<RecordCatalog
   photo: { label: 'Photo' },
   message: { label: 'Message', getDetail: (message) => message.text },
   readMark: { label: 'Messages marked as read' },
+  expense: { label: 'Expense', getDetail: (expense) => formatPence(expense.amountPence) },
+  otherIncome: { label: 'Other income', getDetail: (income) => formatPence(income.amountPence) },
+  journey: { label: 'Mileage', getDetail: (journey) => journey.name },
+  regularJourney: { label: 'Regular journey', getDetail: (journey) => journey.name },
+  taxYearOptions: { label: 'Tax year choices' },
 };
 
 export function getEntityPresenter({ entity }: RecordChange): EntityPresenter<unknown> {
