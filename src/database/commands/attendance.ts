@@ -1,34 +1,21 @@
 import { buildCheckInFields, buildCheckOutFields, buildTermsFields } from '@/domain/attendance/attendanceFields';
 import { isOpenOn, type VisitTimes } from '@/domain/attendance/attendanceStatus';
-import { CapacityError } from '@/domain/attendance/capacity';
 import type { TermsChange } from '@/domain/attendance/termsChange';
 import { validateVisit, VisitError } from '@/domain/attendance/visitValidation';
-import { getChildName } from '@/domain/child/childName';
 import { toLocalDate, toLocalTime, type Instant } from '@/domain/time/londonTime';
 import { UserFacingError } from '@/domain/UserFacingError';
 import type { Attendance, Child, Id, LocalDate } from '@/types/api';
 import { discardChange } from '../outbox/refusedChanges';
-import {
-  listAdjacentAttendance,
-  listOpenAttendance,
-  listOutdatedAttendance,
-  loadCareTerms,
-} from '../queries/attendance';
+import { listAdjacentAttendance, listOutdatedAttendance, loadCareTerms } from '../queries/attendance';
 import { getChild } from '../queries/children';
-import { getSetting } from '../queries/setting';
 import type { RecordWriter } from '../RecordWriter';
+import { admitChild, type WriteContext } from './admission';
 
 export interface VisitInput {
   checkIn: Instant;
   /** Null or absent while the child is in. */
   checkOut?: Instant | null;
   collectedBy?: string;
-}
-
-export interface WriteContext {
-  now: Date;
-  /** The name of the user who confirmed a CapacityError. Without it, a check-in over capacity throws one. */
-  overriddenBy?: string;
 }
 
 async function getEditableRecord(writer: RecordWriter, recordId: Id): Promise<Attendance> {
@@ -46,31 +33,6 @@ async function validateAgainstRegister(writer: RecordWriter, child: Child, visit
   const adjacentRecords = await listAdjacentAttendance(writer, child.id, visit);
   const otherRecords = adjacentRecords.filter(({ id }) => id !== visit.id);
   validateVisit(visit, { firstName: child.firstName, otherRecords, now });
-}
-
-/** Checks that child can be in now, and audits a confirmed override of the setting's capacity. */
-async function admitChild(writer: RecordWriter, child: Child, { now, overriddenBy }: WriteContext): Promise<void> {
-  if (child.archived) {
-    throw new UserFacingError(`${child.firstName} is archived. Restore them before checking them in.`);
-  }
-  const date = toLocalDate(now);
-  const { capacity } = await getSetting(writer);
-  const openRecords = await listOpenAttendance(writer, date);
-  const headCount = new Set([child.id, ...openRecords.map(({ childId }) => childId)]).size;
-  if (headCount <= capacity) {
-    return;
-  }
-  if (overriddenBy === undefined) {
-    throw new CapacityError(child.firstName, headCount, capacity);
-  }
-  await writer.create('auditEntry', {
-    action: 'capacityOverride',
-    childId: child.id,
-    date,
-    occurredAt: now.toISOString(),
-    actorName: overriddenBy,
-    details: { childName: getChildName(child), headCount, capacity },
-  });
 }
 
 /** Checks a child in or, with input.checkOut, adds a complete visit. */

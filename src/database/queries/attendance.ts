@@ -3,6 +3,7 @@ import { getCareTerms, type CareTerms } from '@/domain/attendance/careTerms';
 import { findUsualCollector, type Collection, type RegisterEntry } from '@/domain/attendance/register';
 import { pickOutdatedTerms, type TermsChange } from '@/domain/attendance/termsChange';
 import { isOverlapping } from '@/domain/attendance/visitValidation';
+import { getScheduledDay } from '@/domain/schedule/scheduledDay';
 import { addDays, type DateRange } from '@/domain/time/localDate';
 import { toLocalDate } from '@/domain/time/londonTime';
 import type { Attendance, Child, Id, LocalDate } from '@/types/api';
@@ -60,7 +61,7 @@ export async function listRegisterEntries(reader: RecordReader, date: LocalDate)
   const children = (await listAllChildren(reader)).filter(
     (child) => !child.archived || dayRecords.some(({ childId }) => childId === child.id),
   );
-  const getTerms = await loadCareTermsLookup(reader, { start: date, end: date });
+  const schedule = await loadSchedule(reader, { start: date, end: date });
   const collections = await listRecentCollections(reader, date);
   const familyMembers = await listFamilyMembersOfAll(
     reader,
@@ -68,15 +69,17 @@ export async function listRegisterEntries(reader: RecordReader, date: LocalDate)
   );
 
   return children.map((child) => {
-    const { bookings } = getTerms(child, date);
+    const { bookings, missedKind, absence } = getScheduledDay(schedule, child, date);
     const records = dayRecords.filter(({ childId }) => childId === child.id);
     const family = familyMembers.filter(({ link }) => link.childId === child.id);
     return {
       child,
       bookings,
+      missedKind,
+      absence,
       records,
       family,
-      status: getAttendanceStatus(records, bookings, date),
+      status: getAttendanceStatus(records, bookings, date, missedKind),
       openRecord: records.find((record) => isOpenOn(record, date)),
       usualCollector: findUsualCollector(
         family.map(({ guardian }) => guardian),

@@ -1,11 +1,14 @@
 import { differenceInMinutes } from 'date-fns';
+import { MISSED_DAY_LABELS } from '@/domain/planner/missedDays';
+import type { MissedDayKind } from '@/domain/schedule/scheduledDay';
 import { toLocalTime, toTimestamp } from '@/domain/time/londonTime';
 import type { Attendance, LocalDate, TimeRange, Timestamp } from '@/types/api';
 
 /** The fields that both roles receive. */
 export type VisitTimes = Pick<Attendance, 'date' | 'checkIn' | 'checkOut'>;
 
-export type AttendanceStatus = { kind: 'in' | 'out'; since: Timestamp } | { kind: 'expected' | 'notBooked' };
+export type AttendanceStatus =
+  { kind: 'in' | 'out'; since: Timestamp } | { kind: 'expected' | 'notBooked' | MissedDayKind };
 
 export function isOpenOn(record: VisitTimes, date: LocalDate): boolean {
   return record.checkOut === null && record.date === date;
@@ -20,6 +23,7 @@ export function getAttendanceStatus(
   records: readonly VisitTimes[],
   bookings: readonly TimeRange[],
   date: LocalDate,
+  missedKind: MissedDayKind | null = null,
 ): AttendanceStatus {
   const openRecord = records.find((record) => isOpenOn(record, date));
   if (openRecord) {
@@ -32,10 +36,10 @@ export function getAttendanceStatus(
   if (lastCheckOut) {
     return { kind: 'out', since: lastCheckOut };
   }
-  return { kind: bookings.length > 0 ? 'expected' : 'notBooked' };
+  return { kind: bookings.length > 0 ? (missedKind ?? 'expected') : 'notBooked' };
 }
 
-/** Returns "In 07:58", "Out 13:02", "Expected" or "Not booked". */
+/** Returns "In 07:58", "Out 13:02", "Expected", "Not booked" or why the day is missed. */
 export function formatAttendanceStatus(status: AttendanceStatus): string {
   switch (status.kind) {
     case 'in':
@@ -46,6 +50,8 @@ export function formatAttendanceStatus(status: AttendanceStatus): string {
       return 'Expected';
     case 'notBooked':
       return 'Not booked';
+    default:
+      return MISSED_DAY_LABELS[status.kind];
   }
 }
 

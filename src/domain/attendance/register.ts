@@ -1,6 +1,7 @@
 import type { FamilyMember } from '@/domain/child/family';
+import type { MissedDayKind } from '@/domain/schedule/scheduledDay';
 import { getWeekday } from '@/domain/time/localDate';
-import type { Attendance, Child, Guardian, LocalDate, LocalTime, TimeRange } from '@/types/api';
+import type { Absence, Attendance, Child, Guardian, LocalDate, LocalTime, TimeRange } from '@/types/api';
 import { findCurrentBooking, type AttendanceStatus } from './attendanceStatus';
 
 /** Sorts after every LocalTime. */
@@ -10,6 +11,8 @@ const END_OF_DAY = '24:00';
 export interface RegisterEntry {
   child: Child;
   bookings: TimeRange[];
+  missedKind: MissedDayKind | null;
+  absence: Absence | undefined;
   records: Attendance[];
   status: AttendanceStatus;
   openRecord: Attendance | undefined;

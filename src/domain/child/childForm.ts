@@ -39,7 +39,7 @@ function createDobSchema(today: LocalDate, storedDob: LocalDate | undefined) {
   );
 }
 
-const bookingsSchema = z
+export const bookingsSchema = z
   .array(z.object({ weekday: z.number(), start: timeSchema, end: timeSchema }))
   .max(SCHEMA_LIMITS.Child.bookings.maxItems, `Use up to ${SCHEMA_LIMITS.Child.bookings.maxItems} sessions a week.`)
   .superRefine((bookings, context) => {

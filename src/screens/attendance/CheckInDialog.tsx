@@ -1,6 +1,7 @@
 import { Notice } from '@/components/Notice';
 import { addVisit, removeVisit } from '@/database/commands/attendance';
 import type { RegisterEntry } from '@/domain/attendance/register';
+import { formatAbsenceTitle } from '@/domain/planner/upcomingEvents';
 import { formatList } from '@/domain/text/formatText';
 import { formatTimeRange } from '@/domain/time/formatDate';
 import { toLocalTime } from '@/domain/time/londonTime';
@@ -12,7 +13,7 @@ import { useVisitSave } from './useVisitSave';
 import { VisitDialog } from './VisitDialog';
 
 export function CheckInDialog({ entry, onClose }: { entry: RegisterEntry; onClose: () => void }) {
-  const { child, bookings, status } = entry;
+  const { child, bookings, status, absence } = entry;
   const lastCheckOut = status.kind === 'out' ? status.since : undefined;
   const time = useTimeSelection(lastCheckOut);
   const showUndoToast = useUndoToast();
@@ -39,6 +40,12 @@ export function CheckInDialog({ entry, onClose }: { entry: RegisterEntry; onClos
       {...saveState}
     >
       <TimeStepper label="Check-in time" {...time.stepperProps} />
+      {absence && (
+        <Notice
+          variant="info"
+          message={`${formatAbsenceTitle(child.firstName, absence)} in your Planner. If that’s changed, edit the absence from the menu on their card.`}
+        />
+      )}
       {lastCheckOut !== undefined && (
         <Notice
           variant="info"

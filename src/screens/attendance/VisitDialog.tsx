@@ -5,10 +5,9 @@ import { Column } from '@/components/layout/Stack';
 import { Notice } from '@/components/Notice';
 import { Dialog } from '@/components/overlay/Dialog';
 import { DialogActions } from '@/components/overlay/DialogActions';
-import { Text } from '@/components/Text';
 import { getChildName } from '@/domain/child/childName';
 import { ChildAvatar } from '@/screens/children/ChildAvatar';
-import { colors } from '@/styles/tokens';
+import { LimitWarningStep } from '@/screens/ratios/LimitWarningStep';
 import type { Child } from '@/types/api';
 
 import type { CapacityWarning } from './useVisitSave';
@@ -53,14 +52,7 @@ export function VisitDialog(props: VisitDialogProps) {
       }
     >
       <Column style={capacityWarning && styles.hidden}>{props.children}</Column>
-      {capacityWarning && (
-        <>
-          <Notice variant="warning" title="This takes you over capacity" message={capacityWarning.message} />
-          <Text variant="bodySmall" color={colors.textMuted}>
-            If you carry on, Wellies keeps a note of it with your name and the time.
-          </Text>
-        </>
-      )}
+      {capacityWarning && <LimitWarningStep warning={capacityWarning} />}
     </Dialog>
   );
 }

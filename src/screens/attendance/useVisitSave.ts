@@ -1,18 +1,20 @@
 import { useState } from 'react';
 
-import type { WriteContext } from '@/database/commands/attendance';
+import type { WriteContext } from '@/database/commands/admission';
 import type { RecordWriter } from '@/database/RecordWriter';
 import { CapacityError } from '@/domain/attendance/capacity';
 import { VisitError } from '@/domain/attendance/visitValidation';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useWorkspace } from '@/hooks/useWorkspace';
-import type { Attendance } from '@/types/api';
+import type { Attendance, RatioException } from '@/types/api';
 
 type VisitCommand = (writer: RecordWriter, context: WriteContext) => Promise<Attendance>;
 
 export interface CapacityWarning {
-  message: string;
+  error: CapacityError;
+  exception: RatioException | undefined;
+  setException: (exception: RatioException | undefined) => void;
   confirm: () => void;
   dismiss: () => void;
 }
@@ -22,19 +24,22 @@ interface VisitSaveOptions {
   onInvalid: (error: VisitError) => void;
 }
 
-/** Runs a command that stores a visit. One that would exceed capacity waits for `capacityWarning.confirm`. */
+/** Runs a command that stores a visit. One that would exceed a limit waits for `capacityWarning.confirm`. */
 export function useVisitSave({ onSaved, onInvalid }: VisitSaveOptions) {
   const { database, membership } = useWorkspace();
   const { clock } = useAdapters();
-  const [unconfirmed, setUnconfirmed] = useState<{ command: VisitCommand; message: string }>();
+  const [unconfirmed, setUnconfirmed] = useState<{ command: VisitCommand; error: CapacityError }>();
+  const [exception, setException] = useState<RatioException>();
 
   const action = useAsyncAction(
     async (command: VisitCommand, overriddenBy?: string) => {
       try {
-        onSaved(await database.write((writer: RecordWriter) => command(writer, { now: clock.getNow(), overriddenBy })));
+        const context = { now: clock.getNow(), overriddenBy, ratioException: exception };
+        onSaved(await database.write((writer: RecordWriter) => command(writer, context)));
       } catch (error) {
         if (error instanceof CapacityError) {
-          setUnconfirmed({ command, message: error.message });
+          setUnconfirmed({ command, error });
+          setException(error.admission.lastException);
         } else if (error instanceof VisitError) {
           setUnconfirmed(undefined);
           onInvalid(error);
@@ -47,7 +52,9 @@ export function useVisitSave({ onSaved, onInvalid }: VisitSaveOptions) {
   );
 
   const capacityWarning: CapacityWarning | undefined = unconfirmed && {
-    message: unconfirmed.message,
+    error: unconfirmed.error,
+    exception,
+    setException,
     confirm: () => action.run(unconfirmed.command, membership.displayName),
     dismiss: () => setUnconfirmed(undefined),
   };

@@ -22,7 +22,7 @@ interface ChildDayCardProps {
 
 export function ChildDayCard({ day: { child, visits, scheduledDay, summary }, today, unreadCount }: ChildDayCardProps) {
   const navigation = useAppNavigation();
-  const status = getAttendanceStatus(visits, scheduledDay.bookings, today);
+  const status = getAttendanceStatus(visits, scheduledDay.bookings, today, scheduledDay.missedKind);
   const unreadSuffix = unreadCount > 0 ? `, ${unreadCount} unread` : '';
 
   return (

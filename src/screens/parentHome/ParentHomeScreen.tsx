@@ -13,6 +13,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { FamilyCalendarCard } from '@/screens/absence/FamilyCalendarCard';
 import { useUnreadCounts } from '@/screens/messages/useUnreadCounts';
 import { LatestObservations } from '@/screens/observations/LatestObservations';
 import { useInterruptedEditorRecovery } from '@/screens/observations/useInterruptedEditorRecovery';
@@ -47,6 +48,7 @@ function ParentHomeContent() {
           <ChildDayCard key={day.child.id} day={day} today={today} unreadCount={unreadCounts[day.child.id] ?? 0} />
         ))}
         <UnpaidInvoiceCards />
+        <FamilyCalendarCard today={today} />
       </Column>
       <View style={hasTwoPanes && styles.observationColumn}>
         <LatestObservations />

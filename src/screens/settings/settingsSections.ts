@@ -4,6 +4,7 @@ import type { IconName } from '@/components/Icon';
 import { AccountSection } from '@/screens/account/AccountSection';
 import { PrivacySection } from '@/screens/account/PrivacySection';
 import { InvitationsSection } from '@/screens/invitations/InvitationsSection';
+import { RatiosSection } from '@/screens/ratios/RatiosSection';
 import type { Tone } from '@/styles/tokens';
 
 import { AuditLogSection } from './AuditLogSection';
@@ -38,6 +39,13 @@ export const SETTINGS_SECTIONS = {
     icon: 'pricetag',
     tone: 'yellow',
     component: RatesSection,
+  },
+  ratios: {
+    title: 'Ratios',
+    subtitle: 'Limits and your own children',
+    icon: 'shield-half',
+    tone: 'pink',
+    component: RatiosSection,
   },
   payments: {
     title: 'Getting paid',

@@ -8,6 +8,7 @@ import { Text } from '@/components/Text';
 import { countChildrenIn, type RegisterEntry } from '@/domain/attendance/register';
 import { formatCount } from '@/domain/text/formatText';
 import { useLayout } from '@/hooks/useLayout';
+import { RatioChip } from '@/screens/ratios/RatioChip';
 import { colors, spacing } from '@/styles/tokens';
 
 interface HeadCountCardProps {
@@ -44,6 +45,7 @@ export function HeadCountCard({ entries, capacity }: HeadCountCardProps) {
           <Text variant="subheading">{formatHeadline(entries)}</Text>
           <Row isWrapping gap="xs">
             {isOverCapacity && <Chip label="Over capacity" tone="red" icon="warning" />}
+            {headCount > 0 && <RatioChip />}
             {expectedCount > 0 && <Chip label={`${expectedCount} still to come`} tone="yellow" icon="time" />}
           </Row>
         </Column>

@@ -16,6 +16,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { LateArrivalsCard } from '@/screens/absence/LateArrivalsCard';
 import { useInterruptedEditorRecovery } from '@/screens/observations/useInterruptedEditorRecovery';
 import type { LocalDate } from '@/types/api';
 
@@ -107,6 +108,7 @@ export function TodayScreen() {
         <>
           <TodayActionTiles />
           <RegisterGrid entries={entries} today={today} />
+          <LateArrivalsCard entries={entries} />
           <NextPickUpCard entries={entries} />
         </>
       ) : (

@@ -1,3 +1,4 @@
+import { listReportedAbsenceItems } from '@/screens/absence/reportedAbsenceItems';
 import { listMissingCheckOutItems } from '@/screens/attendance/missingCheckOutItems';
 import { listOverdueInvoiceItems } from '@/screens/invoices/overdueInvoiceItems';
 import { listUnreadMessageItems } from '@/screens/messages/unreadMessageItems';
@@ -9,6 +10,7 @@ import type { ActionItemSource } from './actionItem';
 /** The sources of "Needs you", most urgent first. */
 export const ACTION_ITEM_SOURCES: readonly ActionItemSource[] = [
   listMissingCheckOutItems,
+  listReportedAbsenceItems,
   listUnreadMessageItems,
   listNewCommentItems,
   listOverdueInvoiceItems,

@@ -6,6 +6,8 @@ import type { RegisterEntry } from '@/domain/attendance/register';
 import { getChildName } from '@/domain/child/childName';
 import { formatWithRelationship } from '@/domain/child/family';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useToday } from '@/hooks/useNow';
+import { AbsenceDialog } from '@/screens/absence/AbsenceDialog';
 import { CheckInDialog } from '@/screens/attendance/CheckInDialog';
 import { CheckOutDialog } from '@/screens/attendance/CheckOutDialog';
 import { VisitFormDialog } from '@/screens/attendance/VisitFormDialog';
@@ -16,6 +18,7 @@ import { ChildPickerDialog } from './ChildPickerDialog';
 /** Opens the dialogs and menus of the register. A dialog keeps the entry that it opened with, whatever sync delivers. */
 export function useRegisterActions() {
   const navigation = useAppNavigation();
+  const today = useToday();
   const [dialog, setDialog] = useState<ReactNode>(null);
   const closeDialog = () => setDialog(null);
 
@@ -33,7 +36,7 @@ export function useRegisterActions() {
     setDialog(<ChildPickerDialog entries={entries} onSelect={openCheckInOrOut} onClose={closeDialog} />);
   }
 
-  function openMenu({ child, status, records, family }: RegisterEntry) {
+  function openMenu({ child, status, records, family, absence }: RegisterEntry) {
     const editActions = records
       .filter((record) => !record.invoiceId)
       .map((record): MenuAction => ({
@@ -65,6 +68,14 @@ export function useRegisterActions() {
           icon: 'camera',
           tone: 'pink',
           onPress: () => navigation.navigate('ObservationEditor', { childId: child.id }),
+        },
+        {
+          label: absence ? 'Edit absence' : 'Mark as sick or on holiday',
+          description: absence?.note || undefined,
+          icon: 'thermometer',
+          tone: 'lime',
+          onPress: () =>
+            setDialog(<AbsenceDialog choices={[child]} date={today} absence={absence} onClose={closeDialog} />),
         },
         ...editActions,
         ...callActions,

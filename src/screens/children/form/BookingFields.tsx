@@ -1,101 +1,17 @@
-import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { MultiChoiceChips } from '@/components/ChoiceChips';
-import { FieldError } from '@/components/form/FieldFrame';
-import { TimeField } from '@/components/form/TimeField';
-import { IconButton } from '@/components/IconButton';
-import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
-import {
-  copyWeekdayTimes,
-  getShortWeekdayName,
-  getWeekdayName,
-  listBookedWeekdays,
-  setBookedWeekdays,
-  WEEKDAYS,
-} from '@/domain/child/bookings';
-import { useLayout } from '@/hooks/useLayout';
-import { colors, sizes, spacing } from '@/styles/tokens';
+import { colors } from '@/styles/tokens';
 
 import type { ChildFormControl } from './childFormControl';
-
-const WEEKDAY_OPTIONS = WEEKDAYS.map((weekday) => ({ value: weekday, label: getShortWeekdayName(weekday) }));
+import { WeeklyTimesFields } from './WeeklyTimesFields';
 
 export function BookingFields({ control }: { control: ChildFormControl }) {
-  const { isPhone } = useLayout();
-  const { fields, insert, remove, replace } = useFieldArray({ control, name: 'bookings' });
-  const bookings = useWatch({ control, name: 'bookings' });
-  const { errors } = useFormState({ control, name: 'bookings' });
-  const weekdays = listBookedWeekdays(fields);
-  const [firstWeekday] = weekdays;
-
-  const rows = fields.map(({ id, weekday }, index) => {
-    const dayIndexes = fields.flatMap((field, fieldIndex) => (field.weekday === weekday ? [fieldIndex] : []));
-    const sessionIndex = dayIndexes.indexOf(index);
-    const dayName = getWeekdayName(weekday);
-    const label = sessionIndex === 0 ? dayName : `${dayName} session ${sessionIndex + 1}`;
-    const timeProps = { control, isLabelHidden: true, style: styles.time, ...(isPhone && { icon: undefined }) };
-    return (
-      <Row key={id} align="flex-start">
-        <View style={[styles.cell, { width: isPhone ? 40 : 104 }]}>
-          {sessionIndex === 0 && (
-            <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
-              {isPhone ? getShortWeekdayName(weekday) : dayName}
-            </Text>
-          )}
-        </View>
-        <TimeField name={`bookings.${index}.start`} label={`${label} start`} {...timeProps} />
-        <View style={styles.cell}>
-          <Text variant="bodySmall" color={colors.textMuted}>
-            to
-          </Text>
-        </View>
-        <TimeField name={`bookings.${index}.end`} label={`${label} end`} {...timeProps} />
-        {sessionIndex === 0 ? (
-          <IconButton
-            icon="add"
-            variant="soft"
-            label={`Add another session on ${dayName}`}
-            onPress={() => insert(index + dayIndexes.length, { weekday, start: '', end: '' })}
-          />
-        ) : (
-          <IconButton icon="close" variant="filled" label={`Remove ${label}`} onPress={() => remove(index)} />
-        )}
-      </Row>
-    );
-  });
-
   return (
     <Card title="Usual week">
       <Text variant="bodySmall" color={colors.textMuted}>
         Pick their days, and they’ll be on Today, ready to check in. Use + for a second session, such as after school.
       </Text>
-      <MultiChoiceChips
-        label="Days"
-        options={WEEKDAY_OPTIONS}
-        values={weekdays}
-        onChange={(newWeekdays) => replace(setBookedWeekdays(bookings, newWeekdays))}
-      />
-      {rows}
-      <FieldError message={errors.bookings?.root?.message ?? errors.bookings?.message} />
-      {firstWeekday !== undefined && weekdays.length > 1 && (
-        <Button
-          label={`Copy ${getWeekdayName(firstWeekday)} to other days`}
-          icon="copy-outline"
-          variant="soft"
-          onPress={() => replace(copyWeekdayTimes(bookings, firstWeekday))}
-          style={styles.copyButton}
-        />
-      )}
+      <WeeklyTimesFields control={control} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  cell: { justifyContent: 'center', minHeight: sizes.touchTarget + 2 },
-  time: { flex: 1, minWidth: 0 },
-  copyButton: { alignSelf: 'flex-start', marginTop: spacing.xs },
-});

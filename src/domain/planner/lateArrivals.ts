@@ -1,0 +1,20 @@
+import type { VisitTimes } from '@/domain/attendance/attendanceStatus';
+import { toLocalDate, toLocalTime, toMinuteOfDay, toTimestamp } from '@/domain/time/londonTime';
+import type { TimeRange, Timestamp } from '@/types/api';
+
+const ARRIVAL_GRACE_MINUTES = 30;
+
+/** Returns the booking that began at least ARRIVAL_GRACE_MINUTES before now, has not ended, and has no visit. */
+export function findUnattendedBooking(
+  bookings: readonly TimeRange[],
+  visits: readonly VisitTimes[],
+  now: Timestamp,
+): TimeRange | undefined {
+  const time = toLocalTime(now);
+  return bookings.find(
+    ({ start, end }) =>
+      toMinuteOfDay(time) >= toMinuteOfDay(start) + ARRIVAL_GRACE_MINUTES &&
+      time < end &&
+      !visits.some(({ checkOut }) => checkOut === null || checkOut > toTimestamp(toLocalDate(now), start)),
+  );
+}
