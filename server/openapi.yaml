@@ -406,6 +406,7 @@ components:
             record_in_use,
             missing_reference,
             invalid_cursor,
+            database_restored,
             unauthenticated,
             token_expired,
             membership_revoked,
@@ -739,6 +740,10 @@ components:
       required: [mutations]
       properties:
         mutations: { type: array, items: { $ref: '#/components/schemas/Mutation' }, minItems: 1, maxItems: 200 }
+        cursor:
+          type: string
+          maxLength: 512
+          description: The device's pull cursor. One from before a restore is refused with database_restored.
     MutationStatus: { type: string, enum: [applied, rejected, blocked] }
     MutationResult:
       type: object
@@ -775,6 +780,10 @@ components:
             allOf: [{ $ref: '#/components/schemas/ResetReason' }],
             description: The cursor was stale and this is the first page of a full pull.,
           }
+        backupRevision:
+          type: integer
+          format: int64
+          description: Sent with databaseRestored. The database has lost the revisions above it that the device saw.
 
     # Setting
     Setting:

@@ -3,7 +3,9 @@
 -- One row. Sync cursors carry the epoch, and `wellies rotate-epoch` replaces it after a restore.
 CREATE TABLE database_state (
     is_singleton boolean PRIMARY KEY DEFAULT true CHECK (is_singleton),
-    epoch        uuid NOT NULL DEFAULT gen_random_uuid()
+    epoch        uuid NOT NULL DEFAULT gen_random_uuid(),
+    -- The epoch in which the latest restored backup was taken.
+    backup_epoch uuid
 );
 INSERT INTO database_state DEFAULT VALUES;
 
@@ -30,8 +32,10 @@ CREATE TABLE failed_attempts (
 
 -- The tenant. Every write transaction locks this row first, so revisions commit in order.
 CREATE TABLE settings (
-    id       uuid PRIMARY KEY,
-    revision bigint NOT NULL
+    id              uuid PRIMARY KEY,
+    revision        bigint NOT NULL,
+    -- The revision in the latest restored backup.
+    backup_revision bigint NOT NULL DEFAULT 0
 );
 
 CREATE TABLE setting_details (

@@ -6,6 +6,7 @@ import { CREATE_OBSERVATION_INDEXES } from './schema/observationIndexes';
 import { CREATE_PAYMENT_INDEXES } from './schema/paymentIndexes';
 import { CREATE_PHOTO_TABLES } from './schema/photoTables';
 import { CREATE_SCHEDULE_INDEXES } from './schema/scheduleIndexes';
+import { ADD_RESTORE_COLUMNS } from './schema/restoreColumns';
 import { CREATE_SYNC_TABLES } from './schema/syncTables';
 import { runInTransaction, type SqlConnection } from './sqlConnection';
 
@@ -20,6 +21,7 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_MESSAGE_TABLES,
   CREATE_SCHEDULE_INDEXES,
   CREATE_BOOKKEEPING_INDEXES,
+  ADD_RESTORE_COLUMNS,
 ];
 
 export async function migrate(connection: SqlConnection, migrations = MIGRATIONS): Promise<void> {

@@ -1,6 +1,8 @@
 import type { PullResponse, ResetReason, Role } from '@/types/api';
 import type { RecordReader } from './RecordReader';
-import { HAS_OUTBOX_ENTRY, storeServerRecords } from './serverRecords';
+import { RETAINED_TOPIC } from './restore/retainedRecords';
+import { retainLostRecords, settleRetainedCopies } from './restore/retention';
+import { HAS_OUTBOX_ENTRY, refreshLocalCopies, storeServerRecords } from './serverRecords';
 import type { Transaction } from './Transaction';
 
 export const PULL_PROGRESS_TOPIC = 'pullProgress';
@@ -52,24 +54,26 @@ async function beginReset(transaction: Transaction, reason: ResetReason): Promis
 }
 
 async function removeStaleRecords(transaction: Transaction): Promise<void> {
-  const isStale = 'generation < (SELECT generation FROM pull_state)';
+  const isStale = 'generation < (SELECT generation FROM pull_state) AND retained_data IS NULL';
   const rows = await transaction.select<{ entity: string }>([], `SELECT DISTINCT entity FROM records WHERE ${isStale}`);
   const entities = rows.map((row) => row.entity);
   await transaction.execute(entities, `DELETE FROM records WHERE ${isStale} AND NOT ${HAS_OUTBOX_ENTRY}`);
   await transaction.execute(entities, `UPDATE records SET server_data = NULL WHERE ${isStale}`);
 }
 
-async function finishReset(transaction: Transaction, reason: ResetReason, role: Role): Promise<void> {
-  // After a restore, the childminder's device may hold the only copy of a record.
-  if (reason === 'accessChanged' || role === 'parent') {
-    await removeStaleRecords(transaction);
-  }
-  await transaction.execute([], 'UPDATE pull_state SET reset_reason = NULL');
+async function finishReset(transaction: Transaction): Promise<void> {
+  await removeStaleRecords(transaction);
+  await transaction.execute([RETAINED_TOPIC], 'UPDATE pull_state SET reset_reason = NULL');
+  await refreshLocalCopies(transaction, await settleRetainedCopies(transaction));
 }
 
 /** Stores one page of GET /sync together with its cursor. */
 export async function storePulledPage(transaction: Transaction, page: PullResponse, role: Role): Promise<void> {
   const state = await getPullState(transaction);
+  if (page.reset === 'databaseRestored' && role === 'childminder') {
+    // This device may hold the only copy of whatever changed after the backup.
+    await retainLostRecords(transaction, page.backupRevision ?? 0);
+  }
   if (page.reset) {
     await beginReset(transaction, page.reset);
   }
@@ -78,7 +82,7 @@ export async function storePulledPage(transaction: Transaction, page: PullRespon
 
   const resetReason = page.reset ?? state.reset_reason;
   if (resetReason && !page.hasMore) {
-    await finishReset(transaction, resetReason, role);
+    await finishReset(transaction);
   }
   if (!state.has_history) {
     await transaction.execute(

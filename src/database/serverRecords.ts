@@ -1,9 +1,12 @@
 import type { RecordFields, SyncRecord } from '@/types/api';
 import { listRecordEntries, type OutboxEntry, type RecordKey } from './outbox/outboxEntries';
+import { settleRetainedCopies } from './restore/retention';
 import type { Transaction } from './Transaction';
 
 export const HAS_OUTBOX_ENTRY =
   'EXISTS (SELECT 1 FROM outbox WHERE record_id = records.id AND entity = records.entity)';
+/** The copy to which the outbox is applied. */
+const BASE_DATA = `nullif(coalesce(retained_data, server_data), 'null')`;
 const IS_IN_KEY_LIST = `(entity, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`;
 
 function listEntities(items: { entity: string }[]): string[] {
@@ -27,14 +30,14 @@ export async function refreshLocalCopies(transaction: Transaction, keys: RecordK
   const keyList = JSON.stringify(keys.map((key) => [key.entity, key.recordId]));
   await transaction.execute(
     listEntities(keys),
-    `UPDATE records SET data = server_data
-     WHERE ${IS_IN_KEY_LIST} AND data IS NOT server_data AND NOT ${HAS_OUTBOX_ENTRY}`,
+    `UPDATE records SET data = ${BASE_DATA}
+     WHERE ${IS_IN_KEY_LIST} AND data IS NOT ${BASE_DATA} AND NOT ${HAS_OUTBOX_ENTRY}`,
     [keyList],
   );
   // Edits to a record that was deleted elsewhere stay readable until the user discards them, hence the coalesce.
   const changedRows = await transaction.select<RecordKey & { base: string | null }>(
     [],
-    `SELECT entity, id AS recordId, coalesce(server_data, data) AS base FROM records
+    `SELECT entity, id AS recordId, coalesce(${BASE_DATA}, data) AS base FROM records
      WHERE ${IS_IN_KEY_LIST} AND ${HAS_OUTBOX_ENTRY}`,
     [keyList],
   );
@@ -65,8 +68,6 @@ export async function storeServerRecords(transaction: Transaction, records: Sync
        WHERE excluded.revision >= records.revision`,
     [JSON.stringify(records)],
   );
-  await refreshLocalCopies(
-    transaction,
-    records.map((record) => ({ entity: record.entity, recordId: record.id })),
-  );
+  const keys = records.map((record) => ({ entity: record.entity, recordId: record.id }));
+  await refreshLocalCopies(transaction, [...keys, ...(await settleRetainedCopies(transaction))]);
 }

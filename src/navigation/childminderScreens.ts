@@ -12,6 +12,7 @@ import { ObservationScreen } from '@/screens/observations/ObservationScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { SettingsSectionScreen } from '@/screens/settings/SettingsSectionScreen';
 import { RefusedChangesScreen } from '@/screens/sync/RefusedChangesScreen';
+import { RestoredRecordsScreen } from '@/screens/sync/RestoredRecordsScreen';
 import { TodayScreen } from '@/screens/today/TodayScreen';
 
 /** Each value is a TabDefinition. Tabs are displayed in key order. */
@@ -32,6 +33,7 @@ export const CHILDMINDER_SCREENS = {
   Observation: ObservationScreen,
   ObservationEditor: ObservationEditorScreen,
   RefusedChanges: RefusedChangesScreen,
+  RestoredRecords: RestoredRecordsScreen,
   SettingsSection: SettingsSectionScreen,
   Thread: ThreadScreen,
 };

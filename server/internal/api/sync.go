@@ -25,6 +25,11 @@ func (h *Handlers) PushMutations(ctx context.Context, request oapi.PushMutations
 	if err != nil {
 		return nil, err
 	}
+	if request.Body.Cursor != nil {
+		if err := datasync.RefuseRestoredCursor(member, *request.Body.Cursor); err != nil {
+			return nil, err
+		}
+	}
 	results, err := datasync.Push(ctx, h.Store, member.Actor, request.Body.Mutations)
 	return oapi.PushMutations200JSONResponse{Results: results}, err
 }

@@ -22,6 +22,7 @@ var statusByCode = map[oapi.ErrorCode]int{
 	oapi.ErrorCodeFieldForbidden:      http.StatusForbidden,
 	oapi.ErrorCodeMembershipRequired:  http.StatusForbidden,
 	oapi.ErrorCodeNotFound:            http.StatusNotFound,
+	oapi.ErrorCodeDatabaseRestored:    http.StatusConflict,
 	oapi.ErrorCodeEmailTaken:          http.StatusConflict,
 	oapi.ErrorCodeAlreadyMember:       http.StatusConflict,
 	oapi.ErrorCodeRecordExists:        http.StatusConflict,

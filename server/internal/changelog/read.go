@@ -89,11 +89,6 @@ func IsAnyDeleted(db *gorm.DB, settingID uuid.UUID, ids []uuid.UUID) (bool, erro
 	return deletedCount > 0, nil
 }
 
-// RotateEpoch invalidates every cursor, so that each device learns that the database was restored.
-func RotateEpoch(db *gorm.DB) error {
-	return db.Exec("UPDATE database_state SET epoch = gen_random_uuid()").Error
-}
-
 func (v view) selectAfter(after Position) *gorm.DB {
 	rows := v.rows.Order(v.revisionColumn + ", entity, record_id")
 	if after.Entity == "" {

@@ -10,6 +10,7 @@ import (
 
 	"wellies/server/internal/api/oapi"
 	"wellies/server/internal/apperror"
+	"wellies/server/internal/auth"
 	"wellies/server/internal/changelog"
 	"wellies/server/internal/datetime"
 )
@@ -37,7 +38,7 @@ func parseCursor(text string) (cursor, error) {
 	var parsed cursor
 	data, err := base64.RawURLEncoding.DecodeString(text)
 	if err != nil || json.Unmarshal(data, &parsed) != nil || !parsed.isValid() {
-		return cursor{}, apperror.New(oapi.ErrorCodeInvalidCursor, "parameter since is not a cursor from this server")
+		return cursor{}, apperror.New(oapi.ErrorCodeInvalidCursor, "cursor was not issued by this server")
 	}
 	return parsed, nil
 }
@@ -45,6 +46,21 @@ func parseCursor(text string) (cursor, error) {
 func (c cursor) isValid() bool {
 	hasValidPhase := c.Phase == incrementalPhase || (c.Phase >= recentPhase && c.Phase < incrementalPhase && c.CutoffDate != "")
 	return hasValidPhase && c.Epoch != uuid.Nil && !strings.ContainsRune(c.After.Entity, 0)
+}
+
+// predatesRestore also detects some restores after which nobody rotated the epoch.
+func (c cursor) predatesRestore(member auth.Member) bool {
+	return c.Epoch != member.DatabaseEpoch || max(c.After.Revision, c.SnapshotRevision) > member.SettingRevision
+}
+
+// RefuseRestoredCursor returns database_restored if the database was restored after it issued the cursor text.
+// The device must then pull first, or its drafts could take the invoice numbers that the restore lost.
+func RefuseRestoredCursor(member auth.Member, text string) error {
+	parsed, err := parseCursor(text)
+	if err == nil && parsed.predatesRestore(member) {
+		return apperror.New(oapi.ErrorCodeDatabaseRestored, "cursor dates from before a restore; call GET /sync first")
+	}
+	return err
 }
 
 func (c cursor) encode() (string, error) {

@@ -34,6 +34,13 @@ func Pull(ctx context.Context, store *entity.Store, member auth.Member, since st
 			return response, err
 		}
 		response.Reset = getResetReason(current, member)
+		if current.predatesRestore(member) {
+			backupRevision, err := changelog.GetBackupRevision(db, member.SettingID, current.Epoch)
+			if err != nil {
+				return response, err
+			}
+			response.BackupRevision = &backupRevision
+		}
 	}
 	if since == "" || response.Reset != nil {
 		current = cursor{
@@ -74,9 +81,8 @@ func startFullPull(db *gorm.DB, member auth.Member, response *oapi.PullResponse)
 }
 
 func getResetReason(current cursor, member auth.Member) *oapi.ResetReason {
-	isAhead := max(current.After.Revision, current.SnapshotRevision) > member.SettingRevision
 	switch {
-	case current.Epoch != member.DatabaseEpoch || isAhead:
+	case current.predatesRestore(member):
 		return new(oapi.ResetReasonDatabaseRestored)
 	case current.AccessVersion != member.AccessVersion:
 		return new(oapi.ResetReasonAccessChanged)

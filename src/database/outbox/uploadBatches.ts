@@ -1,5 +1,6 @@
 import type { Mutation, MutationResult } from '@/types/api';
 import { SCHEMA_LIMITS } from '@/types/schemaLimits';
+import { updateRetainedCopies } from '../restore/retention';
 import { refreshLocalCopies, storeServerRecords } from '../serverRecords';
 import type { Transaction } from '../Transaction';
 import { removeMutations } from './enqueueMutations';
@@ -8,18 +9,19 @@ import { listOutboxEntries, OUTBOX_TOPIC } from './outboxEntries';
 /** A UTF-16 code unit takes at most three bytes of UTF-8, which keeps a request under the server's 1 MB. */
 const MAX_BATCH_LENGTH = 300_000;
 
+const MAX_MUTATION_COUNT = SCHEMA_LIMITS.PushRequest.mutations.maxItems;
+
 const IS_UPLOADABLE = `state IN ('unsent', 'sent') AND NOT EXISTS (
   SELECT 1 FROM outbox AS refused
   WHERE refused.record_id = outbox.record_id AND refused.entity = outbox.entity
     AND refused.state IN ('rejected', 'blocked')
 )`;
 
-/** Returns the next mutations to upload, and marks them as sent. */
-export async function takeBatch(transaction: Transaction): Promise<Mutation[]> {
-  const entries = await listOutboxEntries(transaction, IS_UPLOADABLE, [], SCHEMA_LIMITS.PushRequest.mutations.maxItems);
+/** Returns as many of the first mutations as fit in one request. */
+export function limitBatch(mutations: Mutation[]): Mutation[] {
   const batch: Mutation[] = [];
   let batchLength = 0;
-  for (const { mutationId, entity, recordId, operation, fields } of entries) {
+  for (const { mutationId, entity, recordId, operation, fields } of mutations.slice(0, MAX_MUTATION_COUNT)) {
     const mutation = { mutationId, entity, recordId, operation, fields };
     batchLength += JSON.stringify(mutation).length;
     if (batch.length > 0 && batchLength > MAX_BATCH_LENGTH) {
@@ -27,6 +29,12 @@ export async function takeBatch(transaction: Transaction): Promise<Mutation[]> {
     }
     batch.push(mutation);
   }
+  return batch;
+}
+
+/** Returns the next mutations to upload, and marks them as sent. */
+export async function takeBatch(transaction: Transaction): Promise<Mutation[]> {
+  const batch = limitBatch(await listOutboxEntries(transaction, IS_UPLOADABLE, [], MAX_MUTATION_COUNT));
   if (batch.length > 0) {
     await transaction.execute(
       [],
@@ -35,6 +43,14 @@ export async function takeBatch(transaction: Transaction): Promise<Mutation[]> {
     );
   }
   return batch;
+}
+
+/** Call it after the server has applied a mutation, which may be what a blocked one was waiting for. */
+export function unblockMutations(transaction: Transaction): Promise<void> {
+  return transaction.execute(
+    [OUTBOX_TOPIC],
+    `UPDATE outbox SET state = 'unsent', error = NULL WHERE state = 'blocked'`,
+  );
 }
 
 export async function storeBatchResults(
@@ -55,12 +71,9 @@ export async function storeBatchResults(
     ]);
   }
   if (appliedResults.length > 0) {
-    // One of the applied mutations may be what a blocked one was waiting for.
-    await transaction.execute(
-      [OUTBOX_TOPIC],
-      `UPDATE outbox SET state = 'unsent', error = NULL WHERE state = 'blocked'`,
-    );
+    await unblockMutations(transaction);
   }
+  await updateRetainedCopies(transaction, batch, results);
   await storeServerRecords(
     transaction,
     appliedResults.flatMap((result) => result.record ?? []),

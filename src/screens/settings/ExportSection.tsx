@@ -3,6 +3,7 @@ import { DividedList } from '@/components/DividedList';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
+import { RetainedRecordsNotice } from '@/screens/sync/RetainedRecordsNotice';
 
 import { ExportButton } from './ExportButton';
 
@@ -33,6 +34,7 @@ export function ExportSection() {
         icon="lock-closed"
         message="The file holds children’s personal details, so keep it somewhere private."
       />
+      <RetainedRecordsNotice />
       <ExportButton />
     </>
   );

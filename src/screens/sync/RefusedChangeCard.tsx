@@ -4,23 +4,16 @@ import { Row } from '@/components/layout/Stack';
 import { Notice } from '@/components/Notice';
 import { requestConfirmation } from '@/components/overlay/confirmation';
 import { Text } from '@/components/Text';
-import { discardChange, retryChange, type RecordChange, type RefusedChange } from '@/database/outbox/refusedChanges';
-import { formatDate } from '@/domain/time/formatDate';
+import { discardChange, retryChange, type RefusedChange } from '@/database/outbox/refusedChanges';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import type { Id } from '@/types/api';
 import { getEntityPresenter } from './entityPresenters';
+import { formatRecordTitle } from './formatRecordTitle';
 
 const OPERATION_LABELS = { create: 'Not added', update: 'Not changed', delete: 'Not removed' };
-
-function formatTitle(change: RecordChange, childNamesById: ReadonlyMap<Id, string>): string {
-  const { childId, date } = change.fields;
-  const childName = typeof childId === 'string' && childNamesById.get(childId);
-  const dateText = typeof date === 'string' && formatDate(date);
-  return [getEntityPresenter(change).label, childName, dateText].filter(Boolean).join(' · ');
-}
 
 interface RefusedChangeCardProps {
   change: RefusedChange;
@@ -31,12 +24,12 @@ export function RefusedChangeCard({ change, childNamesById }: RefusedChangeCardP
   const navigation = useAppNavigation();
   const { database } = useWorkspace();
   const { getDetail, openEditor, Resolution } = getEntityPresenter(change);
-  const title = formatTitle(change, childNamesById);
+  const title = formatRecordTitle(change, childNamesById);
   const isDeletion = change.operation === 'delete';
 
   const retry = useAsyncAction(() => database.write((writer) => retryChange(writer, change)));
   const discard = useAsyncAction(async () => {
-    const titles = [change, ...change.dependants].map((item) => `• ${formatTitle(item, childNamesById)}`);
+    const titles = [change, ...change.dependants].map((item) => `• ${formatRecordTitle(item, childNamesById)}`);
     const isConfirmed = await requestConfirmation({
       title: change.dependants.length > 0 ? 'Discard these changes?' : 'Discard this change?',
       message: `${titles.join('\n')}\n\nThis can’t be undone.`,

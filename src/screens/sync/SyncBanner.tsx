@@ -71,10 +71,29 @@ function RefusedChangesBanner() {
   );
 }
 
+function RestoreBanner() {
+  const navigation = useAppNavigation();
+  const offeredCount = useSyncState((state) => state.offeredCount);
+  if (offeredCount === 0) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="purple"
+      icon="cloud-upload"
+      message={formatCount(offeredCount, 'record needs uploading again', 'records need uploading again')}
+      actionIcon="chevron-forward"
+      actionLabel="Review"
+      onPress={() => navigation.navigate('RestoredRecords')}
+    />
+  );
+}
+
 export function SyncBanner() {
   return (
     <>
       <ConnectionBanner />
+      <RestoreBanner />
       <RefusedChangesBanner />
     </>
   );

@@ -2,14 +2,15 @@ import type { Mutation, MutationResult, PullResponse, PushRequest, PushResponse 
 import type { ApiClient } from './ApiClient';
 
 export interface SyncApi {
-  pushMutations(mutations: Mutation[]): Promise<MutationResult[]>;
+  /** Rejects with database_restored if cursor dates from before a restore. */
+  pushMutations(mutations: Mutation[], cursor: string | null): Promise<MutationResult[]>;
   pullChanges(cursor: string | null): Promise<PullResponse>;
 }
 
 export function createSyncApi(api: ApiClient): SyncApi {
   return {
-    pushMutations: async (mutations) =>
-      (await api.post<PushResponse>('/sync', { mutations } satisfies PushRequest)).results,
+    pushMutations: async (mutations, cursor) =>
+      (await api.post<PushResponse>('/sync', { mutations, cursor: cursor ?? undefined } satisfies PushRequest)).results,
     pullChanges: (cursor) => api.get('/sync', { since: cursor ?? undefined }),
   };
 }

@@ -1,13 +1,15 @@
 import { getOutboxSummary } from '@/database/outbox/outboxSummary';
 import { countPhotoUploads } from '@/database/photoUploads';
 import type { RecordReader } from '@/database/RecordReader';
+import { getRestoreSummary } from '@/database/restore/retainedRecords';
 import type { Workspace } from './Workspace';
 import { listStoredMemberships, openWorkspaceDatabase } from './workspaceStorage';
 
 async function countChanges(reader: RecordReader): Promise<number> {
   const { pendingCount, refusedCount } = await getOutboxSummary(reader);
   const photoUploads = await countPhotoUploads(reader);
-  return pendingCount + refusedCount + photoUploads.refusedCount;
+  const { retainedCount } = await getRestoreSummary(reader);
+  return pendingCount + refusedCount + photoUploads.refusedCount + retainedCount;
 }
 
 /** Uploads what it can, then returns the number of changes that signing out would lose, across all memberships. */

@@ -1,9 +1,17 @@
 import type { Database } from '@/database/Database';
-import { storeBatchResults, takeBatch } from '@/database/outbox/uploadBatches';
+import type { RecordKey } from '@/database/outbox/outboxEntries';
+import { limitBatch, storeBatchResults, takeBatch } from '@/database/outbox/uploadBatches';
 import { getCursor, storePulledPage } from '@/database/pullState';
+import {
+  createCounterMutation,
+  createRestoringMutations,
+  storeCounterResult,
+  storeRestoringResults,
+} from '@/database/restore/restoreBatches';
+import { findLostInvoiceCounter } from '@/database/restore/retainedRecords';
 import { TaskQueue } from '@/domain/TaskQueue';
-import type { Mutation, MutationResult, Role } from '@/types/api';
-import { ApiError } from '../api/errors';
+import type { Mutation, MutationResult, PullResponse, Role } from '@/types/api';
+import { ApiError, hasErrorCode } from '../api/errors';
 import type { SyncApi } from '../api/syncApi';
 
 /** The server refused the request as a whole, and would do so again. */
@@ -22,10 +30,15 @@ export class SyncEngine {
   /** Resolves when every mutation in the outbox is applied, rejected or blocked. */
   upload(): Promise<void> {
     return this.queue.run(async () => {
-      let batch = await this.database.write(takeBatch);
-      while (batch.length > 0) {
-        await this.uploadBatch(batch);
-        batch = await this.database.write(takeBatch);
+      try {
+        await this.uploadOutbox();
+      } catch (error) {
+        if (!hasErrorCode(error, 'database_restored')) {
+          throw error;
+        }
+        // The first page of the reset retains what the restore lost, before any mutation can overwrite it.
+        await this.pullPage();
+        await this.uploadOutbox();
       }
     });
   }
@@ -35,12 +48,60 @@ export class SyncEngine {
     let hasMore = true;
     while (hasMore) {
       await this.upload();
-      hasMore = await this.pullPage();
+      const page = await this.queue.run(() => this.pullPage());
+      // One more round raises the invoice counter at once, before another device can take a lost number.
+      hasMore = page.hasMore || page.reset === 'databaseRestored';
+    }
+  }
+
+  /** Uploads the retained copies of keys, in rounds until none is applied, because one may depend on another. */
+  async uploadRetainedCopies(keys: RecordKey[]): Promise<void> {
+    let appliedCount: number;
+    do {
+      await this.synchronize();
+      appliedCount = await this.queue.run(() => this.uploadRestoringMutations(keys));
+    } while (appliedCount > 0);
+  }
+
+  private async uploadOutbox(): Promise<void> {
+    await this.raiseInvoiceCounter();
+    let batch = await this.database.write(takeBatch);
+    while (batch.length > 0) {
+      await this.uploadBatch(batch);
+      batch = await this.database.write(takeBatch);
     }
   }
 
   private async uploadBatch(batch: Mutation[]): Promise<void> {
-    const results = await this.api.pushMutations(batch).catch((error: unknown) => {
+    const results = await this.pushBatch(batch);
+    await this.database.write((transaction) => storeBatchResults(transaction, batch, results));
+  }
+
+  private async raiseInvoiceCounter(): Promise<void> {
+    const lostCounter = await this.database.read(findLostInvoiceCounter);
+    if (lostCounter) {
+      const mutation = await this.database.write(async (transaction) =>
+        createCounterMutation(transaction, lostCounter),
+      );
+      const [result] = await this.pushBatch([mutation]);
+      await this.database.write((transaction) => storeCounterResult(transaction, result));
+    }
+  }
+
+  /** Returns the number of applied mutations. */
+  private async uploadRestoringMutations(keys: RecordKey[]): Promise<number> {
+    const mutations = await this.database.write((transaction) => createRestoringMutations(transaction, keys));
+    let appliedCount = 0;
+    while (mutations.length > 0) {
+      const results = await this.pushBatch(mutations.splice(0, limitBatch(mutations).length));
+      appliedCount += await this.database.write((transaction) => storeRestoringResults(transaction, results));
+    }
+    return appliedCount;
+  }
+
+  private async pushBatch(batch: Mutation[]): Promise<MutationResult[]> {
+    const cursor = await this.database.read(getCursor);
+    const results = await this.api.pushMutations(batch, cursor).catch((error: unknown) => {
       if (error instanceof ApiError && REFUSAL_STATUSES.includes(error.status)) {
         return batch.map(({ mutationId }): MutationResult => ({ mutationId, status: 'rejected', error: error.body }));
       }
@@ -49,18 +110,15 @@ export class SyncEngine {
     if (results.length !== batch.length) {
       throw new Error(`POST /sync returned ${results.length} results for ${batch.length} mutations`);
     }
-    await this.database.write((transaction) => storeBatchResults(transaction, batch, results));
+    return results;
   }
 
-  /** Returns whether the server has more pages. */
-  private pullPage(): Promise<boolean> {
-    return this.queue.run(async () => {
-      const cursor = await this.database.read(getCursor);
-      const page = await this.api.pullChanges(cursor);
-      if (page.cursor !== cursor || page.records.length > 0) {
-        await this.database.write((transaction) => storePulledPage(transaction, page, this.role));
-      }
-      return page.hasMore;
-    });
+  private async pullPage(): Promise<PullResponse> {
+    const cursor = await this.database.read(getCursor);
+    const page = await this.api.pullChanges(cursor);
+    if (page.cursor !== cursor || page.records.length > 0) {
+      await this.database.write((transaction) => storePulledPage(transaction, page, this.role));
+    }
+    return page;
   }
 }

@@ -1,0 +1,49 @@
+// Generated from server/openapi.yaml by `npm run generate`. Do not edit.
+
+export const READ_ONLY_FIELDS: Record<string, string[]> = {
+  "setting": [
+    "ownerUserId",
+    "createdAt"
+  ],
+  "child": [
+    "updatedAt"
+  ],
+  "guardian": [
+    "userId",
+    "inviteStatus",
+    "inviteExpiresAt"
+  ],
+  "attendance": [
+    "recordedBy",
+    "invoiceId"
+  ],
+  "absence": [
+    "reportedByUserId",
+    "reportedByName",
+    "reportedAt"
+  ],
+  "invoice": [
+    "number",
+    "childName",
+    "provider",
+    "sentAt",
+    "dueDate",
+    "paidPence",
+    "paidAt",
+    "paymentMethod",
+    "events"
+  ],
+  "payment": [
+    "refundDuePence",
+    "sequence"
+  ],
+  "medicinePermission": [
+    "withdrawnByName"
+  ],
+  "medicineDose": [
+    "flag"
+  ],
+  "message": [
+    "sequence"
+  ]
+};
