@@ -1,6 +1,7 @@
 import { ChildDetailScreen } from '@/screens/children/ChildDetailScreen';
 import { ChildrenScreen } from '@/screens/children/ChildrenScreen';
 import { ChildFormScreen } from '@/screens/children/form/ChildFormScreen';
+import { DiaryScreen } from '@/screens/diary/DiaryScreen';
 import { InvoiceBuilderScreen } from '@/screens/invoices/InvoiceBuilderScreen';
 import { InvoiceDetailScreen } from '@/screens/invoices/InvoiceDetailScreen';
 import { InvoicesScreen } from '@/screens/invoices/InvoicesScreen';
@@ -28,6 +29,7 @@ export const CHILDMINDER_TABS = {
 export const CHILDMINDER_SCREENS = {
   ChildDetail: ChildDetailScreen,
   ChildForm: ChildFormScreen,
+  Diary: DiaryScreen,
   InvoiceBuilder: InvoiceBuilderScreen,
   InvoiceDetail: InvoiceDetailScreen,
   Observation: ObservationScreen,

@@ -1,5 +1,6 @@
 import { AccountScreen } from '@/screens/account/AccountScreen';
 import { PrivacyScreen } from '@/screens/account/PrivacyScreen';
+import { DiaryScreen } from '@/screens/diary/DiaryScreen';
 import { InboxScreen } from '@/screens/messages/InboxScreen';
 import { ThreadScreen } from '@/screens/messages/ThreadScreen';
 import { useTotalUnreadCount } from '@/screens/messages/useUnreadCounts';
@@ -23,6 +24,7 @@ export const PARENT_TABS = {
 /** Registered in the stack of every tab, so that any screen can push any other. */
 export const PARENT_SCREENS = {
   AttendanceHistory: AttendanceHistoryScreen,
+  Diary: DiaryScreen,
   Observation: ObservationScreen,
   ParentInvoice: ParentInvoiceScreen,
   ParentTimeline: ParentTimelineScreen,

@@ -10,6 +10,7 @@ import { listAdjacentAttendance, listOutdatedAttendance, loadCareTerms } from '.
 import { getChild } from '../queries/children';
 import type { RecordWriter } from '../RecordWriter';
 import { admitChild, type WriteContext } from './admission';
+import { endOpenNaps } from './diary';
 
 export interface VisitInput {
   checkIn: Instant;
@@ -86,6 +87,7 @@ export async function checkOutChild(
   if (record.checkOut !== null) {
     throw new VisitError('checkOut', `This visit was already checked out, at ${toLocalTime(record.checkOut)}.`);
   }
+  await endOpenNaps(writer, record.childId, input.checkOut);
   return editVisit(writer, recordId, { ...input, checkIn: record.checkIn }, { now });
 }
 

@@ -11,6 +11,7 @@ import { getAttendanceStatus } from '@/domain/attendance/attendanceStatus';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { AttendanceStatusChip } from '@/screens/attendance/AttendanceStatusChip';
 import { ChildAvatar } from '@/screens/children/ChildAvatar';
+import { DiaryPreview } from '@/screens/diary/DiaryPreview';
 import { colors, spacing } from '@/styles/tokens';
 import type { LocalDate } from '@/types/api';
 
@@ -45,6 +46,7 @@ export function ChildDayCard({ day: { child, visits, scheduledDay, summary }, to
           </Text>
         </View>
       </Row>
+      <DiaryPreview child={child} today={today} />
       <Row isWrapping>
         <Button
           label="Attendance"

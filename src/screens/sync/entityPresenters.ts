@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { RecordChange } from '@/database/outbox/refusedChanges';
 import type { EntityName } from '@/database/RecordReader';
 import { getChildName } from '@/domain/child/childName';
+import { getEntryTitle } from '@/domain/diary/diaryLabels';
 import { formatPence } from '@/domain/money/pence';
 import { formatDate, formatDateRange, formatTimeRange } from '@/domain/time/formatDate';
 import { toLocalTime } from '@/domain/time/londonTime';
@@ -79,7 +80,11 @@ const ENTITY_PRESENTERS: { [Entity in EntityName]: EntityPresenter<RecordCatalog
   medicineDose: { label: 'Medicine dose', getDetail: (dose) => `${dose.medicineName}, ${dose.dose}` },
   signature: { label: 'Signature', getDetail: (signature) => signature.signerName },
   correction: { label: 'Correction', getDetail: (correction) => correction.text },
-  diaryEntry: { label: 'Diary entry' },
+  diaryEntry: {
+    label: 'Diary entry',
+    getDetail: (entry) => `${getEntryTitle(entry)} at ${toLocalTime(entry.occurredAt)}`,
+    openEditor: (navigation, { childId, date }) => navigation.navigate('Diary', { childId, date }),
+  },
   progressCheck: { label: 'Progress check' },
   renewal: { label: 'Renewal', getDetail: (renewal) => renewal.name },
   photo: { label: 'Photo' },

@@ -3,12 +3,16 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActionTile } from '@/components/ActionTile';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useToday } from '@/hooks/useNow';
+import { useDiaryTiles } from '@/screens/diary/useDiaryTiles';
 import { spacing } from '@/styles/tokens';
 
 /** The row of shortcuts. It scrolls where it does not fit, so that the register stays in view. */
 export function TodayActionTiles() {
   const navigation = useAppNavigation();
+  const diary = useDiaryTiles(useToday());
   const tiles: ComponentProps<typeof ActionTile>[] = [
+    ...diary.tiles,
     {
       label: 'Observation',
       icon: 'camera',
@@ -31,6 +35,7 @@ export function TodayActionTiles() {
           <ActionTile {...tile} />
         </View>
       ))}
+      {diary.dialog}
     </ScrollView>
   );
 }

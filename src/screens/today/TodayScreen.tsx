@@ -17,6 +17,7 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { LateArrivalsCard } from '@/screens/absence/LateArrivalsCard';
+import { SleepingChildrenCard } from '@/screens/diary/SleepingChildrenCard';
 import { useInterruptedEditorRecovery } from '@/screens/observations/useInterruptedEditorRecovery';
 import type { LocalDate } from '@/types/api';
 
@@ -107,6 +108,7 @@ export function TodayScreen() {
       {hasEntries ? (
         <>
           <TodayActionTiles />
+          <SleepingChildrenCard today={today} />
           <RegisterGrid entries={entries} today={today} />
           <LateArrivalsCard entries={entries} />
           <NextPickUpCard entries={entries} />

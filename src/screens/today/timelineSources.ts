@@ -1,5 +1,6 @@
 import { listDayAttendance } from '@/database/queries/attendance';
 import type { RecordReader } from '@/database/RecordReader';
+import { listDiaryEvents } from '@/screens/diary/diaryEvents';
 import type { LocalDate, Timestamp } from '@/types/api';
 
 /** One row of "So far today". */
@@ -27,7 +28,7 @@ async function listAttendanceEvents(reader: RecordReader, date: LocalDate): Prom
   );
 }
 
-const TIMELINE_SOURCES: readonly TimelineSource[] = [listAttendanceEvents];
+const TIMELINE_SOURCES: readonly TimelineSource[] = [listAttendanceEvents, listDiaryEvents];
 
 /** Returns the events of date, newest first. */
 export async function listTimelineEvents(reader: RecordReader, date: LocalDate): Promise<TimelineEvent[]> {

@@ -64,6 +64,12 @@ export function useRegisterActions() {
           onPress: () => navigation.navigate('ChildDetail', { childId: child.id, tab: 'Profile' }),
         },
         {
+          label: 'Open diary',
+          icon: 'book',
+          tone: 'yellow',
+          onPress: () => navigation.navigate('Diary', { childId: child.id }),
+        },
+        {
           label: 'Write an observation',
           icon: 'camera',
           tone: 'pink',

@@ -1,0 +1,56 @@
+import type { NewDiaryEntry } from '@/domain/diary/diaryForm';
+import { isOpenNap } from '@/domain/diary/naps';
+import { toLocalDate, truncateToMinute, type Instant } from '@/domain/time/londonTime';
+import { UserFacingError } from '@/domain/UserFacingError';
+import type { DiaryEntry, Id } from '@/types/api';
+import { SCHEMA_LIMITS } from '@/types/schemaLimits';
+import { getChild } from '../queries/children';
+import { listChildEntries } from '../queries/diary';
+import type { RecordWriter } from '../RecordWriter';
+
+async function refuseSecondOpenNap(writer: RecordWriter, entry: NewDiaryEntry, entryId?: Id): Promise<void> {
+  const { firstName } = await getChild(writer, entry.childId);
+  const otherEntries = (await listChildEntries(writer, entry.childId, entry.date)).filter(({ id }) => id !== entryId);
+  if (entry.kind === 'nap' && entry.endedAt === null && otherEntries.some(isOpenNap)) {
+    throw new UserFacingError(`${firstName} is already asleep.`);
+  }
+}
+
+export async function addDiaryEntries(writer: RecordWriter, entries: NewDiaryEntry[]): Promise<DiaryEntry[]> {
+  for (const entry of entries) {
+    await refuseSecondOpenNap(writer, entry);
+  }
+  return writer.createMany('diaryEntry', entries);
+}
+
+/** Keeps the stored sleep checks. */
+export async function editDiaryEntry(writer: RecordWriter, entryId: Id, entry: NewDiaryEntry): Promise<void> {
+  await refuseSecondOpenNap(writer, entry, entryId);
+  await writer.update('diaryEntry', entryId, { ...entry, checkTimes: undefined });
+}
+
+export async function removeDiaryEntries(writer: RecordWriter, entryIds: readonly Id[]): Promise<void> {
+  for (const entryId of entryIds) {
+    await writer.delete('diaryEntry', entryId);
+  }
+}
+
+/** A second check in the same minute is stored once. A nap that has ended meanwhile is left unchanged. */
+export async function addSleepChecks(writer: RecordWriter, napIds: readonly Id[], now: Instant): Promise<void> {
+  const { maxItems } = SCHEMA_LIMITS.DiaryEntry.checkTimes;
+  for (const nap of (await writer.listByIds('diaryEntry', napIds)).filter(isOpenNap)) {
+    const checkTimes = Array.from(new Set([...nap.checkTimes, truncateToMinute(now)])).sort();
+    if (checkTimes.length > maxItems) {
+      throw new UserFacingError(`A nap can have up to ${maxItems} checks. End it and start another.`);
+    }
+    await writer.update('diaryEntry', nap.id, { checkTimes });
+  }
+}
+
+/** Ends the child's open naps of the date of instant. A nap that starts after instant ends at its start. */
+export async function endOpenNaps(writer: RecordWriter, childId: Id, instant: Instant): Promise<void> {
+  const endedAt = truncateToMinute(instant);
+  for (const nap of (await listChildEntries(writer, childId, toLocalDate(instant))).filter(isOpenNap)) {
+    await writer.update('diaryEntry', nap.id, { endedAt: endedAt < nap.occurredAt ? nap.occurredAt : endedAt });
+  }
+}

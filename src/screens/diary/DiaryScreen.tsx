@@ -1,0 +1,90 @@
+import { useState } from 'react';
+
+import { ActionTile } from '@/components/ActionTile';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { Grid } from '@/components/layout/Grid';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { SkeletonList } from '@/components/Skeleton';
+import { findDiaryDay } from '@/database/queries/diary';
+import { formatDate } from '@/domain/time/formatDate';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useToday } from '@/hooks/useNow';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import type { ScreenProps } from '@/navigation/routes';
+import { ChildAvatar } from '@/screens/children/ChildAvatar';
+import type { DiaryEntry, Id, LocalDate } from '@/types/api';
+
+import { DayNavigator } from './DayNavigator';
+import { DiaryDialog } from './DiaryDialog';
+import { DiaryHighlights } from './DiaryHighlights';
+import { DiaryTimeline } from './DiaryTimeline';
+import { useDiaryTiles } from './useDiaryTiles';
+
+/** One child's day. The childminder can add and edit entries; a parent only reads them. */
+export function DiaryScreen({ route: { params } }: ScreenProps<{ childId: Id; date?: LocalDate }>) {
+  const { childId } = params;
+  const navigation = useAppNavigation();
+  const canEdit = useWorkspace().membership.role === 'childminder';
+  const today = useToday();
+  const [selectedDate, setSelectedDate] = useState(params.date);
+  const date = selectedDate ?? today;
+  const { latestData: day, error, retry } = useLiveQuery(findDiaryDay, childId, date);
+  const { tiles, dialog } = useDiaryTiles(date, childId);
+  const [editedEntry, setEditedEntry] = useState<DiaryEntry>();
+
+  function renderDay() {
+    if (error) {
+      return <ErrorState onRetry={retry} />;
+    }
+    if (day === undefined) {
+      return <SkeletonList />;
+    }
+    if (day === null) {
+      return <EmptyState isCompact title="This diary is no longer available" />;
+    }
+    if (day.entries.length === 0 && day.visits.length === 0) {
+      const message = canEdit
+        ? `Add a meal, nap or nappy above, and ${day.child.firstName}’s family will see it.`
+        : 'Meals, naps and nappies appear here as they happen.';
+      return <EmptyState isCompact title="Nothing noted for this day" message={message} />;
+    }
+    return <DiaryTimeline day={day} today={today} onEdit={canEdit ? setEditedEntry : undefined} />;
+  }
+
+  const header = (
+    <ScreenHeader
+      title={day ? `${day.child.firstName}’s day` : 'Diary'}
+      subtitle={formatDate(date, 'longWeekday')}
+      leading={day && <ChildAvatar child={day.child} size={44} />}
+      onBack={navigation.goBack}
+    />
+  );
+  return (
+    <Screen variant="form" header={header}>
+      <DayNavigator date={date} today={today} onChange={setSelectedDate} />
+      {canEdit && day && (
+        <Grid minColumnWidth={96} maxColumnCount={tiles.length} gap="md">
+          {tiles.map((tile) => (
+            <ActionTile key={tile.label} {...tile} />
+          ))}
+        </Grid>
+      )}
+      <DiaryHighlights childId={childId} date={date} />
+      <Card>{renderDay()}</Card>
+      {dialog}
+      {editedEntry && (
+        <DiaryDialog
+          kind={editedEntry.kind}
+          date={editedEntry.date}
+          childId={childId}
+          entry={editedEntry}
+          onClose={() => setEditedEntry(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
