@@ -1364,6 +1364,9 @@ components:
         amountPence: { type: integer, minimum: 1, maximum: 100000000 }
         method: { $ref: '#/components/schemas/PaymentMethod' }
         reference: { $ref: '#/components/schemas/ShortText' }
+        statementRowId:
+          allOf: [{ $ref: '#/components/schemas/Id' }]
+          description: Identifies the bank statement row that the payment was recorded from, if there is one.
         reversedAt: { allOf: [{ $ref: '#/components/schemas/Timestamp' }], nullable: true }
         refundedOn: { allOf: [{ $ref: '#/components/schemas/LocalDate' }], nullable: true }
         refundDuePence:

@@ -1,15 +1,6 @@
 import type { ImagePickerAdapter } from '@/services/device/adapters';
+import { chooseFiles } from './chooseFiles';
 import { STORAGE_KEYS } from './storageKeys';
-
-function chooseFiles(isMultiple: boolean): Promise<File[]> {
-  const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*' });
-  input.multiple = isMultiple;
-  return new Promise((resolve) => {
-    input.addEventListener('change', () => resolve([...(input.files ?? [])]));
-    input.addEventListener('cancel', () => resolve([]));
-    input.click();
-  });
-}
 
 /** Opens the browser's file chooser for both the camera and the library. */
 export const browserImagePicker: ImagePickerAdapter = {
@@ -17,7 +8,7 @@ export const browserImagePicker: ImagePickerAdapter = {
     if (localStorage.getItem(STORAGE_KEYS.isPhotoAccessDenied)) {
       return 'denied';
     }
-    const files = await chooseFiles(maxCount > 1);
+    const files = await chooseFiles({ accept: 'image/*', multiple: maxCount > 1 });
     return files.map((file) => URL.createObjectURL(file));
   },
 

@@ -11,6 +11,7 @@ import type {
   TokenStoreAdapter,
 } from '@/services/device/adapters';
 import { DEV_PORTS } from '../ports';
+import { browserDocumentPicker } from './browserDocumentPicker';
 import { browserFiles } from './browserFiles';
 import { browserImagePicker } from './browserImagePicker';
 import { browserBackgroundTask, browserNotifications } from './browserNotifications';
@@ -64,6 +65,7 @@ export function createBrowserAdapters(): Adapters {
     clock,
     connectivity,
     database,
+    documentPicker: browserDocumentPicker,
     files: browserFiles,
     imagePicker: browserImagePicker,
     notifications: browserNotifications,

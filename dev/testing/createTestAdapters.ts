@@ -36,6 +36,7 @@ export function createTestAdapters(network: Network, clock: ClockAdapter): Adapt
     clock,
     connectivity: network,
     database: createSqlJsDatabaseAdapter(),
+    documentPicker: { pick: async () => null },
     files: createMemoryFiles(network),
     imagePicker: createTestImagePicker(),
     notifications: new TestNotifications(),

@@ -9,6 +9,7 @@ CREATE TABLE payments (
     amount_pence     integer NOT NULL CHECK (amount_pence > 0),
     method           text NOT NULL,
     reference        text NOT NULL,
+    statement_row_id uuid,
     reversed_at      timestamptz CHECK (reversed_at IS NULL OR method <> 'card'),
     refund_due_pence integer NOT NULL CHECK (refund_due_pence BETWEEN 0 AND amount_pence),
     refunded_on      date CHECK (refunded_on IS NULL OR (refund_due_pence > 0 AND reversed_at IS NULL)),

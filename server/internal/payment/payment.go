@@ -24,7 +24,7 @@ var Table = entity.Table[oapi.Payment]{Entity: "payment", Name: "payments"}
 var Definition = entity.Definition[oapi.Payment]{
 	Table:                 Table,
 	ChildminderOperations: entity.Create | entity.Update,
-	ImmutableFields:       []string{"invoiceId", "date", "amountPence", "method", "reference"},
+	ImmutableFields:       []string{"invoiceId", "date", "amountPence", "method", "reference", "statementRowId"},
 	OnDuplicate:           entity.IgnoreDuplicate,
 	Publish:               publishPayment,
 	BeforeSave:            preparePayment,

@@ -23,6 +23,16 @@ func TestCreatePayment_LeavesBalanceAfterPartPayment(t *testing.T) {
 	assert.Equal(t, 13500, invoice.GetBalance(stored))
 }
 
+func TestCreatePayment_StoresStatementRowID(t *testing.T) {
+	f := newFixture(t)
+	imported := apitest.NewPayment(f.invoice, 40000)
+	imported.StatementRowID = new(uuid.New())
+
+	f.childminder.Create("payment", imported.ID, imported).RequireApplied()
+
+	assert.Equal(t, imported.StatementRowID, f.getPayment(imported.ID).StatementRowID)
+}
+
 func TestCreatePayment_PaysInvoiceWhenPaymentsReachTotal(t *testing.T) {
 	f := newFixture(t)
 	partPayment := apitest.NewPayment(f.invoice, 40000)

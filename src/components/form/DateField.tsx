@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
 import { formatDate } from '@/domain/time/formatDate';
+import { parseTypedDate } from '@/domain/time/parseTypedDate';
 import { colors } from '@/styles/tokens';
 
 import { IconButton } from '../IconButton';
@@ -9,7 +10,6 @@ import { CalendarDialog, type DateLimits } from './CalendarDialog';
 import type { FieldBinding } from './fieldBinding';
 import type { FieldFrameProps } from './FieldFrame';
 import { Input, type InputProps } from './Input';
-import { parseTypedDate } from './parseTypedDate';
 
 interface DateInputProps extends FieldFrameProps, DateLimits, Pick<InputProps, 'ref'> {
   /** yyyy-MM-dd, or the typed text while that is not a date. */

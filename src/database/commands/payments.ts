@@ -19,7 +19,7 @@ async function getSentInvoice(writer: RecordWriter, invoiceId: Id): Promise<Invo
 export async function recordPayment(
   writer: RecordWriter,
   invoiceId: Id,
-  details: PaymentDetails & { id?: Id },
+  details: PaymentDetails & { id?: Id; statementRowId?: Id },
 ): Promise<void> {
   const { childId } = await getSentInvoice(writer, invoiceId);
   if (details.id === undefined || (await writer.find('payment', details.id)) === null) {

@@ -16,7 +16,8 @@ export function sortChildrenByName<Item extends NamedChild>(children: readonly I
   return [...children].sort((first, second) => getChildName(first).localeCompare(getChildName(second)));
 }
 
-function normalizeForSearch(text: string): string {
+/** Returns text in lower case, without accents or apostrophes. */
+export function normalizeForSearch(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’]/g, '')

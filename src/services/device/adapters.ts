@@ -65,6 +65,16 @@ export interface ImagePickerAdapter {
   openSystemSettings(): Promise<void>;
 }
 
+export interface PickedDocument {
+  name: string;
+  bytes: Uint8Array;
+}
+
+export interface DocumentPickerAdapter {
+  /** Resolves to null if the user cancels. checkSize may throw before the file is loaded. No copy of the file is kept. */
+  pick(checkSize: (byteCount: number) => void): Promise<PickedDocument | null>;
+}
+
 /** `redirected` if the page navigated to returnUrl; `dismissed` if the user closed it. */
 export type BrowserSessionResult = 'redirected' | 'dismissed';
 
@@ -99,6 +109,7 @@ export interface Adapters {
   clock: ClockAdapter;
   connectivity: ConnectivityAdapter;
   database: DatabaseAdapter;
+  documentPicker: DocumentPickerAdapter;
   files: FileAdapter;
   imagePicker: ImagePickerAdapter;
   notifications: NotificationAdapter;

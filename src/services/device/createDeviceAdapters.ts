@@ -8,6 +8,7 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 import { backgroundTaskAdapter } from '../notifications/deviceBackgroundTask';
 import { createNotificationAdapter } from '../notifications/deviceNotifications';
 import type { Adapters, BrowserAdapter, TokenStoreAdapter } from './adapters';
+import { documentPickerAdapter } from './documentPickerAdapter';
 import { fileAdapter, getFile } from './fileAdapter';
 import { imagePickerAdapter } from './imagePickerAdapter';
 
@@ -45,6 +46,7 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
       subscribe: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
     },
     database: { open: openDatabaseAsync, delete: deleteDatabaseAsync },
+    documentPicker: documentPickerAdapter,
     files: fileAdapter,
     imagePicker: imagePickerAdapter,
     notifications: createNotificationAdapter(),

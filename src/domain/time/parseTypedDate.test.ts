@@ -8,6 +8,9 @@ test.each([
   '3,9,2024',
   '03092024',
   '030924',
+  'Tuesday, 3 September 2024',
+  'Sep 3, 2024',
+  '2024/9/3',
   ' 2024-09-03 ',
 ])('parses %p as 2024-09-03', (text) => {
   expect(parseTypedDate(text)).toBe('2024-09-03');

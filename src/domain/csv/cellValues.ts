@@ -1,0 +1,35 @@
+import { parsePence } from '@/domain/money/pence';
+import { parseTypedDate } from '@/domain/time/parseTypedDate';
+import type { LocalDate, Pence } from '@/types/api';
+
+const MAX_QUOTED_LENGTH = 40;
+const TIME_SUFFIX_PATTERN = /[T\s,]+\d{1,2}:\d{2}.*$/i;
+/** Nationwide and Santander write £ as a single byte, which decodes to U+FFFD. */
+const CURRENCY_PATTERN = /gbp|[£\uFFFD]/gi;
+const DEBIT_PATTERN = /^\((.+)\)$|^(.+?)(?:dr|-)$/i;
+const DECIMAL_COMMA_PATTERN = /^[^,.]*(?:\.\d{3})*,\d{1,2}$/;
+const NO_VALUE_PATTERN = /^(?:[-–—]*|n\/?a|none|nil|null)$/i;
+
+/** Parses a date, day first, and ignores a time after it. Returns null if text is not a date. */
+export function parseCsvDate(text: string): LocalDate | null {
+  return parseTypedDate(text.replace(TIME_SUFFIX_PATTERN, ''));
+}
+
+/** Parses "£1,234.50", "1234,50", "12.00 CR" or, as negative, "(12.00)" and "12.00 DR". Returns null otherwise. */
+export function parseCsvPence(text: string): Pence | null {
+  const compactText = text.replace(CURRENCY_PATTERN, '').replace(/\s/g, '').replace(/cr$/i, '').replace('–', '-');
+  const signedText = compactText.replace(DEBIT_PATTERN, '-$1$2');
+  return parsePence(
+    DECIMAL_COMMA_PATTERN.test(signedText) ? signedText.replaceAll('.', '').replace(',', '.') : signedText,
+  );
+}
+
+/** Returns true for a blank cell and for what people type in place of one, such as "-" or "N/A". */
+export function isBlankCell(text: string): boolean {
+  return NO_VALUE_PATTERN.test(text);
+}
+
+/** Returns text in quotation marks, shortened for a message. */
+export function quoteCell(text: string): string {
+  return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
+}

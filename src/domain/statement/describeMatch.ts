@@ -1,0 +1,44 @@
+import { formatDate } from '@/domain/time/formatDate';
+import type { UncertaintyReason } from './chooseInvoices';
+import type { Match } from './matchCredits';
+import type { Evidence } from './PayerIndex';
+
+const EVIDENCE_DESCRIPTIONS: Record<Evidence, string> = {
+  invoiceNumber: 'Matched by invoice number',
+  taxFreeChildcare: 'Matched by Tax-Free Childcare reference',
+  payerName: 'Matched by name and amount',
+  similarName: 'Only part of the name matches',
+};
+
+const UNCERTAINTY_DESCRIPTIONS: Record<Exclude<UncertaintyReason, 'possibleDuplicate'>, string> = {
+  ambiguousPayer: 'This could be from another family',
+  similarName: EVIDENCE_DESCRIPTIONS.similarName,
+  severalInvoices: 'More than one invoice could fit',
+  differentAmount: 'The name matches, but the amount doesn’t',
+  overpayment: 'This is more than is owed',
+  beforeInvoice: 'This arrived before you sent the invoice',
+  settledInvoice: 'The invoice it names has nothing left to pay',
+  reversed: 'You recorded this before, then reversed it',
+};
+
+/** Returns why match has its status, in the childminder's words. */
+export function describeMatch({ status, evidence, uncertainty, earlierPaymentDate }: Match): string {
+  if (earlierPaymentDate) {
+    const dateText = formatDate(earlierPaymentDate, 'dayMonth');
+    return status === 'recorded'
+      ? `You already recorded this, dated ${dateText}`
+      : `You recorded the same amount on ${dateText}. Is this another payment?`;
+  }
+  if (status === 'recorded') {
+    return 'Recorded from your statement';
+  }
+  if (uncertainty && uncertainty !== 'possibleDuplicate') {
+    return UNCERTAINTY_DESCRIPTIONS[uncertainty];
+  }
+  if (status === 'certain' && evidence) {
+    return EVIDENCE_DESCRIPTIONS[evidence];
+  }
+  return evidence && evidence !== 'similarName'
+    ? 'This family has no invoice waiting for it'
+    : 'No invoice found for this';
+}

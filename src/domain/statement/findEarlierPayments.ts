@@ -1,0 +1,68 @@
+import { groupBy } from '@/domain/groupBy';
+import { sumBy } from '@/domain/money/pence';
+import { countDaysBetween } from '@/domain/time/localDate';
+import type { Id, LocalDate, Payment } from '@/types/api';
+import type { Payer } from './PayerIndex';
+import type { Credit } from './readStatement';
+
+/** A transfer or a Tax-Free Childcare payment can take this long to reach the bank. */
+const SAME_PAYMENT_DAY_COUNT = 3;
+/** "Mark paid" uses the day of the tap, which can be weeks after the money arrived. */
+const POSSIBLE_PAYMENT_DAY_COUNT = 21;
+
+export interface IdentifiedCredit {
+  credit: Credit;
+  payer: Payer;
+}
+
+/** One payment, or a family's payments on one date, for the amount of a credit. */
+export interface EarlierPayments {
+  payments: Payment[];
+  date: LocalDate;
+  /** False if they may be a different transfer of the same amount. */
+  isSameTransfer: boolean;
+}
+
+function isFromPayer(payment: Payment, { childIds, invoiceIds }: Payer): boolean {
+  return invoiceIds.length > 0 ? invoiceIds.includes(payment.invoiceId) : childIds.includes(payment.childId);
+}
+
+function listCandidates({ credit, payer }: IdentifiedCredit, paymentsByChildId: Map<Id, Payment[]>) {
+  const payments = payer.childIds
+    .flatMap((childId) => paymentsByChildId.get(childId) ?? [])
+    .filter((payment) => payment.amountPence <= credit.amountPence && isFromPayer(payment, payer))
+    // A payment from another statement has the bank's date, so on any other date it is a different transfer.
+    .filter((payment) => !payment.statementRowId || payment.date === credit.date);
+
+  return [...groupBy(payments, ({ date }) => date)].flatMap(([date, dayPayments]) =>
+    [...dayPayments.map((payment) => [payment]), ...(dayPayments.length > 1 ? [dayPayments] : [])]
+      .filter((group) => sumBy(group, ({ amountPence }) => amountPence) === credit.amountPence)
+      .map((group) => ({ credit, payments: group, date, dayCount: Math.abs(countDaysBetween(credit.date, date)) }))
+      .filter(({ dayCount }) => dayCount <= POSSIBLE_PAYMENT_DAY_COUNT),
+  );
+}
+
+/**
+ * Pairs credits with the payments that may already record them, closest dates first, and returns them by credit id.
+ * A payment accounts for at most one credit, so a second identical transfer still counts.
+ */
+export function findEarlierPayments(credits: IdentifiedCredit[], payments: Payment[]): Map<Id, EarlierPayments> {
+  const bankPayments = payments.filter(
+    ({ method, reversedAt }) => reversedAt === null && method !== 'card' && method !== 'cash',
+  );
+  const paymentsByChildId = groupBy(bankPayments, ({ childId }) => childId);
+  const candidates = credits
+    .flatMap((credit) => listCandidates(credit, paymentsByChildId))
+    .sort((first, second) => first.dayCount - second.dayCount);
+
+  const pairedPayments = new Set<Payment>();
+  const paymentsByCreditId = new Map<Id, EarlierPayments>();
+  for (const { credit, payments: group, date, dayCount } of candidates) {
+    if (!paymentsByCreditId.has(credit.id) && !group.some((payment) => pairedPayments.has(payment))) {
+      group.forEach((payment) => pairedPayments.add(payment));
+      const isSameTransfer = dayCount <= SAME_PAYMENT_DAY_COUNT && group.every((payment) => !payment.statementRowId);
+      paymentsByCreditId.set(credit.id, { payments: group, date, isSameTransfer });
+    }
+  }
+  return paymentsByCreditId;
+}
