@@ -18,16 +18,17 @@ export interface BackendOptions {
   dataDirectory: string;
 }
 
-export interface Backend extends Omit<Service, 'processId'> {
+export interface Backend extends Pick<Service, 'exitMessage'> {
   apiUrl: string;
   inboxUrl: string;
+  stop(): Promise<void>;
 }
 
 function getLoopbackUrl(port: number): string {
   return `http://${LOOPBACK_HOST}:${port}`;
 }
 
-function defineMailSink({ ports, dataDirectory }: BackendOptions): ServiceDefinition {
+export function defineMailSink({ ports, dataDirectory }: BackendOptions): ServiceDefinition {
   return {
     name: 'mail',
     command: path.join(ROOT_DIRECTORY, 'node_modules/.bin/maildev'),
@@ -59,7 +60,12 @@ function defineCardProvider({ ports }: BackendOptions): ServiceDefinition {
 }
 
 /** Defines one process of the Go development server. buildServer must have finished before it starts. */
-export function defineServer({ ports, databaseUrl, redisNamespace, dataDirectory }: BackendOptions): ServiceDefinition {
+export function defineServer({
+  ports,
+  databaseUrl,
+  redisNamespace,
+  dataDirectory,
+}: BackendOptions): ServiceDefinition & { readinessUrl: string } {
   return {
     name: 'server',
     command: SERVER_BINARY_PATH,
@@ -79,7 +85,7 @@ export function defineServer({ ports, databaseUrl, redisNamespace, dataDirectory
 }
 
 /** Without the Git stamp, Go skips linking when no source file changed. */
-async function buildServer(): Promise<void> {
+export async function buildServer(): Promise<void> {
   await runCommand('go', ['-C', 'server', 'build', '-buildvcs=false', '-o', SERVER_BINARY_PATH, './dev']);
 }
 

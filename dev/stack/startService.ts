@@ -4,21 +4,23 @@ import path from 'node:path';
 import { waitUntil } from '../waitUntil';
 import { ROOT_DIRECTORY } from './paths';
 
-export interface ServiceDefinition {
+interface ProcessDefinition {
   /** Also the name of the log file. */
   name: string;
   command: string;
   commandArguments?: string[];
   environment?: Record<string, string>;
-  /** Answers 2xx once the service is ready. */
-  readinessUrl: string;
+  user?: { uid: number; gid: number };
 }
+
+/** readinessUrl answers 2xx once the service is ready. A service without HTTP has checkReadiness instead. */
+export type ServiceDefinition = ProcessDefinition & ({ readinessUrl: string } | { checkReadiness(): Promise<boolean> });
 
 export interface Service {
   processId: number | undefined;
   /** Resolves when the process ends, with a sentence that says which one and where its log is. */
   exitMessage: Promise<string>;
-  stop(): Promise<void>;
+  stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
 function isReady(readinessUrl: string): Promise<boolean> {
@@ -30,33 +32,36 @@ function isReady(readinessUrl: string): Promise<boolean> {
 
 /** Starts a process with its output in logDirectory, and resolves once it is ready. */
 export async function startService(definition: ServiceDefinition, logDirectory: string): Promise<Service> {
-  const { name, command, commandArguments = [], environment, readinessUrl } = definition;
+  const { name, command, commandArguments = [], environment, user } = definition;
   const logPath = path.join(logDirectory, `${name}.log`);
   const logDescriptor = openSync(logPath, 'w');
   const child = spawn(command, commandArguments, {
+    ...user,
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, ...environment },
     stdio: ['ignore', logDescriptor, logDescriptor],
   });
   closeSync(logDescriptor);
-  process.once('exit', () => child.kill());
+  const killChild = () => child.kill();
+  process.once('exit', killChild);
+  child.once('exit', () => process.off('exit', killChild));
 
   const exitMessage = new Promise<string>((resolve) => {
     child.once('exit', () => resolve(`The ${name} process exited; its log is ${logPath}.`));
   });
 
-  await waitUntil(`${name} at ${readinessUrl}`, () => {
+  await waitUntil(`${name} to be ready`, () => {
     if (child.exitCode !== null) {
       throw new Error(`The ${name} process exited during startup:\n${readFileSync(logPath, 'utf8')}`);
     }
-    return isReady(readinessUrl);
+    return 'readinessUrl' in definition ? isReady(definition.readinessUrl) : definition.checkReadiness();
   });
 
   return {
     processId: child.pid,
     exitMessage,
-    async stop() {
-      child.kill();
+    async stop(signal) {
+      child.kill(signal);
       await exitMessage;
     },
   };
