@@ -1692,11 +1692,12 @@ components:
           x-oapi-codegen-extra-tags: { gorm: 'serializer:json' }
 
     # Reports
+    ProgressCheckStatus: { type: string, enum: [draft, shared, doneElsewhere] }
     ProgressCheck:
       type: object
       description: 'The progress check at age two. Devices derive its id from childId.'
       additionalProperties: false
-      required: [id, childId, date, communication, physical, personal, strengths, supportNeeded, plan, isShared]
+      required: [id, childId, date, communication, physical, personal, strengths, supportNeeded, plan, status]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         childId: { $ref: '#/components/schemas/Id' }
@@ -1707,7 +1708,7 @@ components:
         strengths: { $ref: '#/components/schemas/FreeText' }
         supportNeeded: { $ref: '#/components/schemas/FreeText' }
         plan: { $ref: '#/components/schemas/FreeText' }
-        isShared: { type: boolean }
+        status: { $ref: '#/components/schemas/ProgressCheckStatus' }
     Renewal:
       type: object
       additionalProperties: false

@@ -10,7 +10,7 @@ CREATE TABLE progress_checks (
     strengths      text NOT NULL,
     support_needed text NOT NULL,
     plan           text NOT NULL,
-    is_shared      boolean NOT NULL,
+    status         text NOT NULL CHECK (status IN ('draft', 'shared', 'doneElsewhere')),
     PRIMARY KEY (setting_id, id),
     UNIQUE (setting_id, child_id),
     FOREIGN KEY (setting_id, child_id) REFERENCES children

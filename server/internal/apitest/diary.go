@@ -24,10 +24,10 @@ func (c *Client) CreateNap(childID uuid.UUID, startedAt string) oapi.DiaryEntry 
 }
 
 // CreateProgressCheck stores a check with a summary of each prime area.
-func (c *Client) CreateProgressCheck(childID uuid.UUID, isShared bool) oapi.ProgressCheck {
+func (c *Client) CreateProgressCheck(childID uuid.UUID, status oapi.ProgressCheckStatus) oapi.ProgressCheck {
 	c.T.Helper()
 	record := oapi.ProgressCheck{
-		ID: uuid.New(), ChildID: childID, Date: "2027-01-11", IsShared: isShared,
+		ID: uuid.New(), ChildID: childID, Date: "2027-01-11", Status: status,
 		Communication: "Joins three words.", Physical: "Runs and climbs.", Personal: "Plays beside friends.",
 	}
 	return DecodeResult[oapi.ProgressCheck](c.Create("progressCheck", record.ID, record))

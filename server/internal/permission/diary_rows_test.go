@@ -23,11 +23,15 @@ func init() {
 		},
 		entityRow{
 			entity: "progressCheck", state: "draft",
-			create: func(f fixture) uuid.UUID { return f.childminder.CreateProgressCheck(f.child.ID, false).ID },
+			create: func(f fixture) uuid.UUID {
+				return f.childminder.CreateProgressCheck(f.child.ID, oapi.ProgressCheckStatusDraft).ID
+			},
 		},
 		entityRow{
 			entity: "progressCheck", state: "shared", readers: family,
-			create: func(f fixture) uuid.UUID { return f.childminder.CreateProgressCheck(f.child.ID, true).ID },
+			create: func(f fixture) uuid.UUID {
+				return f.childminder.CreateProgressCheck(f.child.ID, oapi.ProgressCheckStatusShared).ID
+			},
 		},
 		entityRow{
 			entity: "renewal",

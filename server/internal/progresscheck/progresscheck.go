@@ -24,16 +24,16 @@ var Definition = entity.Definition[oapi.ProgressCheck]{
 
 // publishCheck sets no HistoryDate, so that a first sync never shows a reminder for a check that is done.
 func publishCheck(_ *entity.Tx, record oapi.ProgressCheck) (entity.Publication, error) {
-	if !record.IsShared {
+	if record.Status != oapi.ProgressCheckStatusShared {
 		return entity.Publication{}, nil
 	}
 	return entity.Publication{Audience: changelog.ForFamily(record.ChildID), ParentRecord: record}, nil
 }
 
 func validateCheck(_ *entity.Tx, _, record *oapi.ProgressCheck) error {
-	const reason = "must not be empty when isShared is true"
+	const reason = "must not be empty when status is shared"
 	switch {
-	case !record.IsShared:
+	case record.Status != oapi.ProgressCheckStatusShared:
 		return nil
 	case record.Communication == "":
 		return apperror.NewInvalidField("communication", reason)
