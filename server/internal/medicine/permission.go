@@ -22,6 +22,7 @@ func NewPermissionDefinition(mailer *mail.Mailer) entity.Definition[oapi.Medicin
 		Table:                 PermissionTable,
 		ChildminderOperations: entity.Create | entity.Update,
 		ParentOperations:      entity.Create | entity.Update,
+		ParentUpdateFields:    []string{"withdrawnAt"},
 		ImmutableFields: []string{
 			"medicineName", "reason", "dose", "minIntervalHours", "startDate", "endDate", "instructions", "isRequestedInApp", "savedAt",
 		},

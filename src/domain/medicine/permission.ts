@@ -1,0 +1,35 @@
+import { isSigned, type PermissionRecord } from '@/domain/care/careRecord';
+import { formatCount } from '@/domain/text/formatText';
+import { formatDate, formatDateRange } from '@/domain/time/formatDate';
+import type { LocalDate, MedicinePermission } from '@/types/api';
+
+/** `declined` was withdrawn before anyone signed it. */
+export type PermissionStatus = 'unsigned' | 'upcoming' | 'active' | 'ended' | 'withdrawn' | 'declined';
+
+export function getPermissionStatus(permission: PermissionRecord, date: LocalDate): PermissionStatus {
+  const { withdrawnAt, startDate, endDate } = permission.record;
+  if (withdrawnAt !== null) {
+    return isSigned(permission) ? 'withdrawn' : 'declined';
+  }
+  if (endDate !== null && date > endDate) {
+    return 'ended';
+  }
+  if (!isSigned(permission)) {
+    return 'unsigned';
+  }
+  return date < startDate ? 'upcoming' : 'active';
+}
+
+export function canWithdraw(status: PermissionStatus): boolean {
+  return status === 'unsigned' || status === 'upcoming' || status === 'active';
+}
+
+export function formatInterval(minIntervalHours: number): string {
+  return minIntervalHours === 0 ? 'As needed' : `At least ${formatCount(minIntervalHours, 'hour')} apart`;
+}
+
+export function formatPermissionDates({ startDate, endDate }: MedicinePermission): string {
+  return endDate === null
+    ? `From ${formatDate(startDate, 'year')}, ongoing`
+    : formatDateRange({ start: startDate, end: endDate });
+}
