@@ -13,7 +13,7 @@ interface AvatarProps {
   color?: Color;
 }
 
-function getAvatarColor(id: string): Color {
+export function getAvatarColor(id: string): Color {
   const characterSum = [...id].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return avatarColors[characterSum % avatarColors.length] ?? avatarColors[0];
 }

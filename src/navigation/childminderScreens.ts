@@ -10,6 +10,9 @@ import { ThreadScreen } from '@/screens/messages/ThreadScreen';
 import { useTotalUnreadCount } from '@/screens/messages/useUnreadCounts';
 import { ObservationEditorScreen } from '@/screens/observations/ObservationEditorScreen';
 import { ObservationScreen } from '@/screens/observations/ObservationScreen';
+import { EnquiryScreen } from '@/screens/planner/EnquiryScreen';
+import { PlannerScreen } from '@/screens/planner/PlannerScreen';
+import { SettingCalendarScreen } from '@/screens/planner/SettingCalendarScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { SettingsSectionScreen } from '@/screens/settings/SettingsSectionScreen';
 import { RefusedChangesScreen } from '@/screens/sync/RefusedChangesScreen';
@@ -20,6 +23,7 @@ import { TodayScreen } from '@/screens/today/TodayScreen';
 export const CHILDMINDER_TABS = {
   Today: { icon: 'sunny', component: TodayScreen },
   Children: { icon: 'people', component: ChildrenScreen },
+  Planner: { icon: 'calendar', component: PlannerScreen },
   Messages: { icon: 'chatbubbles', component: InboxScreen, useBadgeCount: useTotalUnreadCount },
   Invoices: { icon: 'receipt', component: InvoicesScreen },
   Settings: { icon: 'settings', component: SettingsScreen, isSecondary: true, isPinnedToEnd: true },
@@ -30,12 +34,14 @@ export const CHILDMINDER_SCREENS = {
   ChildDetail: ChildDetailScreen,
   ChildForm: ChildFormScreen,
   Diary: DiaryScreen,
+  Enquiry: EnquiryScreen,
   InvoiceBuilder: InvoiceBuilderScreen,
   InvoiceDetail: InvoiceDetailScreen,
   Observation: ObservationScreen,
   ObservationEditor: ObservationEditorScreen,
   RefusedChanges: RefusedChangesScreen,
   RestoredRecords: RestoredRecordsScreen,
+  SettingCalendar: SettingCalendarScreen,
   SettingsSection: SettingsSectionScreen,
   Thread: ThreadScreen,
 };

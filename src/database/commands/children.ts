@@ -13,7 +13,7 @@ function pickEditedFields<Fields extends object>(
   loaded: NoInfer<Partial<Fields>> | undefined,
 ): Partial<Fields> {
   const editedEntries = Object.entries(fields).filter(
-    ([name, value]) => JSON.stringify(value) !== JSON.stringify(loaded?.[name as keyof Fields]),
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(loaded?.[name as keyof Fields] ?? null),
   );
   return Object.fromEntries(editedEntries) as Partial<Fields>;
 }

@@ -38,7 +38,7 @@ export function listBookedWeekdays(bookings: readonly Pick<Booking, 'weekday'>[]
 }
 
 /** Returns "Mon–Thu", "Tue, Fri" or "No regular days". */
-export function formatBookedDays(bookings: readonly Booking[]): string {
+export function formatBookedDays(bookings: readonly Pick<Booking, 'weekday'>[]): string {
   const weekdays = listBookedWeekdays(bookings);
   if (weekdays.length === 0) {
     return 'No regular days';

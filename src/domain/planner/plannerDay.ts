@@ -1,5 +1,7 @@
 import { findBankHoliday } from '@/domain/schedule/bankHolidays';
 import { getScheduledDay, isExpected, type Schedule, type ScheduledDay } from '@/domain/schedule/scheduledDay';
+import { formatList } from '@/domain/text/formatText';
+import { formatDate } from '@/domain/time/formatDate';
 import { isInRange } from '@/domain/time/localDate';
 import type { Child, Closure, ExtraBooking, LocalDate, OwnChild, Term } from '@/types/api';
 import {
@@ -84,4 +86,14 @@ export function findClashLabel({ clashes }: PlannerDay): string | undefined {
     return undefined;
   }
   return clashes.some(({ limitKind }) => limitKind === 'capacity') ? 'Over capacity' : 'Over ratio';
+}
+
+/** Returns the whole day in words, for screen readers. */
+export function describePlannerDay(day: PlannerDay, capacity: number): string {
+  const names = day.entries.filter(isExpected).map(({ child }) => child.firstName);
+  const bookedText =
+    names.length > 0 ? `${formatList(names)}, ${day.headCount} of ${capacity} at once` : 'nobody expected';
+  return [formatDate(day.date, 'longWeekday'), findClosedLabel(day) ?? bookedText, findClashLabel(day), day.term?.name]
+    .filter(Boolean)
+    .join(', ');
 }

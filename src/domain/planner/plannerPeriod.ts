@@ -1,22 +1,24 @@
 import { formatDate, formatDateRange } from '@/domain/time/formatDate';
-import { addDays, addMonths, getMonthRange, getWeekRange, type DateRange } from '@/domain/time/localDate';
+import { addDays, getMonthRange, getWeekRange, type DateRange } from '@/domain/time/localDate';
 import type { LocalDate } from '@/types/api';
 
 export const DAYS_PER_WEEK = 7;
 
 export type PlannerView = 'week' | 'month';
 
-/** Returns the whole weeks that view displays around date. */
+export function getPeriod(view: PlannerView, date: LocalDate): DateRange {
+  return view === 'week' ? getWeekRange(date) : getMonthRange(date);
+}
+
+/** Returns the period of date, extended to whole weeks. */
 export function getDisplayedRange(view: PlannerView, date: LocalDate): DateRange {
-  if (view === 'week') {
-    return getWeekRange(date);
-  }
-  const { start, end } = getMonthRange(date);
+  const { start, end } = getPeriod(view, date);
   return { start: getWeekRange(start).start, end: getWeekRange(end).end };
 }
 
-export function addPeriods(view: PlannerView, date: LocalDate, periodCount: number): LocalDate {
-  return view === 'week' ? addDays(date, periodCount * DAYS_PER_WEEK) : addMonths(date, periodCount);
+export function getAdjacentPeriod(view: PlannerView, date: LocalDate, direction: 'previous' | 'next'): DateRange {
+  const { start, end } = getPeriod(view, date);
+  return getPeriod(view, direction === 'next' ? addDays(end, 1) : addDays(start, -1));
 }
 
 export function formatPeriod(view: PlannerView, date: LocalDate): string {

@@ -1,4 +1,11 @@
-import { useFieldArray, useFormState, useWatch, type Control } from 'react-hook-form';
+import {
+  useFieldArray,
+  useFormState,
+  useWatch,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -22,27 +29,30 @@ import type { Booking } from '@/types/api';
 
 const WEEKDAY_OPTIONS = WEEKDAYS.map((weekday) => ({ value: weekday, label: getShortWeekdayName(weekday) }));
 
-interface BookingValues {
-  bookings: Booking[];
+interface WeeklyTimesFieldsProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  /** A top-level array of bookings. */
+  name?: FieldPathByValue<Values, Booking[]>;
+  /** Tells apart the accessibility labels of two instances in one form, such as "Holiday ". */
+  labelPrefix?: string;
 }
 
-/** Edits the `bookings` of any form that has them. */
-export function WeeklyTimesFields<Values extends BookingValues, Output>(props: {
-  control: Control<Values, unknown, Output>;
-}) {
+export function WeeklyTimesFields<Values extends FieldValues, Output>(props: WeeklyTimesFieldsProps<Values, Output>) {
   // react-hook-form cannot resolve the paths of a generic form, and Control is invariant in its values.
-  const control = props.control as unknown as Control<BookingValues>;
+  const control = props.control as unknown as Control<Record<string, Booking[]>>;
+  const name: string = props.name ?? 'bookings';
+  const { labelPrefix = '' } = props;
   const { isPhone } = useLayout();
-  const { fields, insert, remove, replace } = useFieldArray({ control, name: 'bookings' });
-  const bookings = useWatch({ control, name: 'bookings' });
-  const { errors } = useFormState({ control, name: 'bookings' });
+  const { fields, insert, remove, replace } = useFieldArray({ control, name });
+  const bookings = useWatch({ control, name });
+  const { errors } = useFormState({ control, name });
   const weekdays = listBookedWeekdays(fields);
   const [firstWeekday] = weekdays;
 
   const rows = fields.map(({ id, weekday }, index) => {
     const dayIndexes = fields.flatMap((field, fieldIndex) => (field.weekday === weekday ? [fieldIndex] : []));
     const sessionIndex = dayIndexes.indexOf(index);
-    const dayName = getWeekdayName(weekday);
+    const dayName = labelPrefix + getWeekdayName(weekday);
     const label = sessionIndex === 0 ? dayName : `${dayName} session ${sessionIndex + 1}`;
     const timeProps = { control, isLabelHidden: true, style: styles.time, ...(isPhone && { icon: undefined }) };
     return (
@@ -50,17 +60,17 @@ export function WeeklyTimesFields<Values extends BookingValues, Output>(props: {
         <View style={[styles.cell, { width: isPhone ? 40 : 104 }]}>
           {sessionIndex === 0 && (
             <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
-              {isPhone ? getShortWeekdayName(weekday) : dayName}
+              {isPhone ? getShortWeekdayName(weekday) : getWeekdayName(weekday)}
             </Text>
           )}
         </View>
-        <TimeField name={`bookings.${index}.start`} label={`${label} start`} {...timeProps} />
+        <TimeField name={`${name}.${index}.start`} label={`${label} start`} {...timeProps} />
         <View style={styles.cell}>
           <Text variant="bodySmall" color={colors.textMuted}>
             to
           </Text>
         </View>
-        <TimeField name={`bookings.${index}.end`} label={`${label} end`} {...timeProps} />
+        <TimeField name={`${name}.${index}.end`} label={`${label} end`} {...timeProps} />
         {sessionIndex === 0 ? (
           <IconButton
             icon="add"
@@ -78,13 +88,13 @@ export function WeeklyTimesFields<Values extends BookingValues, Output>(props: {
   return (
     <>
       <MultiChoiceChips
-        label="Days"
+        label={`${labelPrefix}Days`}
         options={WEEKDAY_OPTIONS}
         values={weekdays}
         onChange={(newWeekdays) => replace(setBookedWeekdays(bookings, newWeekdays))}
       />
       {rows}
-      <FieldError message={errors.bookings?.root?.message ?? errors.bookings?.message} />
+      <FieldError message={errors[name]?.root?.message ?? errors[name]?.message} />
       {firstWeekday !== undefined && weekdays.length > 1 && (
         <Button
           label={`Copy ${getWeekdayName(firstWeekday)} to other days`}
