@@ -1,3 +1,8 @@
+import { BookEntriesScreen } from '@/screens/bookkeeping/BookEntriesScreen';
+import { BookkeepingScreen } from '@/screens/bookkeeping/BookkeepingScreen';
+import { ExpenseEditorScreen } from '@/screens/bookkeeping/ExpenseEditorScreen';
+import { TaxYearSummaryScreen } from '@/screens/bookkeeping/TaxYearSummaryScreen';
+import { WorkedHoursScreen } from '@/screens/bookkeeping/WorkedHoursScreen';
 import { ChildDetailScreen } from '@/screens/children/ChildDetailScreen';
 import { ChildrenScreen } from '@/screens/children/ChildrenScreen';
 import { ChildFormScreen } from '@/screens/children/form/ChildFormScreen';
@@ -26,15 +31,18 @@ export const CHILDMINDER_TABS = {
   Planner: { icon: 'calendar', component: PlannerScreen },
   Messages: { icon: 'chatbubbles', component: InboxScreen, useBadgeCount: useTotalUnreadCount },
   Invoices: { icon: 'receipt', component: InvoicesScreen },
+  Accounts: { icon: 'pie-chart', component: BookkeepingScreen, isSecondary: true },
   Settings: { icon: 'settings', component: SettingsScreen, isSecondary: true, isPinnedToEnd: true },
 } as const;
 
 /** Registered in the stack of every tab, so that any screen can push any other. */
 export const CHILDMINDER_SCREENS = {
+  BookEntries: BookEntriesScreen,
   ChildDetail: ChildDetailScreen,
   ChildForm: ChildFormScreen,
   Diary: DiaryScreen,
   Enquiry: EnquiryScreen,
+  ExpenseEditor: ExpenseEditorScreen,
   InvoiceBuilder: InvoiceBuilderScreen,
   InvoiceDetail: InvoiceDetailScreen,
   Observation: ObservationScreen,
@@ -43,5 +51,7 @@ export const CHILDMINDER_SCREENS = {
   RestoredRecords: RestoredRecordsScreen,
   SettingCalendar: SettingCalendarScreen,
   SettingsSection: SettingsSectionScreen,
+  TaxYearSummary: TaxYearSummaryScreen,
   Thread: ThreadScreen,
+  WorkedHours: WorkedHoursScreen,
 };

@@ -1,9 +1,15 @@
 import { sumBy } from '@/domain/money/pence';
-import { allocatePayments, applyPayments, getRetainedPence, hasRefundDue } from '@/domain/payment/allocatePayments';
+import { allocatePayments, applyPayments, hasRefundDue } from '@/domain/payment/allocatePayments';
 import type { DateRange } from '@/domain/time/localDate';
-import type { Id, Invoice, Payment, Pence } from '@/types/api';
+import type { Id, Invoice, LocalDate, Payment, Pence } from '@/types/api';
+import { REFUNDED_CONDITION } from '../schema/bookkeepingIndexes';
 import { REFUND_DUE_CONDITION } from '../schema/paymentIndexes';
-import type { ListOptions, RecordReader } from '../RecordReader';
+import type { ListOptions, RecordFilter, RecordReader } from '../RecordReader';
+
+interface DailyAmount {
+  date: LocalDate;
+  amountPence: Pence;
+}
 
 export interface RefundDue {
   payment: Payment;
@@ -40,9 +46,31 @@ export async function applyLocalPayments<Fields extends Invoice>(
   return invoices.map((invoice) => applyPayments(invoice, paymentsByInvoiceId.get(invoice.id) ?? []));
 }
 
-/** Returns the money received from start to end, less what was refunded or reversed. */
-export async function sumReceivedPence(reader: RecordReader, { start, end }: DateRange): Promise<Pence> {
-  return sumBy(await reader.list('payment', { fromDate: start, toDate: end, excludeRejected: true }), getRetainedPence);
+/** A reversed payment was entered in error, so it counts on no date. */
+export function getReceiptFilter({ start, end }: DateRange): RecordFilter {
+  const where = `data ->> 'reversedAt' IS NULL`;
+  return { index: 'records_by_date', fromDate: start, toDate: end, where, excludeRejected: true };
+}
+
+/** Selects the payments whose excess was paid back from start to end. */
+export function getRefundFilter({ start, end }: DateRange): RecordFilter {
+  const where = `${REFUNDED_CONDITION} AND data ->> 'refundedOn' BETWEEN ? AND ? AND data ->> 'refundDuePence' > 0`;
+  return { index: 'payments_by_refund_date', where, parameters: [start, end], excludeRejected: true };
+}
+
+/** A refund is a negative amount on the date that it was made, so that it never changes an earlier period. */
+export async function listDailyReceipts(reader: RecordReader, range: DateRange): Promise<DailyAmount[]> {
+  const receiptColumns = `date, sum(data ->> 'amountPence') AS amountPence`;
+  const refundColumns = `data ->> 'refundedOn' AS date, -sum(data ->> 'refundDuePence') AS amountPence`;
+  return [
+    ...(await reader.selectColumns<DailyAmount>('payment', receiptColumns, getReceiptFilter(range), 'GROUP BY 1')),
+    ...(await reader.selectColumns<DailyAmount>('payment', refundColumns, getRefundFilter(range), 'GROUP BY 1')),
+  ];
+}
+
+/** Returns the money received from families in range, less the refunds made in it. */
+export async function sumReceivedPence(reader: RecordReader, range: DateRange): Promise<Pence> {
+  return sumBy(await listDailyReceipts(reader, range), (day) => day.amountPence);
 }
 
 /** Returns the refunds that the server has found due and that are not yet made, oldest first. */

@@ -8,11 +8,6 @@ export function getAppliedPence({ amountPence, refundDuePence = 0, reversedAt }:
   return reversedAt === null ? amountPence - refundDuePence : 0;
 }
 
-/** Returns the part of payment that the childminder still holds. */
-export function getRetainedPence(payment: Payment): Pence {
-  return hasRefundDue(payment) ? payment.amountPence : getAppliedPence(payment);
-}
-
 export function hasRefundDue({ refundDuePence = 0, refundedOn, reversedAt }: Payment): boolean {
   return refundDuePence > 0 && refundedOn === null && reversedAt === null;
 }

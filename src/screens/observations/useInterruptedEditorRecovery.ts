@@ -17,6 +17,9 @@ export function useInterruptedEditorRecovery(): void {
       if (pick?.ownerEntity === 'message') {
         await workspace.database.write((writer) => saveDraftPhoto(writer, pick.ownerId, pick.photoIds[0] ?? null));
         navigation.navigate('Thread', { childId: pick.ownerId });
+      } else if (pick?.ownerEntity === 'expense') {
+        const recoveredValues = { ...pick.values, photoId: pick.photoIds[0] ?? null };
+        navigation.navigate('ExpenseEditor', { expenseId: pick.expenseId, recoveredValues });
       } else if (pick) {
         const recoveredPhotos = { observationId: pick.ownerId, photoIds: pick.photoIds };
         navigation.navigate('ObservationEditor', { observationIds: pick.recordIds, recoveredPhotos });

@@ -1,16 +1,27 @@
+import type { ExpenseFormValues } from '@/domain/bookkeeping/bookkeepingSchemas';
 import type { Id, PhotoOwnerEntity } from '@/types/api';
 import type { Workspace } from '../session/Workspace';
 import { importImages } from './pickPhotos';
 
-/** What the editor needs in order to resume if Android destroys the app while the camera is open. */
-export interface PendingPick {
-  ownerEntity: PhotoOwnerEntity;
+interface StoredDraftPick {
+  ownerEntity: Exclude<PhotoOwnerEntity, 'expense'>;
   /** The records that were open in the editor. For a message, which has no id yet, the thread's child. */
   recordIds: Id[];
   /** The one of recordIds that receives the photos. */
   ownerId: Id;
   maxCount: number;
 }
+
+/** An expense has no stored draft, so the pick carries its form. */
+interface ReceiptPick {
+  ownerEntity: 'expense';
+  expenseId: Id | undefined;
+  values: ExpenseFormValues;
+  maxCount: number;
+}
+
+/** What the editor needs in order to resume if Android destroys the app while the camera is open. */
+export type PendingPick = StoredDraftPick | ReceiptPick;
 
 function storePendingPick({ database }: Workspace, pendingPick: PendingPick): Promise<void> {
   return database.write((transaction) =>

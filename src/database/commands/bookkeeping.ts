@@ -1,0 +1,66 @@
+import type { JourneyForm } from '@/domain/bookkeeping/bookkeepingSchemas';
+import { DEFAULT_CHOICES, type TaxYearChoices } from '@/domain/bookkeeping/books';
+import type { TaxYear } from '@/domain/tax/taxYear';
+import type { Expense, Id, Journey, LocalDate, OtherIncome, RecordCatalog, RegularJourney } from '@/types/api';
+import { attachPhotos } from '../photoUploads';
+import { getTaxYearOptionsId } from '../queries/books';
+import type { NewRecord, RecordWriter } from '../RecordWriter';
+
+export type BookkeepingEntity = 'expense' | 'otherIncome' | 'journey' | 'regularJourney';
+
+/** Updates the record if fields has an id, and creates one otherwise. */
+function saveRecord<Entity extends BookkeepingEntity>(
+  writer: RecordWriter,
+  entity: Entity,
+  fields: NewRecord<RecordCatalog[Entity]>,
+): Promise<RecordCatalog[Entity]> {
+  return fields.id
+    ? writer.update(entity, fields.id, fields as Partial<RecordCatalog[Entity]>)
+    : writer.create(entity, fields);
+}
+
+export async function saveExpense(writer: RecordWriter, fields: NewRecord<Expense>): Promise<void> {
+  const { id, photoId } = await saveRecord(writer, 'expense', fields);
+  await attachPhotos(writer, 'expense', id, photoId ? [photoId] : []);
+}
+
+export async function saveOtherIncome(writer: RecordWriter, fields: NewRecord<OtherIncome>): Promise<void> {
+  await saveRecord(writer, 'otherIncome', fields);
+}
+
+export async function saveRegularJourney(writer: RecordWriter, fields: NewRecord<RegularJourney>): Promise<void> {
+  await saveRecord(writer, 'regularJourney', fields);
+}
+
+/** With isRegular it also saves a regular journey, replacing the distance of one that has the same name. */
+export async function saveJourney(writer: RecordWriter, form: JourneyForm & { id?: Id }): Promise<void> {
+  const { isRegular, ...fields } = form;
+  await saveRecord(writer, 'journey', fields);
+  if (isRegular) {
+    const { name, milesHundredths } = fields;
+    const where = `data ->> 'name' = ? COLLATE NOCASE`;
+    const existing = await writer.findFirst('regularJourney', { where, parameters: [name] });
+    await saveRegularJourney(writer, { id: existing?.id, name, milesHundredths });
+  }
+}
+
+export function logRegularJourney(
+  writer: RecordWriter,
+  { name, milesHundredths }: RegularJourney,
+  date: LocalDate,
+): Promise<Journey> {
+  return writer.create('journey', { date, name, milesHundredths });
+}
+
+export async function updateTaxYearChoices(
+  writer: RecordWriter,
+  taxYear: TaxYear,
+  changes: Partial<TaxYearChoices>,
+): Promise<void> {
+  const id = getTaxYearOptionsId(taxYear);
+  if (await writer.find('taxYearOptions', id)) {
+    await writer.update('taxYearOptions', id, changes);
+  } else {
+    await writer.create('taxYearOptions', { id, taxYear, ...DEFAULT_CHOICES, ...changes });
+  }
+}
