@@ -434,6 +434,7 @@ components:
             invoice_empty,
             invoice_negative,
             invoice_outdated,
+            invoice_adjusted,
             invoice_no_recipients,
             payment_not_reversible,
             payment_in_future,
@@ -605,6 +606,7 @@ components:
           journey,
           regularJourney,
           taxYearOptions,
+          refund,
         ]
       properties:
         setting: { $ref: '#/components/schemas/Setting' }
@@ -620,6 +622,7 @@ components:
         closure: { $ref: '#/components/schemas/Closure' }
         absence: { $ref: '#/components/schemas/Absence' }
         extraBooking: { $ref: '#/components/schemas/ExtraBooking' }
+        refund: { $ref: '#/components/schemas/Refund' }
         invoice: { $ref: '#/components/schemas/Invoice' }
         payment: { $ref: '#/components/schemas/Payment' }
         observation: { $ref: '#/components/schemas/Observation' }
@@ -1231,8 +1234,25 @@ components:
     # Invoices
     InvoiceStatus: { type: string, enum: [draft, sent, paid, void] }
     InvoiceLineCategory:
-      { type: string, enum: [fundedHours, paidHours, lateFee, food, consumables, activities, deduction, other] }
-    InvoiceLineSource: { type: string, enum: [attendance, manual] }
+      {
+        type: string,
+        enum:
+          [
+            fundedHours,
+            paidHours,
+            extraHours,
+            lateFee,
+            food,
+            consumables,
+            activities,
+            deduction,
+            other,
+            equalPayments,
+            credit,
+            refund,
+          ],
+      }
+    InvoiceLineSource: { type: string, enum: [attendance, contract, adjustment, manual] }
     QuantityUnit: { type: string, enum: [hours, items] }
     BilledAttendance:
       type: object
@@ -1258,6 +1278,42 @@ components:
         unitPence: { $ref: '#/components/schemas/Pence' }
         amountPence: { $ref: '#/components/schemas/Pence' }
         attendance: { $ref: '#/components/schemas/BilledAttendance' }
+        date:
+          { allOf: [{ $ref: '#/components/schemas/LocalDate' }], description: The date of a late fee under a contract. }
+    InvoiceEntry:
+      type: object
+      description: "One date's part of the contract and adjustment lines. The billed fields state what sent and paid invoices already held for its date and category."
+      additionalProperties: false
+      required: [date, category, quantityHundredths, unitPence, billedQuantityHundredths, billedPence]
+      properties:
+        date: { $ref: '#/components/schemas/LocalDate' }
+        category: { $ref: '#/components/schemas/InvoiceLineCategory' }
+        quantityHundredths: { type: integer, minimum: -1000000, maximum: 1000000 }
+        unitPence: { $ref: '#/components/schemas/Pence' }
+        billedQuantityHundredths: { type: integer, minimum: -1000000, maximum: 1000000 }
+        billedPence: { $ref: '#/components/schemas/Pence' }
+    MissedDayKind: { type: string, enum: [childSick, familyHoliday, settingClosed, bankHoliday] }
+    InvoiceDay:
+      type: object
+      description: 'A booked date as the invoice priced it.'
+      additionalProperties: false
+      required: [date, fundedHundredths, paidHundredths, missedKind]
+      properties:
+        date: { $ref: '#/components/schemas/LocalDate' }
+        fundedHundredths: { type: integer, minimum: 0, maximum: 2500 }
+        paidHundredths: { type: integer, minimum: 0, maximum: 2500 }
+        missedKind: { allOf: [{ $ref: '#/components/schemas/MissedDayKind' }], nullable: true }
+    Refund:
+      type: object
+      description: "The payment of an invoice's refund line to a family that has left."
+      additionalProperties: false
+      required: [id, invoiceId, childId, date, amountPence]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        invoiceId: { $ref: '#/components/schemas/Id' }
+        childId: { $ref: '#/components/schemas/Id' }
+        date: { $ref: '#/components/schemas/LocalDate' }
+        amountPence: { type: integer, minimum: 1, maximum: 100000000 }
     InvoiceProvider:
       type: object
       description: "The setting's details when the invoice was sent."
@@ -1299,6 +1355,18 @@ components:
           maxItems: 500
           x-oapi-codegen-extra-tags: { gorm: 'serializer:json' }
         totalPence: { $ref: '#/components/schemas/Pence' }
+        entries:
+          type: array
+          items: { $ref: '#/components/schemas/InvoiceEntry' }
+          maxItems: 2000
+          x-oapi-codegen-extra-tags: { gorm: 'serializer:json' }
+        calendar:
+          type: array
+          items: { $ref: '#/components/schemas/InvoiceDay' }
+          maxItems: 400
+          x-oapi-codegen-extra-tags: { gorm: 'serializer:json' }
+        sentRevision:
+          { type: integer, format: int64, readOnly: true, description: Orders the invoices by when they were sent. }
         number: { allOf: [{ $ref: '#/components/schemas/ShortText' }], readOnly: true }
         childName: { allOf: [{ $ref: '#/components/schemas/ShortText' }], readOnly: true }
         provider:
@@ -1341,6 +1409,7 @@ components:
         periodStart: { $ref: '#/components/schemas/LocalDate' }
         periodEnd: { $ref: '#/components/schemas/LocalDate' }
         lines: { type: array, items: { $ref: '#/components/schemas/InvoiceLine' } }
+        calendar: { type: array, items: { $ref: '#/components/schemas/InvoiceDay' } }
         totalPence: { $ref: '#/components/schemas/Pence' }
         number: { $ref: '#/components/schemas/ShortText' }
         childName: { $ref: '#/components/schemas/ShortText' }

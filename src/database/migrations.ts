@@ -1,5 +1,6 @@
 import { CREATE_ATTENDANCE_INDEXES } from './schema/attendanceIndexes';
 import { CREATE_BOOKKEEPING_INDEXES } from './schema/bookkeepingIndexes';
+import { CREATE_CONTRACT_INDEXES } from './schema/contractIndexes';
 import { CREATE_INVOICE_INDEXES } from './schema/invoiceIndexes';
 import { CREATE_MESSAGE_TABLES } from './schema/messageTables';
 import { CREATE_OBSERVATION_INDEXES } from './schema/observationIndexes';
@@ -22,6 +23,7 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_SCHEDULE_INDEXES,
   CREATE_BOOKKEEPING_INDEXES,
   ADD_RESTORE_COLUMNS,
+  CREATE_CONTRACT_INDEXES,
 ];
 
 export async function migrate(connection: SqlConnection, migrations = MIGRATIONS): Promise<void> {

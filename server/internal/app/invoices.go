@@ -6,6 +6,6 @@ import (
 )
 
 func registerInvoices(a *App, handlers *api.Handlers) {
-	a.Store.Register(invoice.Definition)
+	a.Store.Register(invoice.Definition, invoice.RefundDefinition)
 	handlers.Invoices = invoice.NewService(a.Store, a.Mailer)
 }

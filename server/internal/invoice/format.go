@@ -3,6 +3,7 @@ package invoice
 import (
 	"cmp"
 	"fmt"
+	"slices"
 	"strings"
 
 	"wellies/server/internal/api/oapi"
@@ -28,12 +29,16 @@ var categories = []struct {
 }{
 	{oapi.InvoiceLineCategoryFundedHours, "Funded hours", true},
 	{oapi.InvoiceLineCategoryPaidHours, "Childcare", true},
+	{oapi.InvoiceLineCategoryExtraHours, "Extra hours", true},
 	{oapi.InvoiceLineCategoryLateFee, "Late pick-up", false},
 	{oapi.InvoiceLineCategoryFood, "Food", false},
 	{oapi.InvoiceLineCategoryConsumables, "Consumables", false},
 	{oapi.InvoiceLineCategoryActivities, "Activities", false},
 	{oapi.InvoiceLineCategoryOther, "Other charges", false},
 	{oapi.InvoiceLineCategoryDeduction, "Deductions", false},
+	{oapi.InvoiceLineCategoryEqualPayments, "Equal payments", false},
+	{oapi.InvoiceLineCategoryCredit, "Credit", false},
+	{oapi.InvoiceLineCategoryRefund, "Refund due", false},
 }
 
 // FormatPeriod returns "4 January 2027", "4 to 10 January 2027" or "28 December 2026 to 3 January 2027".
@@ -68,6 +73,8 @@ func getHeadline(record oapi.Invoice) (figure field, caption string) {
 		return field{"Draft total", total}, "This invoice has not been sent yet, and may change."
 	case record.Status == oapi.InvoiceStatusPaid:
 		return field{"Paid in full", total}, "Thank you."
+	case getRefundDue(record) > 0:
+		return field{"Refund due to you", money.FormatPence(getRefundDue(record))}, "There is nothing to pay."
 	case record.TotalPence == 0:
 		return field{"Nothing to pay", total}, "This invoice is for your records."
 	default:
@@ -75,13 +82,27 @@ func getHeadline(record oapi.Invoice) (figure field, caption string) {
 	}
 }
 
-// listTotals returns the total of each category that has lines, then the total and, after a payment, the balance.
+func isAdjustment(line oapi.InvoiceLine) bool {
+	return line.Source == oapi.InvoiceLineSourceAdjustment
+}
+
+func sumAdjustments(lines []oapi.InvoiceLine) int {
+	amountPence := 0
+	for _, line := range lines {
+		if isAdjustment(line) {
+			amountPence += line.AmountPence
+		}
+	}
+	return amountPence
+}
+
+// listTotals returns the total of each category and of the adjustments, then the total and, after a payment, the balance.
 func listTotals(record oapi.Invoice) []field {
 	var totals []field
 	for _, entry := range categories {
 		lineCount, quantityHundredths, amountPence := 0, 0, 0
 		for _, line := range record.Lines {
-			if line.Category == entry.category {
+			if line.Category == entry.category && !isAdjustment(line) {
 				lineCount++
 				quantityHundredths += line.QuantityHundredths
 				amountPence += line.AmountPence
@@ -94,6 +115,9 @@ func listTotals(record oapi.Invoice) []field {
 		if lineCount > 0 {
 			totals = append(totals, field{label, money.FormatPence(amountPence)})
 		}
+	}
+	if slices.ContainsFunc(record.Lines, isAdjustment) {
+		totals = append(totals, field{"Adjustments", money.FormatPence(sumAdjustments(record.Lines))})
 	}
 	totals = append(totals, field{"Total", money.FormatPence(record.TotalPence)})
 	if *record.PaidPence > 0 {

@@ -60,6 +60,7 @@ func publishInvoice(_ *entity.Tx, record oapi.Invoice) (entity.Publication, erro
 		PeriodStart: record.PeriodStart,
 		PeriodEnd:   record.PeriodEnd,
 		Lines:       record.Lines,
+		Calendar:    record.Calendar,
 		TotalPence:  record.TotalPence,
 		PaidPence:   *record.PaidPence,
 		Provider:    *record.Provider,

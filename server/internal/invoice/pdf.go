@@ -44,6 +44,9 @@ func RenderPDF(record oapi.Invoice) ([]byte, error) {
 		totals = append(totals, pdf.Field(total))
 	}
 	document.AddTotals(totals...)
+	if record.Calendar != nil && len(*record.Calendar) > 0 {
+		document.AddCalendar("Day by day", listCalendarWeeks(*record.Calendar))
+	}
 	return document.Render()
 }
 

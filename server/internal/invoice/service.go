@@ -47,13 +47,19 @@ func (s *Service) Send(ctx context.Context, actor changelog.Actor, id uuid.UUID)
 		if len(record.Lines) == 0 {
 			return apperror.New(oapi.ErrorCodeInvoiceEmpty, "invoice %s has no lines", id)
 		}
+		if err := requireCurrentContracts(tx, record); err != nil {
+			return err
+		}
+		if err := requireCurrentEntries(tx, record); err != nil {
+			return err
+		}
 		if err := stampAttendance(tx, record); err != nil {
 			return err
 		}
 		if err := setSnapshot(tx.DB, tx.SettingID, &record, tx.Now); err != nil {
 			return err
 		}
-		record.Status = oapi.InvoiceStatusSent
+		record.Status, record.SentRevision = oapi.InvoiceStatusSent, &tx.Revision
 
 		recipients, err := guardian.ListInvoiceRecipients(tx.DB, tx.SettingID, record.ChildID)
 		if err != nil {
@@ -91,7 +97,7 @@ func (s *Service) Resend(ctx context.Context, actor changelog.Actor, id, request
 	})
 }
 
-// Void cancels a draft, or a sent invoice without payments, and makes its attendance billable again.
+// Void cancels a draft, or a sent invoice without payments, and makes its attendance and entries billable again.
 func (s *Service) Void(ctx context.Context, actor changelog.Actor, id uuid.UUID) (oapi.ChangedRecords, error) {
 	return s.writeInvoice(ctx, actor, id, func(tx *entity.Tx, record oapi.Invoice) error {
 		if record.Status == oapi.InvoiceStatusVoid {
@@ -102,6 +108,12 @@ func (s *Service) Void(ctx context.Context, actor changelog.Actor, id uuid.UUID)
 		}
 		if *record.PaidPence > 0 {
 			return apperror.New(oapi.ErrorCodeInvoiceHasPayments, "invoice %s has paidPence %d", id, *record.PaidPence)
+		}
+		if err := refuseRefunded(tx, record); err != nil {
+			return err
+		}
+		if err := refuseAdjusted(tx, record); err != nil {
+			return err
 		}
 		if err := releaseAttendance(tx, id); err != nil {
 			return err

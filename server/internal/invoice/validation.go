@@ -30,6 +30,9 @@ func validateDraft(record oapi.Invoice) error {
 	if totalPence < 0 {
 		return apperror.NewFieldError(oapi.ErrorCodeInvoiceNegative, "totalPence", "must not be negative")
 	}
+	if err := validateEntries(record); err != nil {
+		return err
+	}
 	return validateBilledAttendance(record)
 }
 

@@ -47,7 +47,7 @@ test('offers an archived child only while they have unbilled attendance', async 
   const [unbilledChild, billedChild] = [buildChild({ archived: true }), buildChild({ archived: true })];
   const database = await openDatabaseWith([unbilledChild, billedChild], [buildAttendance(unbilledChild, VISIT)]);
 
-  const children = await database.read((reader) => listBillableChildren(reader, null));
+  const children = await database.read((reader) => listBillableChildren(reader, null, TODAY));
 
   expect(children).toEqual([{ child: unbilledChild, unbilledCount: 1 }]);
 });

@@ -1,39 +1,89 @@
 import { isBillable } from '@/domain/billing/attendanceLines';
+import type { ContractAccount } from '@/domain/billing/contractBill';
 import type { UnbilledRecords } from '@/domain/billing/draftWarnings';
-import { suggestPeriod } from '@/domain/billing/suggestPeriod';
-import type { DateRange } from '@/domain/time/localDate';
-import type { Attendance, Child, Guardian, Id, LocalDate } from '@/types/api';
+import { ADJUSTMENT_MONTH_COUNT } from '@/domain/billing/ledger';
+import { suggestContractPeriod, suggestPeriod } from '@/domain/billing/suggestPeriod';
+import { listUncoveredRanges, runsOnOrAfter } from '@/domain/contract/contractDates';
+import { findContract } from '@/domain/schedule/scheduledDay';
+import { addMonths, type DateRange } from '@/domain/time/localDate';
+import type { Attendance, Child, Contract, Guardian, Id, Invoice, LocalDate } from '@/types/api';
 import { getOutboxSummary } from '../outbox/outboxSummary';
 import type { RecordFilter, RecordReader } from '../RecordReader';
 import { listAllChildren, listFamilyMembers } from './children';
+import { findLatestContractInvoice, hasRefusedScheduleChange, listContracts, loadContractAccount } from './contracts';
 import { findLatestIssuedInvoice, listChildDrafts } from './invoices';
-
-const UNBILLED_FILTER: RecordFilter = { where: `data ->> 'invoiceId' IS NULL`, index: 'unbilled_attendance' };
 
 export interface BillableChild {
   child: Child;
   unbilledCount: number;
+  /** The child's last contract, while an invoice could still bill or adjust it. */
+  contract: Contract | undefined;
 }
 
-/** Everything that a child's next invoice depends on. */
+/** Everything that a child's invoice for period depends on. */
 export interface BillingRecords extends UnbilledRecords {
+  period: DateRange;
+  contractAccount: ContractAccount;
+  hasRefusedScheduleChange: boolean;
   recipients: Guardian[];
-  suggestedPeriod: DateRange;
 }
 
-/** Returns the active children, and the archived ones that have unbilled attendance or are requiredChildId. */
-export async function listBillableChildren(reader: RecordReader, requiredChildId: Id | null): Promise<BillableChild[]> {
-  const rows = await reader.selectColumns<{ childId: Id; unbilledCount: number }>(
-    'attendance',
-    `child_id AS childId, count(data ->> 'checkOut') AS unbilledCount`,
-    UNBILLED_FILTER,
-    'GROUP BY child_id',
-  );
-  const countsByChildId = new Map(rows.map((row) => [row.childId, row.unbilledCount]));
-  const children = await listAllChildren(reader);
-  return children
-    .map((child) => ({ child, unbilledCount: countsByChildId.get(child.id) ?? 0 }))
-    .filter(({ child, unbilledCount }) => !child.archived || unbilledCount > 0 || child.id === requiredChildId);
+/** Attendance under a contract is never stamped, so these filters skip it by date. */
+function listUnbilledFilters(childId: Id, contracts: readonly Contract[]): RecordFilter[] {
+  return listUncoveredRanges(contracts).map(({ start, end }) => ({
+    childId,
+    fromDate: start,
+    toDate: end,
+    where: `data ->> 'invoiceId' IS NULL`,
+    index: 'unbilled_attendance',
+  }));
+}
+
+async function listUnbilledAttendance(
+  reader: RecordReader,
+  childId: Id,
+  contracts: readonly Contract[],
+): Promise<Attendance[]> {
+  const records: Attendance[] = [];
+  for (const filter of listUnbilledFilters(childId, contracts)) {
+    records.push(...(await reader.list('attendance', { ...filter, orderBy: 'date' })));
+  }
+  return records;
+}
+
+async function countBillableAttendance(
+  reader: RecordReader,
+  childId: Id,
+  contracts: readonly Contract[],
+): Promise<number> {
+  let recordCount = 0;
+  for (const filter of listUnbilledFilters(childId, contracts)) {
+    recordCount += await reader.count('attendance', {
+      ...filter,
+      where: `${filter.where} AND data ->> 'checkOut' IS NOT NULL`,
+    });
+  }
+  return recordCount;
+}
+
+/** Returns the active children, and the archived ones that may have something to bill or are requiredChildId. */
+export async function listBillableChildren(
+  reader: RecordReader,
+  requiredChildId: Id | null,
+  today: LocalDate,
+): Promise<BillableChild[]> {
+  const allContracts = await listContracts(reader);
+  const earliestEnd = addMonths(today, -ADJUSTMENT_MONTH_COUNT);
+  const billableChildren: BillableChild[] = [];
+  for (const child of await listAllChildren(reader)) {
+    const contracts = allContracts.filter(({ childId }) => childId === child.id);
+    const contract = contracts.filter((candidate) => runsOnOrAfter(candidate, earliestEnd)).pop();
+    const unbilledCount = await countBillableAttendance(reader, child.id, contracts);
+    if (!child.archived || unbilledCount > 0 || contract || child.id === requiredChildId) {
+      billableChildren.push({ child, unbilledCount, contract });
+    }
+  }
+  return billableChildren;
 }
 
 export async function listInvoiceRecipients(reader: RecordReader, childId: Id): Promise<Guardian[]> {
@@ -41,21 +91,60 @@ export async function listInvoiceRecipients(reader: RecordReader, childId: Id): 
   return familyMembers.filter(({ link }) => link.receivesInvoices).map(({ guardian }) => guardian);
 }
 
-export async function getBillingRecords(reader: RecordReader, childId: Id, today: LocalDate): Promise<BillingRecords> {
+function findPeriod(invoice: Invoice | null): DateRange | null {
+  return invoice && { start: invoice.periodStart, end: invoice.periodEnd };
+}
+
+async function loadSuggestedPeriod(
+  reader: RecordReader,
+  childId: Id,
+  contracts: readonly Contract[],
+  firstUnbilledDate: LocalDate | null,
+  today: LocalDate,
+): Promise<DateRange> {
+  const [firstContract] = contracts;
+  if (firstContract && (firstUnbilledDate === null || findContract(contracts, childId, today))) {
+    return suggestContractPeriod(
+      firstContract.startsOn,
+      findPeriod(await findLatestContractInvoice(reader, childId)),
+      today,
+    );
+  }
+  return suggestPeriod(
+    { firstUnbilledDate, lastPeriod: findPeriod(await findLatestIssuedInvoice(reader, childId)) },
+    today,
+  );
+}
+
+/** Without chosenPeriod, the records are those of the suggested period. */
+export async function getBillingRecords(
+  reader: RecordReader,
+  childId: Id,
+  today: LocalDate,
+  chosenPeriod: DateRange | null = null,
+): Promise<BillingRecords> {
   const { recordStates } = await getOutboxSummary(reader);
   const isRefused = (record: Attendance) => recordStates.get(record.id) === 'refused';
-  const unbilledAttendance = await reader.list('attendance', { ...UNBILLED_FILTER, childId, orderBy: 'date' });
-  const acceptedAttendance = unbilledAttendance.filter((record) => !isRefused(record));
-  const billableAttendance = acceptedAttendance.filter(isBillable);
-  const lastInvoice = await findLatestIssuedInvoice(reader, childId);
-  const lastPeriod = lastInvoice && { start: lastInvoice.periodStart, end: lastInvoice.periodEnd };
+  const contracts = await listContracts(reader, childId);
+  const unbilledAttendance = await listUnbilledAttendance(reader, childId, contracts);
+  const billableAttendance = unbilledAttendance.filter((record) => !isRefused(record) && isBillable(record));
+  const openAttendance = await reader.list('attendance', {
+    childId,
+    where: `data ->> 'checkOut' IS NULL`,
+    index: 'open_attendance_by_date',
+    orderBy: 'date',
+  });
+  const period =
+    chosenPeriod ?? (await loadSuggestedPeriod(reader, childId, contracts, billableAttendance[0]?.date ?? null, today));
 
   return {
+    period,
     billableAttendance,
-    openAttendance: acceptedAttendance.filter((record) => record.checkOut === null),
+    openAttendance: openAttendance.filter((record) => !isRefused(record)),
     refusedAttendance: unbilledAttendance.filter(isRefused),
+    contractAccount: await loadContractAccount(reader, childId, period),
+    hasRefusedScheduleChange: contracts.length > 0 && (await hasRefusedScheduleChange(reader, childId)),
     drafts: await listChildDrafts(reader, childId),
     recipients: await listInvoiceRecipients(reader, childId),
-    suggestedPeriod: suggestPeriod({ firstUnbilledDate: billableAttendance[0]?.date ?? null, lastPeriod }, today),
   };
 }

@@ -32,8 +32,8 @@ export async function loadSchedule(
     nation: (await getParentSetting(reader)).nation,
     contracts: await reader.list('contract', {
       childId,
-      where: `data ->> 'startsOn' <= ? AND coalesce(data ->> 'endsOn' >= ?, true)`,
-      parameters: [range.end, range.start],
+      where: `data ->> 'startsOn' <= ?`,
+      parameters: [range.end],
       orderBy: `data ->> 'startsOn'`,
       excludeRejected: true,
     }),

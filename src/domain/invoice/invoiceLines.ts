@@ -5,20 +5,28 @@ import type { InvoiceLine, InvoiceLineCategory, Pence } from '@/types/api';
 export const CATEGORY_LABELS: Record<InvoiceLineCategory, string> = {
   fundedHours: 'Funded hours',
   paidHours: 'Childcare',
+  extraHours: 'Extra hours',
   lateFee: 'Late pick-up',
   food: 'Food',
   consumables: 'Consumables',
   activities: 'Activities',
   other: 'Other charges',
   deduction: 'Deductions',
+  equalPayments: 'Equal payments',
+  credit: 'Credit',
+  refund: 'Refund due',
 };
 
-const HOURLY_CATEGORIES: readonly InvoiceLineCategory[] = ['fundedHours', 'paidHours'];
+const HOURLY_CATEGORIES: readonly InvoiceLineCategory[] = ['fundedHours', 'paidHours', 'extraHours'];
 
 export interface CategoryTotal {
-  category: InvoiceLineCategory;
+  category: InvoiceLineCategory | 'adjustments';
   label: string;
   amountPence: Pence;
+}
+
+export function isHourlyCategory(category: InvoiceLineCategory): boolean {
+  return HOURLY_CATEGORIES.includes(category);
 }
 
 export function createLine(fields: Omit<InvoiceLine, 'amountPence'>): InvoiceLine {
@@ -36,16 +44,23 @@ export function formatQuantity({ quantityHundredths, unit }: Pick<InvoiceLine, '
 
 function getCategoryTotal(category: InvoiceLineCategory, lines: readonly InvoiceLine[]): CategoryTotal {
   const quantityHundredths = sumBy(lines, (line) => line.quantityHundredths);
-  const suffix = HOURLY_CATEGORIES.includes(category)
-    ? `, ${formatQuantity({ quantityHundredths, unit: 'hours' })}`
-    : '';
+  const suffix = isHourlyCategory(category) ? `, ${formatQuantity({ quantityHundredths, unit: 'hours' })}` : '';
   return { category, label: CATEGORY_LABELS[category] + suffix, amountPence: getTotalPence(lines) };
 }
 
-/** Returns one total for each category that has lines. */
+/** Returns one total for each category that has lines, and one for the adjustments to earlier invoices. */
 export function listCategoryTotals(lines: readonly InvoiceLine[]): CategoryTotal[] {
-  return (Object.keys(CATEGORY_LABELS) as InvoiceLineCategory[]).flatMap((category) => {
-    const categoryLines = lines.filter((line) => line.category === category);
+  const totals = (Object.keys(CATEGORY_LABELS) as InvoiceLineCategory[]).flatMap((category) => {
+    const categoryLines = lines.filter((line) => line.category === category && line.source !== 'adjustment');
     return categoryLines.length > 0 ? [getCategoryTotal(category, categoryLines)] : [];
   });
+  const adjustments = lines.filter((line) => line.source === 'adjustment');
+  return adjustments.length === 0
+    ? totals
+    : [...totals, { category: 'adjustments', label: 'Adjustments', amountPence: getTotalPence(adjustments) }];
+}
+
+/** Returns what the invoice says must be paid back to a family that has left. */
+export function getRefundPence(lines: readonly InvoiceLine[]): Pence {
+  return getTotalPence(lines.filter((line) => line.category === 'refund'));
 }

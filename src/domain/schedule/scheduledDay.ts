@@ -2,6 +2,8 @@ import { listBookedTimes } from '@/domain/child/bookings';
 import { isInRange } from '@/domain/time/localDate';
 import type {
   Absence,
+  Booking,
+  BookingWeeks,
   ChargePercent,
   Child,
   Closure,
@@ -21,6 +23,7 @@ export type MissedDayKind = keyof ChargePercent;
 /** The records that decide who is booked on the dates of some range. A parent's holds ParentContract. */
 export interface Schedule<ContractType extends ParentContract = Contract> {
   nation: Nation;
+  /** Includes those that ended before the range. */
   contracts: ContractType[];
   terms: Term[];
   closures: Closure[];
@@ -55,6 +58,16 @@ export function findContract<ContractType extends ParentContract>(
   return contracts.find((contract) => contract.childId === childId && coversDate(contract, date));
 }
 
+/** Returns the weekly pattern in force on date. A child whose contract has ended has none until another starts. */
+export function listWeeklyBookings(
+  contracts: readonly ParentContract[],
+  child: ScheduledChild,
+  date: LocalDate,
+): (Booking & { weeks?: BookingWeeks })[] {
+  const hasHadContract = contracts.some(({ childId, startsOn }) => childId === child.id && startsOn <= date);
+  return hasHadContract ? (findContract(contracts, child.id, date)?.bookings ?? []) : child.bookings;
+}
+
 function mergeTimeRanges(ranges: readonly TimeRange[]): TimeRange[] {
   const mergedRanges: TimeRange[] = [];
   for (const { start, end } of [...ranges].sort((first, second) => (first.start < second.start ? -1 : 1))) {
@@ -75,8 +88,8 @@ function findAbsence(absences: readonly Absence[], childId: Id, date: LocalDate)
 }
 
 /**
- * Returns what is booked for child on date: from the contract that covers it, else from the child's weekly pattern,
- * with any extra bookings. An extra booking opens a bank holiday for its own times only, and never opens a closure.
+ * Returns what is booked for child on date: the weekly pattern in force, with any extra bookings.
+ * An extra booking opens a bank holiday for its own times only, and never opens a closure.
  */
 export function getScheduledDay<ContractType extends ParentContract>(
   schedule: Schedule<ContractType>,
@@ -85,8 +98,10 @@ export function getScheduledDay<ContractType extends ParentContract>(
 ): ScheduledDay<ContractType> {
   const contract = findContract(schedule.contracts, child.id, date);
   const isTermTime = schedule.terms.some((term) => isInRange(date, term));
-  const weeklyBookings = contract?.bookings.filter(({ weeks }) => weeks !== (isTermTime ? 'holiday' : 'term'));
-  const regularTimes = listBookedTimes(weeklyBookings ?? child.bookings, date);
+  const weeklyBookings = listWeeklyBookings(schedule.contracts, child, date).filter(
+    ({ weeks }) => weeks !== (isTermTime ? 'holiday' : 'term'),
+  );
+  const regularTimes = listBookedTimes(weeklyBookings, date);
   const extraTimes = schedule.extraBookings.filter((booking) => booking.childId === child.id && booking.date === date);
   const absence = findAbsence(schedule.absences, child.id, date);
   const isBankHoliday = findBankHoliday(schedule.nation, date) !== undefined;

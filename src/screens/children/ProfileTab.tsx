@@ -19,6 +19,7 @@ import { hasAllergies } from '@/domain/child/allergies';
 import { getWeekdayName, listBookedWeekdays, formatWeekdayBookings } from '@/domain/child/bookings';
 import { formatWithRelationship, type FamilyMember } from '@/domain/child/family';
 import { formatPence } from '@/domain/money/pence';
+import { listWeeklyBookings } from '@/domain/schedule/scheduledDay';
 import { useLayout } from '@/hooks/useLayout';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
@@ -30,13 +31,11 @@ import { callContact } from './callContact';
 
 async function getProfile(reader: RecordReader, childId: Id, today: LocalDate) {
   const child = await getChild(reader, childId);
-  const {
-    contracts: [contract],
-  } = await loadSchedule(reader, { start: today, end: today }, childId);
+  const { contracts } = await loadSchedule(reader, { start: today, end: today }, childId);
   return {
     family: await listFamilyMembers(reader, childId),
     ratePence: (await loadCareTerms(reader, child, today)).ratePence,
-    bookings: contract?.bookings ?? child.bookings,
+    bookings: listWeeklyBookings(contracts, child, today),
   };
 }
 

@@ -34,7 +34,16 @@ function getLineTemplates(ratePence: Pence): Record<string, ManualLineValues> {
   };
 }
 
-function DraftLines({ state, onEdit }: { state: InvoiceDraftState; onEdit: (line: InvoiceLine) => void }) {
+function isWaivable({ category, source, amountPence }: InvoiceLine): boolean {
+  return category === 'lateFee' && source !== 'adjustment' && amountPence > 0;
+}
+
+interface DraftLinesProps {
+  state: InvoiceDraftState;
+  hasContract: boolean;
+}
+
+function DraftLines({ state, hasContract, onEdit }: DraftLinesProps & { onEdit: (line: InvoiceLine) => void }) {
   const { childId, draft, periodErrors, recordsQuery } = state;
 
   function renderAction(line: InvoiceLine) {
@@ -42,7 +51,7 @@ function DraftLines({ state, onEdit }: { state: InvoiceDraftState; onEdit: (line
       const label = `Edit ${line.label}`;
       return <IconButton icon="create-outline" label={label} color={colors.primary} onPress={() => onEdit(line)} />;
     }
-    if (line.category === 'lateFee') {
+    if (isWaivable(line)) {
       const label = `Remove ${line.label}`;
       return (
         <IconButton icon="close" label={label} color={colors.textMuted} onPress={() => state.waiveLateFee(line)} />
@@ -62,13 +71,19 @@ function DraftLines({ state, onEdit }: { state: InvoiceDraftState; onEdit: (line
   }
   const { lines } = draft.fields;
   if (lines.length === 0) {
-    return <EmptyState isCompact title="No visits to invoice" message="Choose other dates, or add a line yourself." />;
+    return (
+      <EmptyState
+        isCompact
+        title={hasContract ? 'Nothing left to invoice' : 'No visits to invoice'}
+        message="Choose other dates, or add a line yourself."
+      />
+    );
   }
-  const hasActions = lines.some((line) => line.source === 'manual' || line.category === 'lateFee');
+  const hasActions = lines.some((line) => line.source === 'manual' || isWaivable(line));
   return <InvoiceLineList lines={lines} renderAction={hasActions ? renderAction : undefined} />;
 }
 
-export function DraftLinesCard({ state, ratePence }: { state: InvoiceDraftState; ratePence: Pence }) {
+export function DraftLinesCard({ state, hasContract, ratePence }: DraftLinesProps & { ratePence: Pence }) {
   const [editor, setEditor] = useState<LineEditor | null>(null);
   const editedLine = editor?.line ?? null;
 
@@ -77,13 +92,17 @@ export function DraftLinesCard({ state, ratePence }: { state: InvoiceDraftState;
       title="Lines"
       action={
         <Text variant="caption" color={colors.textMuted}>
-          Filled in from the register
+          Filled in from the {hasContract ? 'contract' : 'register'}
         </Text>
       }
       style={styles.fill}
     >
       <View style={styles.fill}>
-        <DraftLines state={state} onEdit={(line) => setEditor({ line, initialValues: toManualLineValues(line) })} />
+        <DraftLines
+          state={state}
+          hasContract={hasContract}
+          onEdit={(line) => setEditor({ line, initialValues: toManualLineValues(line) })}
+        />
       </View>
       <Row isWrapping>
         {Object.entries(getLineTemplates(ratePence)).map(([label, initialValues]) => (

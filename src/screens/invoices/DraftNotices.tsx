@@ -30,9 +30,17 @@ export function DraftNotices({ state, draft, records, invoiceId }: DraftNoticesP
   const warnings = getDraftWarnings({ ...draft.fields, id: invoiceId }, records);
   const { openAttendance, refusedAttendance, earlierAttendance, overlappingDraft } = warnings;
   const [earliestRecord] = earlierAttendance;
+  const [earliestDate] = draft.earlierDates;
 
   return (
     <>
+      {records.hasRefusedScheduleChange && (
+        <Notice
+          variant="error"
+          message="A change to the contract or the planner wasn’t saved, so these lines may be wrong."
+          action={<Button label="Review" variant="surface" onPress={() => navigation.navigate('RefusedChanges')} />}
+        />
+      )}
       {refusedAttendance.length > 0 && (
         <Notice
           variant="error"
@@ -45,7 +53,11 @@ export function DraftNotices({ state, draft, records, invoiceId }: DraftNoticesP
           variant="warning"
           message={`Left out, with no check-out yet: ${describeVisits(openAttendance)}.`}
           action={
-            <Button label="Open register" variant="surface" onPress={() => navigation.push('ChildDetail', { childId })} />
+            <Button
+              label="Open register"
+              variant="surface"
+              onPress={() => navigation.push('ChildDetail', { childId })}
+            />
           }
         />
       )}
@@ -62,10 +74,24 @@ export function DraftNotices({ state, draft, records, invoiceId }: DraftNoticesP
           }
         />
       )}
+      {earliestDate && (
+        <Notice
+          variant="warning"
+          message={`Not yet invoiced, before these dates: ${formatCount(draft.earlierDates.length, 'booked day')} from ${formatDate(earliestDate)}.`}
+          action={
+            <Button
+              label="Include"
+              aria-label="Include earlier booked days"
+              variant="surface"
+              onPress={() => state.setPeriod({ start: earliestDate, end: periodEnd })}
+            />
+          }
+        />
+      )}
       {overlappingDraft && (
         <Notice
           variant="info"
-          message={`${overlappingDraft.number ?? 'Another draft'} also has some of these visits. Only the first one you send will charge for them.`}
+          message={`${overlappingDraft.number ?? 'Another draft'} also has some of these ${draft.fields.entries.length > 0 ? 'days' : 'visits'}. Only the first one you send will charge for them.`}
           action={
             <Button
               label="Open draft"

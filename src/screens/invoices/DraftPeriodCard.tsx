@@ -11,9 +11,10 @@ import { formatCount } from '@/domain/text/formatText';
 import type { Id } from '@/types/api';
 import type { InvoiceDraftState } from './useInvoiceDraft';
 
-function toChildOption({ child, unbilledCount }: BillableChild): Option<Id> {
+function toChildOption({ child, unbilledCount, contract }: BillableChild): Option<Id> {
   const name = getChildName(child);
-  const unbilledText = unbilledCount > 0 ? `${formatCount(unbilledCount, 'visit')} to invoice` : 'No visits to invoice';
+  const noVisitsText = contract ? 'Billed from their contract' : 'No visits to invoice';
+  const unbilledText = unbilledCount > 0 ? `${formatCount(unbilledCount, 'visit')} to invoice` : noVisitsText;
   return {
     value: child.id,
     label: name,

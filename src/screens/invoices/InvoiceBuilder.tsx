@@ -5,6 +5,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import type { BillableChild } from '@/database/queries/billing';
 import { findInvoice } from '@/database/queries/invoices';
+import type { DateRange } from '@/domain/time/localDate';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import type { Id, Invoice, Setting } from '@/types/api';
@@ -13,6 +14,7 @@ import { DraftLinesCard } from './DraftLinesCard';
 import { DraftNotices } from './DraftNotices';
 import { DraftPeriodCard } from './DraftPeriodCard';
 import { DraftSummary } from './DraftSummary';
+import { InvoiceCalendarCard } from './InvoiceCalendarCard';
 import { STATUS_CHIPS } from './InvoiceStatusChip';
 import { useDraftSubmission } from './useDraftSubmission';
 import { useInvoiceDraft } from './useInvoiceDraft';
@@ -20,19 +22,26 @@ import { useInvoiceDraft } from './useInvoiceDraft';
 interface InvoiceBuilderProps {
   savedInvoice: Invoice | null;
   initialChildId: Id | null;
+  initialPeriod: DateRange | null;
   billableChildren: BillableChild[];
   setting: Setting;
 }
 
-export function InvoiceBuilder({ savedInvoice, initialChildId, billableChildren, setting }: InvoiceBuilderProps) {
+export function InvoiceBuilder({
+  savedInvoice,
+  initialChildId,
+  initialPeriod,
+  billableChildren,
+  setting,
+}: InvoiceBuilderProps) {
   const navigation = useAppNavigation();
-  const state = useInvoiceDraft(savedInvoice, initialChildId);
+  const state = useInvoiceDraft(savedInvoice, initialChildId, initialPeriod);
   const { invoiceId, saveAction, sendAction } = useDraftSubmission(savedInvoice?.id ?? null, state);
   const { data: invoice } = useLiveQuery(findInvoice, invoiceId);
 
   const { draft, recordsQuery } = state;
   const records = recordsQuery.data;
-  const child = billableChildren.find((item) => item.child.id === state.childId)?.child;
+  const { child, contract } = billableChildren.find((item) => item.child.id === state.childId) ?? {};
   const headerProps = {
     eyebrow: invoice?.number ?? 'Invoices',
     title: savedInvoice ? 'Edit draft' : 'New invoice',
@@ -42,7 +51,10 @@ export function InvoiceBuilder({ savedInvoice, initialChildId, billableChildren,
   if (invoice && invoice.status !== 'draft' && !sendAction.isRunning) {
     return (
       <Screen header={<ScreenHeader {...headerProps} />}>
-        <EmptyState title="This invoice is no longer a draft" message="It has been sent or voided, so it can’t be changed.">
+        <EmptyState
+          title="This invoice is no longer a draft"
+          message="It has been sent or voided, so it can’t be changed."
+        >
           <Button label="Open invoice" onPress={() => navigation.replace('InvoiceDetail', { invoiceId: invoice.id })} />
         </EmptyState>
       </Screen>
@@ -72,7 +84,12 @@ export function InvoiceBuilder({ savedInvoice, initialChildId, billableChildren,
     >
       <DraftPeriodCard state={state} billableChildren={billableChildren} isChildLocked={invoiceId !== null} />
       {draft && records && <DraftNotices state={state} draft={draft} records={records} invoiceId={invoiceId} />}
-      <DraftLinesCard state={state} ratePence={child?.ratePenceOverride ?? setting.defaultRatePence} />
+      <DraftLinesCard
+        state={state}
+        hasContract={contract !== undefined}
+        ratePence={contract?.ratePence ?? child?.ratePenceOverride ?? setting.defaultRatePence}
+      />
+      <InvoiceCalendarCard calendar={draft?.fields.calendar} />
     </Screen>
   );
 }

@@ -14,11 +14,13 @@ import type { ScreenProps } from '@/navigation/routes';
 import { InvoicePayments } from '@/screens/payments/InvoicePayments';
 import { SyncMark } from '@/screens/sync/SyncMark';
 import type { Id } from '@/types/api';
+import { InvoiceCalendarCard } from './InvoiceCalendarCard';
 import { InvoiceHistoryCard } from './InvoiceHistoryCard';
 import { InvoiceLineList } from './InvoiceLineList';
 import { formatInvoicePeriod } from './InvoiceRow';
 import { InvoiceStatusChip } from './InvoiceStatusChip';
 import { InvoiceSummaryCard } from './InvoiceSummaryCard';
+import { LeaverRefundNotice } from './LeaverRefundNotice';
 
 /** One invoice. Without onBack it is the detail pane of a SplitView. */
 export function InvoicePane({ invoiceId, onBack }: { invoiceId: Id; onBack?: () => void }) {
@@ -61,6 +63,7 @@ export function InvoicePane({ invoiceId, onBack }: { invoiceId: Id; onBack?: () 
         />
       )}
       <InvoiceSummaryCard invoice={invoice} today={today} onDeleted={onBack} />
+      <LeaverRefundNotice invoice={invoice} />
       <InvoicePayments invoice={invoice} />
       {events.length > 0 && <InvoiceHistoryCard events={events} today={today} />}
       {lines.length > 0 && (
@@ -68,6 +71,7 @@ export function InvoicePane({ invoiceId, onBack }: { invoiceId: Id; onBack?: () 
           <InvoiceLineList lines={lines} />
         </Card>
       )}
+      <InvoiceCalendarCard calendar={invoice.calendar} />
     </Screen>
   );
 }

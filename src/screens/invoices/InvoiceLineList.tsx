@@ -14,13 +14,19 @@ import type { InvoiceLine, InvoiceLineCategory } from '@/types/api';
 export const CATEGORY_ICONS: Record<InvoiceLineCategory, { icon: IconName; tone: Tone }> = {
   fundedHours: { icon: 'school', tone: 'lime' },
   paidHours: { icon: 'time', tone: 'teal' },
+  extraHours: { icon: 'add-circle', tone: 'teal' },
   lateFee: { icon: 'alarm', tone: 'yellow' },
   food: { icon: 'restaurant', tone: 'pink' },
   consumables: { icon: 'basket', tone: 'purple' },
   activities: { icon: 'bus', tone: 'purple' },
   other: { icon: 'pricetag', tone: 'grey' },
   deduction: { icon: 'remove-circle', tone: 'lime' },
+  equalPayments: { icon: 'repeat', tone: 'purple' },
+  credit: { icon: 'wallet', tone: 'lime' },
+  refund: { icon: 'arrow-undo', tone: 'yellow' },
 };
+
+const ADJUSTMENT_ICON = { icon: 'swap-vertical', tone: 'yellow' } as const;
 
 interface InvoiceLineListProps {
   lines: readonly InvoiceLine[];
@@ -46,7 +52,7 @@ function InvoiceLineRow({ line, isCompact }: { line: InvoiceLine; isCompact: boo
       gap="md"
       style={styles.line}
     >
-      <IconTile {...CATEGORY_ICONS[line.category]} />
+      <IconTile {...(line.source === 'adjustment' ? ADJUSTMENT_ICON : CATEGORY_ICONS[line.category])} />
       <View style={styles.description}>
         <Text variant="label">{line.label}</Text>
         {subtitle !== '' && (

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { requestConfirmation } from '@/components/overlay/confirmation';
 import { showToast } from '@/components/overlay/toast';
 import { saveDraft } from '@/database/commands/invoices';
-import { getOutboxSummary } from '@/database/outbox/outboxSummary';
 import type { DraftFields } from '@/domain/billing/buildDraft';
 import { formatRecipientNames } from '@/domain/invoice/invoiceEvents';
 import { UserFacingError } from '@/domain/UserFacingError';
@@ -10,8 +9,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { useWorkspace } from '@/hooks/useWorkspace';
-import { sendInvoice } from '@/services/api/invoiceApi';
-import type { Workspace } from '@/services/session/Workspace';
+import { sendSavedDraft } from '@/services/session/sendSavedDraft';
 import type { Guardian, Id } from '@/types/api';
 import type { InvoiceDraftState } from './useInvoiceDraft';
 
@@ -21,16 +19,6 @@ function confirmSendWithoutRecipients(): Promise<boolean> {
     message: 'Nobody receives this child’s invoices. It will be marked as sent, and you can share the PDF yourself.',
     confirmLabel: 'Mark as sent',
   });
-}
-
-/** If the server refused the latest edit, it would send its own older copy of the draft. */
-async function requireAcceptedDraft({ database }: Workspace, invoiceId: Id): Promise<void> {
-  const { recordStates } = await database.read(getOutboxSummary);
-  if (recordStates.get(invoiceId) === 'refused') {
-    throw new UserFacingError(
-      'This draft couldn’t be saved online, so it wasn’t sent. Review the change, then try again.',
-    );
-  }
 }
 
 /** Saves or sends the draft and leaves the builder. A failed send keeps the draft, and a retry reuses it. */
@@ -63,10 +51,7 @@ export function useDraftSubmission(initialInvoiceId: Id | null, { isDirty, markS
         return;
       }
       const id = await storeDraft(fields);
-      await workspace.runOnline(async (api) => {
-        await requireAcceptedDraft(workspace, id);
-        return sendInvoice(api, id);
-      });
+      await sendSavedDraft(workspace, id);
       allowRemoval();
       if (recipients.length === 0) {
         navigation.replace('InvoiceDetail', { invoiceId: id });

@@ -14,9 +14,9 @@ interface DraftValues extends DraftEdits {
   period: DateRange | null;
 }
 
-function getInitialValues(invoice: Invoice | null, childId: Id | null): DraftValues {
+function getInitialValues(invoice: Invoice | null, childId: Id | null, initialPeriod: DateRange | null): DraftValues {
   if (!invoice) {
-    return { ...NO_EDITS, childId, period: null };
+    return { ...NO_EDITS, childId, period: initialPeriod };
   }
   const period = { start: invoice.periodStart, end: invoice.periodEnd };
   return { ...getDraftEdits(invoice.lines), childId: invoice.childId, period };
@@ -26,23 +26,34 @@ async function findBillingRecords(
   reader: RecordReader,
   childId: Id | null,
   today: LocalDate,
+  period: DateRange | null,
 ): Promise<BillingRecords | null> {
-  return childId === null ? null : getBillingRecords(reader, childId, today);
+  return childId === null ? null : getBillingRecords(reader, childId, today, period);
 }
 
-/** Holds what the user chose. The computed lines follow the register, so they are never out of date on this device. */
-export function useInvoiceDraft(savedInvoice: Invoice | null, initialChildId: Id | null) {
-  const [values, setValues] = useState(() => getInitialValues(savedInvoice, initialChildId));
+/** Holds what the user chose. The computed lines follow the records, so they are never out of date on this device. */
+export function useInvoiceDraft(
+  savedInvoice: Invoice | null,
+  initialChildId: Id | null,
+  initialPeriod: DateRange | null,
+) {
+  const [values, setValues] = useState(() => getInitialValues(savedInvoice, initialChildId, initialPeriod));
   const [isDirty, setIsDirty] = useState(false);
-  const recordsQuery = useLiveQuery(findBillingRecords, values.childId, useToday());
+  const { childId, manualLines, waivedLateFees, waivedLateFeeDates = [] } = values;
+  const periodErrors = values.period && getPeriodErrors(values.period);
+  const recordsQuery = useLiveQuery(findBillingRecords, periodErrors ? null : childId, useToday(), values.period);
 
-  const { childId, manualLines, waivedLateFees } = values;
   const records = recordsQuery.data;
-  const period = values.period ?? records?.suggestedPeriod ?? null;
-  const periodErrors = period && getPeriodErrors(period);
+  const period = values.period ?? records?.period ?? null;
   const draft =
-    childId && records && period && !periodErrors
-      ? buildDraft({ childId, period, attendance: records.billableAttendance, edits: values })
+    childId && records
+      ? buildDraft({
+          childId,
+          period: records.period,
+          attendance: records.billableAttendance,
+          contractAccount: records.contractAccount,
+          edits: values,
+        })
       : null;
 
   function editValues(changes: Partial<DraftValues>) {
@@ -68,10 +79,13 @@ export function useInvoiceDraft(savedInvoice: Invoice | null, initialChildId: Id
       editValues({ manualLines: previousLine ? replacedLines : [...manualLines, line] });
     },
     removeManualLine: (line: InvoiceLine) => editValues({ manualLines: manualLines.filter((item) => item !== line) }),
-    waiveLateFee({ attendance }: InvoiceLine) {
-      editValues({ waivedLateFees: attendance ? [...waivedLateFees, attendance] : waivedLateFees });
+    waiveLateFee({ attendance, date }: InvoiceLine) {
+      editValues({
+        waivedLateFees: attendance ? [...waivedLateFees, attendance] : waivedLateFees,
+        waivedLateFeeDates: date ? [...waivedLateFeeDates, date] : waivedLateFeeDates,
+      });
     },
-    restoreLateFees: () => editValues({ waivedLateFees: [] }),
+    restoreLateFees: () => editValues({ waivedLateFees: [], waivedLateFeeDates: [] }),
     /** Fixes the period, which would otherwise move on once the attendance is billed. */
     markSaved() {
       setValues((current) => ({ ...current, period }));

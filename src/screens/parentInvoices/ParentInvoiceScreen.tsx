@@ -13,6 +13,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useIsOnline } from '@/hooks/useSyncState';
 import type { ScreenProps } from '@/navigation/routes';
+import { InvoiceCalendarCard } from '@/screens/invoices/InvoiceCalendarCard';
 import { InvoiceLineList } from '@/screens/invoices/InvoiceLineList';
 import { useShareInvoicePdf } from '@/screens/invoices/useShareInvoicePdf';
 import type { Id } from '@/types/api';
@@ -81,6 +82,7 @@ function InvoiceContent({ details, onBack }: { details: ParentInvoiceDetails; on
       <Card variant="list">
         <InvoiceLineList lines={invoice.lines} />
       </Card>
+      <InvoiceCalendarCard calendar={invoice.calendar} />
       {isBankDialogOpen && <BankDetailsDialog details={details} onClose={() => setIsBankDialogOpen(false)} />}
     </Screen>
   );

@@ -50,6 +50,7 @@ const ENTITY_PRESENTERS: { [Entity in EntityName]: EntityPresenter<RecordCatalog
     openEditor: (navigation) => navigation.navigate('Settings'),
   },
   contract: { label: 'Contract', getDetail: (contract) => `From ${formatDate(contract.startsOn, 'year')}` },
+  refund: { label: 'Refund', getDetail: (refund) => formatPence(refund.amountPence) },
   councilPayment: { label: 'Council payment', getDetail: (payment) => formatPence(payment.amountPence) },
   term: { label: 'Term dates', getDetail: formatDateRange },
   closure: { label: 'Closure', getDetail: formatDateRange },

@@ -51,6 +51,7 @@ const MESSAGES_BY_CODE: Record<ErrorCode, string> = {
   invoice_empty: 'Add at least one line before sending.',
   invoice_negative: 'The total can’t be less than £0.00.',
   invoice_outdated: 'Your records have changed since this invoice was drafted. Check the lines and send it again.',
+  invoice_adjusted: 'A later invoice adjusts some of these days. Void that one first.',
   invoice_no_recipients: 'Nobody receives this child’s invoices. Turn on “Receives invoices” for a parent or carer.',
 
   payment_not_reversible: 'A card payment, or one that has been refunded, can’t be reversed.',
