@@ -2,6 +2,7 @@ import { UserFacingError } from '@/domain/UserFacingError';
 import type { Id, ParentRecordCatalog, RecordCatalog, RecordFields } from '@/types/api';
 import { enqueueChange, enqueueCreations } from './outbox/enqueueMutations';
 import type { EntityName } from './RecordReader';
+import { refreshLocalCopies } from './serverRecords';
 import { Transaction } from './Transaction';
 
 /** A record to create. Give an id only if it is derived or already referred to. Leave out readOnly properties. */
@@ -63,6 +64,8 @@ export class RecordWriter<Catalog = RecordCatalog> extends Transaction<Catalog> 
     if (await this.find(entity, id)) {
       await this.setLocalCopy(entity, id, null);
       await enqueueChange(this, { entity, recordId: id, operation: 'delete', fields: {} });
+      // Deleting a rejected creation uploads nothing, so a server copy with the same id must reappear.
+      await refreshLocalCopies(this, [{ entity, recordId: id }]);
     }
   }
 

@@ -26,7 +26,7 @@ function applyEntries(serverCopy: RecordFields | null, entries: OutboxEntry[]): 
 }
 
 /** Recomputes each record's local copy from its server copy and the outbox. */
-export async function refreshLocalCopies(transaction: Transaction, keys: RecordKey[]): Promise<void> {
+export async function refreshLocalCopies<Catalog>(transaction: Transaction<Catalog>, keys: RecordKey[]): Promise<void> {
   const keyList = JSON.stringify(keys.map((key) => [key.entity, key.recordId]));
   await transaction.execute(
     listEntities(keys),

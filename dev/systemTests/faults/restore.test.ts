@@ -35,6 +35,7 @@ async function createRestoredSetting() {
   await createSentInvoice(api, child, 1000);
   const stalePhone = await stack.openDevice(await logIn(stack.api, childminder.credentials));
   await api.update('child', child.id, { allergies: 'Egg' });
+  const tablet = await stack.openDevice(childminder);
   const restoreBackup = await stack.createBackup();
 
   await api.update('child', child.id, { allergies: 'Egg and sesame' });
@@ -47,7 +48,7 @@ async function createRestoredSetting() {
   const [lostPhotoId = ''] = (await createObservation(api, buildObservation(child), ['blocks'])).photoIds;
 
   const parentPhone = await stack.openDevice(parent);
-  const tablet = await stack.openDevice(childminder);
+  await tablet.syncEngine.synchronize();
   await tablet.adapters.files.write(
     tablet.photoStore.getPath(lostPhotoId, 'full'),
     new Uint8Array(getPicture('blocks')),

@@ -32,3 +32,9 @@ func TestTimestamp_EncodesLikeToISOString(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, `"2027-07-01T12:20:00.100Z"`, string(data))
 }
+
+func TestParseTimestamp_LimitsYearInUTC(t *testing.T) {
+	_, err := datetime.ParseTimestamp("2999-12-31T23:59:59-01:00")
+
+	assert.Error(t, err)
+}

@@ -32,7 +32,7 @@ func NewTimestamp(instant time.Time) Timestamp {
 // ParseTimestamp parses RFC 3339 text.
 func ParseTimestamp(text string) (Timestamp, error) {
 	parsed, err := time.Parse(time.RFC3339, text)
-	if err != nil || parsed.Year() < minYear || parsed.Year() > maxYear {
+	if err != nil || parsed.UTC().Year() < minYear || parsed.UTC().Year() > maxYear {
 		return Timestamp{}, fmt.Errorf("timestamp must be RFC 3339 with a year from %d to %d", minYear, maxYear)
 	}
 	return NewTimestamp(parsed), nil

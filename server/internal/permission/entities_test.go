@@ -59,17 +59,15 @@ func TestMatrix_Entities(t *testing.T) {
 	for _, row := range entityRows {
 		t.Run(row.entity+" "+row.state, func(t *testing.T) {
 			t.Parallel()
-			f := newFixture(t)
-			id := row.create(f)
-			c := entityCase{fixture: f, row: row, id: id, stored: apitest.GetRecord[apitest.Fields](f.childminder, row.entity, id)}
+			c := newEntityCase(t, row)
 
-			c.assertRead("otherSetting", f.otherSetting, false)
-			c.assertRead("otherFamily", f.otherFamily, row.readers >= allParents)
-			c.assertRead("nonBillingParent", f.nonBillingParent, row.readers >= family)
-			c.assertRead("parent", f.parent, row.readers >= linkedParent)
+			c.assertRead("otherSetting", c.otherSetting, false)
+			c.assertRead("otherFamily", c.otherFamily, row.readers >= allParents)
+			c.assertRead("nonBillingParent", c.nonBillingParent, row.readers >= family)
+			c.assertRead("parent", c.parent, row.readers >= linkedParent)
 
-			f.assertUnchanged("otherSetting", c.assertOtherSettingWrites)
-			f.assertUnchanged("otherFamily", c.assertOtherFamilyWrites)
+			c.assertUnchanged("otherSetting", c.assertOtherSettingWrites)
+			c.assertUnchanged("otherFamily", c.assertOtherFamilyWrites)
 			c.assertParentWrites()
 		})
 	}
@@ -81,6 +79,12 @@ type entityCase struct {
 	row    entityRow
 	id     uuid.UUID
 	stored apitest.Fields
+}
+
+func newEntityCase(t *testing.T, row entityRow) entityCase {
+	f := newFixture(t)
+	id := row.create(f)
+	return entityCase{fixture: f, row: row, id: id, stored: apitest.GetRecord[apitest.Fields](f.childminder, row.entity, id)}
 }
 
 func (c entityCase) assertRead(name string, client *apitest.Client, isVisible bool) {

@@ -86,7 +86,8 @@ func (s *Service) writeFiles(ctx context.Context, settingID, photoID uuid.UUID, 
 	for size, data := range rendered.dataBySize {
 		key := GetKey(settingID, photoID, size)
 		if err := s.bucket.WriteAll(ctx, key, data, &blob.WriterOptions{ContentType: "image/jpeg"}); err != nil {
-			return fmt.Errorf("write %s: %w", key, err)
+			refusal := apperror.New(oapi.ErrorCodeServiceUnavailable, "photo storage is full or unreachable")
+			return fmt.Errorf("%w: write %s: %w", refusal, key, err)
 		}
 	}
 	return nil

@@ -90,3 +90,17 @@ test('shows a record again when its deletion is rejected', async () => {
 
   expect(await database.read((reader) => reader.list('child'))).toEqual([child]);
 });
+
+test('shows the server copy after deleting a rejected creation with the same id', async () => {
+  const database = await openTestDatabase();
+  await database.write(async (writer) => {
+    await writer.create('child', { ...child, firstName: 'Local' });
+    const batch = await takeBatch(writer);
+    await storeBatchResults(writer, batch, [{ mutationId: batch[0].mutationId, status: 'rejected' }]);
+    await storeServerRecords(writer, [{ entity: 'child', id: child.id, revision: 1, fields: child }]);
+  });
+
+  await database.write((writer) => writer.delete('child', child.id));
+
+  expect(await database.read((reader) => reader.find('child', child.id))).toEqual(child);
+});
