@@ -10,6 +10,7 @@ import { seedMessages } from './messages';
 import { seedObservations } from './observations';
 import { seedParents } from './parents';
 import { seedPayments } from './payments';
+import { seedPlanner } from './planner';
 
 const SETTING_DETAILS = {
   address: '14 Orchard Close\nBristol\nBS7 8QT',
@@ -30,6 +31,7 @@ export async function seedDemo(api: ApiClient, inbox: Inbox, emailDomain: string
   const demo = { now, today, childminder, children, guardians, parents, attendance, inbox };
 
   await seedPayments(demo, await seedInvoices(demo));
+  await seedPlanner(demo);
   await seedMessages(demo);
   await seedObservations(demo);
   return demo;

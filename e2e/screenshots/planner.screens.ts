@@ -1,0 +1,89 @@
+import { createFamily } from '../../dev/api/accounts';
+import { buildAttendance, buildBookings, buildChild } from '../../dev/factories/records';
+import { buildAbsence } from '../../dev/factories/schedule';
+import { TODAY } from '../../dev/testTime';
+import { openTab } from '../support/openTab';
+import { enterEnquiry, openAddDialog } from '../support/plannerActions';
+import { checkInOrOut } from '../support/registerActions';
+import { test } from '../support/screenFixtures';
+import { openSettingsSection, pressButton } from '../support/settingsActions';
+
+test('planner', async ({ demo, openDevice, capture }) => {
+  const { page } = await openDevice({ account: demo.childminder });
+  await openTab(page, 'Planner');
+  await pressButton(page, 'Next week');
+  await page.getByRole('button', { name: /^Tuesday 19 January/ }).click();
+  await capture(page, 'planner-week');
+
+  await page.getByRole('radio', { name: 'Month' }).click();
+  await page.getByRole('button', { name: /^Friday 29 January/ }).waitFor();
+  await capture(page, 'planner-month');
+
+  await openAddDialog(page, 'Closure');
+  await capture(page, 'planner-closure', ['landscape']);
+  await pressButton(page, 'Cancel');
+
+  await openAddDialog(page, 'Extra day');
+  await pressButton(page, 'Save');
+  await capture(page, 'planner-extra-day-invalid', ['phone']);
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, 'Terms, closures and bank holidays');
+  await page.getByText('Good Friday').waitFor();
+  await capture(page, 'planner-terms', ['landscape', 'phone']);
+
+  await openSettingsSection(page, 'Ratios');
+  await page.getByRole('button', { name: /^Ellie/ }).waitFor();
+  await capture(page, 'settings-ratios', ['landscape']);
+  await page.getByRole('button', { name: /^Ellie/ }).click();
+  await capture(page, 'settings-own-child', ['landscape']);
+});
+
+test('planner day and enquiry on a phone', async ({ demo, openDevice, capture }) => {
+  const { page } = await openDevice({ account: demo.childminder, size: 'phone' });
+  await openTab(page, 'Planner');
+  await pressButton(page, 'Next week');
+  await page.getByRole('button', { name: /^Tuesday 19 January/ }).click();
+  await capture(page, 'planner-day', ['phone']);
+  await pressButton(page, 'Done');
+
+  await enterEnquiry(page, '20.11.2024', ['Mon', 'Tue']);
+  await capture(page, 'enquiry', ['phone']);
+  await pressButton(page, 'Find a space');
+  await page.getByText(/a week$/).waitFor();
+  await capture(page, 'enquiry-answer');
+});
+
+test('planner without bookings', async ({ childminder, openDevice, capture }) => {
+  const { page } = await openDevice({ account: childminder });
+  await openTab(page, 'Planner');
+  await page.getByText('Nobody’s booked this week').waitFor();
+  await capture(page, 'planner-empty', ['landscape', 'phone']);
+});
+
+test('absence, late arrival and ratio warning', async ({ childminder, openDevice, capture }) => {
+  const presentChildren = ['Theo', 'Isla', 'Noah'].map((firstName) => buildChild({ firstName }));
+  const absentChild = buildChild({ firstName: 'Zara', bookings: buildBookings('08:30', '17:00') });
+  await createFamily(childminder);
+  await childminder.api.createAll('child', [...presentChildren, absentChild]);
+  await childminder.api.create('absence', buildAbsence(absentChild, { start: TODAY, end: TODAY }));
+  await childminder.api.createAll(
+    'attendance',
+    presentChildren.map((child) => buildAttendance(child, { date: TODAY, start: '08:00' })),
+  );
+  const { page } = await openDevice({ account: childminder });
+  await page.getByText('Amara hasn’t arrived').scrollIntoViewIfNeeded();
+  await capture(page, 'today-late-arrival', ['landscape', 'phone']);
+
+  await checkInOrOut(page, 'Amara');
+  await page.getByRole('radio', { name: 'Siblings' }).click();
+  await capture(page, 'today-ratio-warning', ['landscape', 'phone']);
+});
+
+test('parent days off', async ({ demo, openDevice, capture }) => {
+  const { page } = await openDevice({ account: demo.parents.ngozi, size: 'phone' });
+  await page.getByRole('button', { name: 'Report an absence' }).scrollIntoViewIfNeeded();
+  await capture(page, 'parent-days-off', ['phone']);
+  await pressButton(page, 'Report an absence');
+  await capture(page, 'parent-report-absence', ['phone']);
+});
