@@ -18,6 +18,8 @@ import { ObservationScreen } from '@/screens/observations/ObservationScreen';
 import { EnquiryScreen } from '@/screens/planner/EnquiryScreen';
 import { PlannerScreen } from '@/screens/planner/PlannerScreen';
 import { SettingCalendarScreen } from '@/screens/planner/SettingCalendarScreen';
+import { ProgressCheckScreen } from '@/screens/progressCheck/ProgressCheckScreen';
+import { ReportsScreen } from '@/screens/reports/ReportsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { SettingsSectionScreen } from '@/screens/settings/SettingsSectionScreen';
 import { RefusedChangesScreen } from '@/screens/sync/RefusedChangesScreen';
@@ -32,6 +34,7 @@ export const CHILDMINDER_TABS = {
   Messages: { icon: 'chatbubbles', component: InboxScreen, useBadgeCount: useTotalUnreadCount },
   Invoices: { icon: 'receipt', component: InvoicesScreen },
   Accounts: { icon: 'pie-chart', component: BookkeepingScreen, isSecondary: true },
+  Reports: { icon: 'document-text', component: ReportsScreen, isSecondary: true },
   Settings: { icon: 'settings', component: SettingsScreen, isSecondary: true, isPinnedToEnd: true },
 } as const;
 
@@ -47,6 +50,7 @@ export const CHILDMINDER_SCREENS = {
   InvoiceDetail: InvoiceDetailScreen,
   Observation: ObservationScreen,
   ObservationEditor: ObservationEditorScreen,
+  ProgressCheck: ProgressCheckScreen,
   RefusedChanges: RefusedChangesScreen,
   RestoredRecords: RestoredRecordsScreen,
   SettingCalendar: SettingCalendarScreen,

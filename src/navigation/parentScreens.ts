@@ -11,6 +11,7 @@ import { ParentHomeScreen } from '@/screens/parentHome/ParentHomeScreen';
 import { ParentInvoiceScreen } from '@/screens/parentInvoices/ParentInvoiceScreen';
 import { ParentInvoicesScreen } from '@/screens/parentInvoices/ParentInvoicesScreen';
 import { useUnpaidInvoiceCount } from '@/screens/parentInvoices/useUnpaidInvoiceCount';
+import { ProgressCheckScreen } from '@/screens/progressCheck/ProgressCheckScreen';
 import { RefusedChangesScreen } from '@/screens/sync/RefusedChangesScreen';
 
 /** Each value is a TabDefinition. Tabs are displayed in key order. */
@@ -28,6 +29,7 @@ export const PARENT_SCREENS = {
   Observation: ObservationScreen,
   ParentInvoice: ParentInvoiceScreen,
   ParentTimeline: ParentTimelineScreen,
+  ProgressCheck: ProgressCheckScreen,
   RefusedChanges: RefusedChangesScreen,
   Privacy: PrivacyScreen,
   Thread: ThreadScreen,

@@ -18,6 +18,7 @@ import { useUnreadCounts } from '@/screens/messages/useUnreadCounts';
 import { LatestObservations } from '@/screens/observations/LatestObservations';
 import { useInterruptedEditorRecovery } from '@/screens/observations/useInterruptedEditorRecovery';
 import { UnpaidInvoiceCards } from '@/screens/parentInvoices/UnpaidInvoiceCards';
+import { SharedProgressCheckCard } from '@/screens/progressCheck/SharedProgressCheckCard';
 import { spacing } from '@/styles/tokens';
 
 import { ChildDayCard } from './ChildDayCard';
@@ -48,6 +49,9 @@ function ParentHomeContent() {
           <ChildDayCard key={day.child.id} day={day} today={today} unreadCount={unreadCounts[day.child.id] ?? 0} />
         ))}
         <UnpaidInvoiceCards />
+        {days.map(({ child }) => (
+          <SharedProgressCheckCard key={child.id} childId={child.id} today={today} />
+        ))}
         <FamilyCalendarCard today={today} />
       </Column>
       <View style={hasTwoPanes && styles.observationColumn}>

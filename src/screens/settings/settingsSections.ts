@@ -5,6 +5,7 @@ import { AccountSection } from '@/screens/account/AccountSection';
 import { PrivacySection } from '@/screens/account/PrivacySection';
 import { InvitationsSection } from '@/screens/invitations/InvitationsSection';
 import { RatiosSection } from '@/screens/ratios/RatiosSection';
+import { RenewalsSection } from '@/screens/renewals/RenewalsSection';
 import type { Tone } from '@/styles/tokens';
 
 import { AuditLogSection } from './AuditLogSection';
@@ -60,6 +61,13 @@ export const SETTINGS_SECTIONS = {
     icon: 'people',
     tone: 'lime',
     component: InvitationsSection,
+  },
+  renewals: {
+    title: 'Renewal dates',
+    subtitle: 'First aid, insurance and more',
+    icon: 'hourglass',
+    tone: 'yellow',
+    component: RenewalsSection,
   },
   auditLog: {
     title: 'Audit log',

@@ -4,6 +4,7 @@ import type { EntityName } from '@/database/RecordReader';
 import { getChildName } from '@/domain/child/childName';
 import { getEntryTitle } from '@/domain/diary/diaryLabels';
 import { formatPence } from '@/domain/money/pence';
+import { listWrittenSections } from '@/domain/progressCheck/progressCheck';
 import { formatDate, formatDateRange, formatTimeRange } from '@/domain/time/formatDate';
 import { toLocalTime } from '@/domain/time/londonTime';
 import type { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -86,8 +87,19 @@ const ENTITY_PRESENTERS: { [Entity in EntityName]: EntityPresenter<RecordCatalog
     getDetail: (entry) => `${getEntryTitle(entry)} at ${toLocalTime(entry.occurredAt)}`,
     openEditor: (navigation, { childId, date }) => navigation.navigate('Diary', { childId, date }),
   },
-  progressCheck: { label: 'Progress check' },
-  renewal: { label: 'Renewal', getDetail: (renewal) => renewal.name },
+  progressCheck: {
+    label: 'Progress check',
+    getDetail: (check) =>
+      listWrittenSections(check)
+        .map(({ text }) => text)
+        .join('\n'),
+    openEditor: (navigation, { childId }) => navigation.navigate('ProgressCheck', { childId }),
+  },
+  renewal: {
+    label: 'Renewal',
+    getDetail: (renewal) => renewal.name,
+    openEditor: (navigation) => navigation.navigate('SettingsSection', { section: 'renewals' }),
+  },
   photo: { label: 'Photo' },
   message: { label: 'Message', getDetail: (message) => message.text },
   readMark: { label: 'Messages marked as read' },

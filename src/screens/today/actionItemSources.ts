@@ -4,6 +4,8 @@ import { listOverdueInvoiceItems } from '@/screens/invoices/overdueInvoiceItems'
 import { listUnreadMessageItems } from '@/screens/messages/unreadMessageItems';
 import { listNewCommentItems } from '@/screens/observations/newCommentItems';
 import { listRefundDueItems } from '@/screens/payments/refundDueItems';
+import { listProgressCheckItems } from '@/screens/progressCheck/progressCheckItems';
+import { listRenewalItems } from '@/screens/renewals/renewalItems';
 
 import type { ActionItemSource } from './actionItem';
 
@@ -15,4 +17,6 @@ export const ACTION_ITEM_SOURCES: readonly ActionItemSource[] = [
   listNewCommentItems,
   listOverdueInvoiceItems,
   listRefundDueItems,
+  listRenewalItems,
+  listProgressCheckItems,
 ];

@@ -1,0 +1,59 @@
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { DividedList } from '@/components/DividedList';
+import { ErrorState } from '@/components/ErrorState';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { SkeletonList } from '@/components/Skeleton';
+import { listRenewals } from '@/database/queries/renewals';
+import { formatRenewalDate, getRenewalState, SUGGESTED_RENEWAL_NAMES } from '@/domain/renewal/renewal';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useToday } from '@/hooks/useNow';
+import { SyncMark } from '@/screens/sync/SyncMark';
+import { spacing } from '@/styles/tokens';
+import type { Renewal } from '@/types/api';
+
+import { RENEWAL_ICONS } from './renewalIcons';
+
+/** The caller renders the dialog, because rotation remounts a side panel. */
+export function RenewalsCard({ onOpen }: { onOpen: (renewal: Partial<Renewal>) => void }) {
+  const today = useToday();
+  const { data: renewals, error, retry } = useLiveQuery(listRenewals);
+  if (!renewals) {
+    return <Card title="Renewals">{error ? <ErrorState onRetry={retry} /> : <SkeletonList />}</Card>;
+  }
+  const suggestedNames = SUGGESTED_RENEWAL_NAMES.filter((name) => !renewals.some((renewal) => renewal.name === name));
+
+  return (
+    <Card variant="list" title="Renewals">
+      <DividedList>
+        {renewals.map((renewal) => (
+          <ListRow
+            key={renewal.id}
+            title={renewal.name}
+            subtitle={formatRenewalDate(renewal, today)}
+            leading={<IconTile {...RENEWAL_ICONS[getRenewalState(renewal, today)]} />}
+            trailing={<SyncMark recordId={renewal.id} />}
+            onPress={() => onOpen(renewal)}
+          />
+        ))}
+        {suggestedNames.map((name) => (
+          <ListRow
+            key={name}
+            title={name}
+            subtitle="Add the date to get a reminder"
+            leading={<IconTile icon="add" tone="grey" />}
+            onPress={() => onOpen({ name })}
+          />
+        ))}
+      </DividedList>
+      <Button label="Add another" icon="add" variant="dashed" onPress={() => onOpen({})} style={styles.addButton} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  addButton: { marginBottom: spacing.md, marginTop: spacing.xs },
+});
