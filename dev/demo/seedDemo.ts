@@ -3,6 +3,7 @@ import { createChildminder } from '../api/accounts';
 import type { ApiClient } from '../api/ApiClient';
 import type { Inbox } from '../api/Inbox';
 import { seedAttendance } from './attendance';
+import { seedBookkeeping } from './bookkeeping';
 import type { Demo } from './Demo';
 import { seedFamilies } from './families';
 import { seedInvoices } from './invoices';
@@ -34,5 +35,6 @@ export async function seedDemo(api: ApiClient, inbox: Inbox, emailDomain: string
   await seedPlanner(demo);
   await seedMessages(demo);
   await seedObservations(demo);
+  await seedBookkeeping(demo);
   return demo;
 }

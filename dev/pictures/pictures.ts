@@ -100,6 +100,20 @@ const SCENES = {
       ...[createCircle(WHITE, 96, 116, 15), createCircle(WHITE, 122, 82, 9), createCircle(WHITE, 322, 156, 11)],
     ],
   },
+  receipt: {
+    backgroundColor: '#F3C877',
+    shapes: [
+      createBox(WHITE, 122, 24, 156, 252, 4),
+      createBox(INK, 160, 46, 80, 12, 4),
+      ...[84, 62, 76, 50].flatMap((width, index) => [
+        createBox('#8494A1', 138, 92 + index * 24, width, 7, 3),
+        createBox('#8494A1', 240, 92 + index * 24, 22, 7, 3),
+      ]),
+      createBox(INK, 138, 196, 124, 2),
+      createBox(INK, 138, 214, 44, 11, 4),
+      createBox(INK, 226, 214, 36, 11, 4),
+    ],
+  },
 };
 
 export type PictureName = keyof typeof SCENES;

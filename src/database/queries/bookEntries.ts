@@ -4,8 +4,7 @@ import { INCOME_SOURCES, type Figure } from '@/domain/bookkeeping/figures';
 import type { DateRange } from '@/domain/time/localDate';
 import type { Expense, ExpenseCategory, Id, LocalDate, RegularJourney } from '@/types/api';
 import type { ListOptions, RecordReader } from '../RecordReader';
-import { getRangeFilter } from './books';
-import { getReceiptFilter, getRefundFilter } from './payments';
+import { getRangeFilter, getReceiptFilter, getRefundedExcessFilter } from './payments';
 
 const NEWEST_FIRST = 'date DESC, rowid DESC';
 
@@ -31,14 +30,16 @@ function getCategoryOptions(category: ExpenseCategory): ListOptions {
 
 async function listFamilyEntries(reader: RecordReader, range: DateRange, limit?: number): Promise<BookEntry[]> {
   const payments = await reader.list('payment', { ...getReceiptFilter(range), orderBy: NEWEST_FIRST, limit });
-  const refundedPayments = await reader.list('payment', getRefundFilter(range));
-  const refunds: UnnamedTransfer[] = refundedPayments.map(({ id, invoiceId, refundedOn, refundDuePence = 0 }) => ({
-    id,
-    invoiceId,
-    date: refundedOn as LocalDate,
-    method: null,
-    amountPence: refundDuePence,
-  }));
+  const refundedPayments = await reader.list('payment', getRefundedExcessFilter(range));
+  const refunds: UnnamedTransfer[] = [
+    ...(await reader.list('refund', getListOptions(range, limit))),
+    ...refundedPayments.map(({ id, invoiceId, refundedOn, refundDuePence = 0 }) => ({
+      id,
+      invoiceId,
+      date: refundedOn as LocalDate,
+      amountPence: refundDuePence,
+    })),
+  ];
 
   const invoiceIds = [...payments, ...refunds].map((transfer) => transfer.invoiceId);
   const invoicesById = new Map((await reader.listByIds('invoice', invoiceIds)).map((invoice) => [invoice.id, invoice]));

@@ -15,8 +15,8 @@ import { getTaxYearRange, type TaxYear } from '@/domain/tax/taxYear';
 import type { WorkedDay } from '@/domain/tax/workedHours';
 import type { DateRange } from '@/domain/time/localDate';
 import type { Id, LocalDate } from '@/types/api';
-import type { RecordFilter, RecordReader } from '../RecordReader';
-import { listDailyReceipts } from './payments';
+import type { RecordReader } from '../RecordReader';
+import { getRangeFilter, listDailyReceipts } from './payments';
 
 const AMOUNT_SUM = `sum(data ->> 'amountPence') AS amountPence`;
 /** Rounds each expense as getPercentOf does, so that a total is the sum of the shares that the editor shows. */
@@ -34,10 +34,6 @@ const WORKED_DAYS_SQL = `
   )
   SELECT date, sum(max(0, check_out - max(check_in, coalesce(counted_until, check_in)))) / 60 AS minuteCount
   FROM ordered_visits GROUP BY date ORDER BY date`;
-
-export function getRangeFilter({ start, end }: DateRange): RecordFilter {
-  return { index: 'records_by_date', fromDate: start, toDate: end, excludeRejected: true };
-}
 
 export function getTaxYearOptionsId(taxYear: TaxYear): Id {
   return deriveId('taxYearOptions', taxYear);

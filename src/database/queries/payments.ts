@@ -46,14 +46,18 @@ export async function applyLocalPayments<Fields extends Invoice>(
   return invoices.map((invoice) => applyPayments(invoice, paymentsByInvoiceId.get(invoice.id) ?? []));
 }
 
+/** Selects the records dated from start to end that count towards a total. */
+export function getRangeFilter({ start, end }: DateRange): RecordFilter {
+  return { index: 'records_by_date', fromDate: start, toDate: end, excludeRejected: true };
+}
+
 /** A reversed payment was entered in error, so it counts on no date. */
-export function getReceiptFilter({ start, end }: DateRange): RecordFilter {
-  const where = `data ->> 'reversedAt' IS NULL`;
-  return { index: 'records_by_date', fromDate: start, toDate: end, where, excludeRejected: true };
+export function getReceiptFilter(range: DateRange): RecordFilter {
+  return { ...getRangeFilter(range), where: `data ->> 'reversedAt' IS NULL` };
 }
 
 /** Selects the payments whose excess was paid back from start to end. */
-export function getRefundFilter({ start, end }: DateRange): RecordFilter {
+export function getRefundedExcessFilter({ start, end }: DateRange): RecordFilter {
   const where = `${REFUNDED_CONDITION} AND data ->> 'refundedOn' BETWEEN ? AND ? AND data ->> 'refundDuePence' > 0`;
   return { index: 'payments_by_refund_date', where, parameters: [start, end], excludeRejected: true };
 }
@@ -61,10 +65,17 @@ export function getRefundFilter({ start, end }: DateRange): RecordFilter {
 /** A refund is a negative amount on the date that it was made, so that it never changes an earlier period. */
 export async function listDailyReceipts(reader: RecordReader, range: DateRange): Promise<DailyAmount[]> {
   const receiptColumns = `date, sum(data ->> 'amountPence') AS amountPence`;
-  const refundColumns = `data ->> 'refundedOn' AS date, -sum(data ->> 'refundDuePence') AS amountPence`;
+  const excessColumns = `data ->> 'refundedOn' AS date, -sum(data ->> 'refundDuePence') AS amountPence`;
+  const refundColumns = `date, -sum(data ->> 'amountPence') AS amountPence`;
   return [
     ...(await reader.selectColumns<DailyAmount>('payment', receiptColumns, getReceiptFilter(range), 'GROUP BY 1')),
-    ...(await reader.selectColumns<DailyAmount>('payment', refundColumns, getRefundFilter(range), 'GROUP BY 1')),
+    ...(await reader.selectColumns<DailyAmount>(
+      'payment',
+      excessColumns,
+      getRefundedExcessFilter(range),
+      'GROUP BY 1',
+    )),
+    ...(await reader.selectColumns<DailyAmount>('refund', refundColumns, getRangeFilter(range), 'GROUP BY 1')),
   ];
 }
 

@@ -21,7 +21,8 @@ export interface FamilyTransfer {
   invoiceId: Id;
   invoiceNumber: string;
   childName: string;
-  method: PaymentMethod | null;
+  /** Undefined for a refund. */
+  method?: PaymentMethod;
   /** Positive for a refund too. */
   amountPence: Pence;
 }

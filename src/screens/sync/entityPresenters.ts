@@ -4,6 +4,8 @@ import type { EntityName } from '@/database/RecordReader';
 import { getChildName } from '@/domain/child/childName';
 import { getEntryTitle } from '@/domain/diary/diaryLabels';
 import { formatPence } from '@/domain/money/pence';
+import { formatMiles } from '@/domain/tax/mileage';
+import { getTaxYear } from '@/domain/tax/taxYear';
 import { listWrittenSections } from '@/domain/progressCheck/progressCheck';
 import { formatDate, formatDateRange, formatTimeRange } from '@/domain/time/formatDate';
 import { toLocalTime } from '@/domain/time/londonTime';
@@ -103,11 +105,32 @@ const ENTITY_PRESENTERS: { [Entity in EntityName]: EntityPresenter<RecordCatalog
   photo: { label: 'Photo' },
   message: { label: 'Message', getDetail: (message) => message.text },
   readMark: { label: 'Messages marked as read' },
-  expense: { label: 'Expense', getDetail: (expense) => formatPence(expense.amountPence) },
-  otherIncome: { label: 'Other income', getDetail: (income) => formatPence(income.amountPence) },
-  journey: { label: 'Mileage', getDetail: (journey) => journey.name },
-  regularJourney: { label: 'Regular journey', getDetail: (journey) => journey.name },
-  taxYearOptions: { label: 'Tax year choices' },
+  expense: {
+    label: 'Expense',
+    getDetail: (expense) => formatPence(expense.amountPence),
+    openEditor: (navigation, { id }) => navigation.navigate('ExpenseEditor', { expenseId: id }),
+  },
+  otherIncome: {
+    label: 'Other income',
+    getDetail: (income) => `${income.description}, ${formatPence(income.amountPence)}`,
+    openEditor: (navigation, { date }) =>
+      navigation.navigate('BookEntries', { taxYear: getTaxYear(date), figure: 'otherIncome' }),
+  },
+  journey: {
+    label: 'Mileage',
+    getDetail: (journey) => `${journey.name}, ${formatMiles(journey.milesHundredths)}`,
+    openEditor: (navigation, { date }) =>
+      navigation.navigate('BookEntries', { taxYear: getTaxYear(date), figure: 'mileage' }),
+  },
+  regularJourney: {
+    label: 'Regular journey',
+    getDetail: (journey) => journey.name,
+    openEditor: (navigation) => navigation.navigate('Accounts'),
+  },
+  taxYearOptions: {
+    label: 'Tax year choices',
+    openEditor: (navigation, { taxYear }) => navigation.navigate('TaxYearSummary', { taxYear }),
+  },
 };
 
 export function getEntityPresenter({ entity }: RecordChange): EntityPresenter<unknown> {

@@ -1,0 +1,34 @@
+import { buildJourney, buildRegularJourney } from '../../../dev/factories/bookkeeping';
+import { openSyncedDatabase } from '../../../dev/testing/syncedRecords';
+import { TODAY } from '../../../dev/testTime';
+import { saveJourney, saveRegularJourney, updateTaxYearChoices } from './bookkeeping';
+
+test('saving a regular journey under an existing name replaces its distance', async () => {
+  const database = await openSyncedDatabase({ regularJourney: [buildRegularJourney({ name: 'School run' })] });
+
+  await database.write((writer) =>
+    saveJourney(writer, { name: 'school run', milesHundredths: 450, date: TODAY, isRegular: true }),
+  );
+
+  expect(await database.read((reader) => reader.list('regularJourney'))).toMatchObject([{ milesHundredths: 450 }]);
+});
+
+test('editing a regular journey leaves logged mileage unchanged', async () => {
+  const [regularJourney, journey] = [buildRegularJourney(), buildJourney()];
+  const database = await openSyncedDatabase({ regularJourney: [regularJourney], journey: [journey] });
+
+  await database.write((writer) => saveRegularJourney(writer, { ...regularJourney, milesHundredths: 900 }));
+
+  expect(await database.read((reader) => reader.list('journey'))).toEqual([journey]);
+});
+
+test('a second choice for a tax year keeps the first', async () => {
+  const database = await openSyncedDatabase({});
+  await database.write((writer) => updateTaxYearChoices(writer, 2026, { weeklyHours: 30 }));
+
+  await database.write((writer) => updateTaxYearChoices(writer, 2026, { preferredMethod: 'actualCosts' }));
+
+  expect(await database.read((reader) => reader.list('taxYearOptions'))).toMatchObject([
+    { weeklyHours: 30, preferredMethod: 'actualCosts' },
+  ]);
+});
