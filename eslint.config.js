@@ -19,6 +19,10 @@ const NO_DEV_IMPORTS = {
   message: 'Only dev/ and tests may import dev/ or e2e/.',
 };
 const NO_NODE_IMPORTS = { regex: '^node:', message: 'Node modules do not exist on a phone.' };
+const NO_DATE_FNS_INDEX = {
+  regex: '^date-fns$',
+  message: 'Metro would bundle all of date-fns: import each function by its path, such as date-fns/addDays.',
+};
 const NO_FRAMEWORK_IMPORTS = {
   regex: '^(react|expo|@expo|@react|axios|zustand)',
   message: 'src/domain holds pure rules, without React or I/O.',
@@ -28,7 +32,12 @@ function restrictImports(files, patterns) {
   return {
     files,
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [NO_DEV_IMPORTS, NO_NODE_IMPORTS, ...patterns] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [NO_DEV_IMPORTS, NO_NODE_IMPORTS, NO_DATE_FNS_INDEX, ...patterns] },
+      ],
+    },
   };
 }
 

@@ -13,6 +13,8 @@ import { runInTransaction, type SqlConnection } from './sqlConnection';
 export class Database {
   /** Emits the entities and tables that a transaction changed, after it commits. */
   readonly changes = new Emitter<ReadonlySet<string>>();
+  /** Emits the same just before changes, so that what is on screen is read ahead of any background work. */
+  readonly invalidations = new Emitter<ReadonlySet<string>>();
   private readonly queue = new TaskQueue();
 
   private constructor(
@@ -42,6 +44,7 @@ export class Database {
     const writer = new RecordWriter<Catalog>(this.connection, this.createId);
     const result = await this.queue.run(() => runInTransaction(this.connection, () => task(writer)));
     if (writer.changedTopics.size > 0) {
+      this.invalidations.emit(writer.changedTopics);
       this.changes.emit(writer.changedTopics);
     }
     return result;

@@ -21,7 +21,7 @@ export class QueryObserver<Catalog, Result> {
     private readonly database: Database,
     private readonly options: QueryObserverOptions<Catalog, Result>,
   ) {
-    this.unsubscribe = database.changes.subscribe((changedTopics) => {
+    this.unsubscribe = database.invalidations.subscribe((changedTopics) => {
       this.isStale ||= Array.from(changedTopics).some((topic) => this.readTopics.has(topic));
       this.refreshIfStale();
     });

@@ -2,6 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useEffect, useState } from 'react';
 import { QueryObserver } from '@/database/QueryObserver';
 import type { RecordReader } from '@/database/RecordReader';
+import { reuseEqualParts } from '@/domain/reuseEqualParts';
 import { useWorkspace } from './useWorkspace';
 
 type QueryArgument = string | number | boolean | null | object;
@@ -24,7 +25,8 @@ interface QueryOutcome<Result> {
 
 /**
  * Returns query's result and keeps it current. query must be a module-level function, and queryArguments must survive
- * JSON. A screen that is not focused catches up when it is, so that hidden screens never slow a tap.
+ * JSON. A screen that is not focused catches up when it is, so that hidden screens never slow a tap. A part of
+ * the result that did not change keeps its identity.
  */
 export function useLiveQuery<Catalog, Arguments extends QueryArgument[], Result>(
   query: (reader: RecordReader<Catalog>, ...queryArguments: Arguments) => Promise<Result>,
@@ -39,7 +41,7 @@ export function useLiveQuery<Catalog, Arguments extends QueryArgument[], Result>
   useEffect(() => {
     const observer = new QueryObserver(database, {
       query: (reader: RecordReader<Catalog>) => query(reader, ...(JSON.parse(argumentsJson) as Arguments)),
-      onResult: (result) => setOutcome({ argumentsJson, result, error: null }),
+      onResult: (result) => setOutcome((previous) => reuseEqualParts(previous, { argumentsJson, result, error: null })),
       onError: (error) => setOutcome({ argumentsJson, error }),
       isActive: () => navigation?.isFocused() ?? true,
     });

@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { MISSED_DAY_LABELS } from '@/domain/planner/missedDays';
 import type { MissedDayKind } from '@/domain/schedule/scheduledDay';
 import { toLocalTime, toTimestamp } from '@/domain/time/londonTime';

@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { toTimestamp } from '@/domain/time/londonTime';
 import type { Attendance } from '@/types/api';
 

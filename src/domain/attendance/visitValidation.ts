@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { formatDate } from '@/domain/time/formatDate';
 import { addDays } from '@/domain/time/localDate';
 import { toLocalTime, toTimestamp } from '@/domain/time/londonTime';

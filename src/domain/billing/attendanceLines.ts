@@ -1,4 +1,5 @@
-import { addMinutes, differenceInMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { formatVisitTimes } from '@/domain/attendance/attendanceStatus';
 import { getMinutesLate, isLatePickUp } from '@/domain/attendance/lateness';
 import { createLine } from '@/domain/invoice/invoiceLines';

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { LocalDate, TimeRange } from '@/types/api';
 import { addDays, toCalendarDate, type DateRange } from './localDate';
 import { MINUTES_PER_HOUR } from './londonTime';

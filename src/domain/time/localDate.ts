@@ -1,4 +1,11 @@
-import * as dateFns from 'date-fns';
+import { addDays as addCalendarDays } from 'date-fns/addDays';
+import { addMonths as addCalendarMonths } from 'date-fns/addMonths';
+import { addYears as addCalendarYears } from 'date-fns/addYears';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
 import type { LocalDate, Weekday } from '@/types/api';
 
 // Each function parses to midnight in the device's zone and uses calendar arithmetic only, so that zone never matters.
@@ -16,35 +23,35 @@ export function toCalendarDate(date: LocalDate): Date {
 
 /** The inverse of toCalendarDate. To find the date of an instant, use toLocalDate. */
 export function fromCalendarDate(calendarDate: Date): LocalDate {
-  return dateFns.formatISO(calendarDate, { representation: 'date' });
+  return formatISO(calendarDate, { representation: 'date' });
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return fromCalendarDate(dateFns.addDays(toCalendarDate(date), dayCount));
+  return fromCalendarDate(addCalendarDays(toCalendarDate(date), dayCount));
 }
 
 export function addMonths(date: LocalDate, monthCount: number): LocalDate {
-  return fromCalendarDate(dateFns.addMonths(toCalendarDate(date), monthCount));
+  return fromCalendarDate(addCalendarMonths(toCalendarDate(date), monthCount));
 }
 
 export function addYears(date: LocalDate, yearCount: number): LocalDate {
-  return fromCalendarDate(dateFns.addYears(toCalendarDate(date), yearCount));
+  return fromCalendarDate(addCalendarYears(toCalendarDate(date), yearCount));
 }
 
 /** Returns the days from start to end; negative if end is earlier. */
 export function countDaysBetween(start: LocalDate, end: LocalDate): number {
-  return dateFns.differenceInCalendarDays(toCalendarDate(end), toCalendarDate(start));
+  return differenceInCalendarDays(toCalendarDate(end), toCalendarDate(start));
 }
 
 /** Returns the complete months from start to end. */
 export function countMonthsBetween(start: LocalDate, end: LocalDate): number {
-  const monthCount = dateFns.differenceInCalendarMonths(toCalendarDate(end), toCalendarDate(start));
+  const monthCount = differenceInCalendarMonths(toCalendarDate(end), toCalendarDate(start));
   return addMonths(start, monthCount) > end ? monthCount - 1 : monthCount;
 }
 
 /** Monday is 1 and Sunday is 7. */
 export function getWeekday(date: LocalDate): Weekday {
-  return dateFns.getISODay(toCalendarDate(date));
+  return getISODay(toCalendarDate(date));
 }
 
 /** Returns Monday to Sunday of the week that contains date. */
@@ -54,7 +61,7 @@ export function getWeekRange(date: LocalDate): DateRange {
 }
 
 export function getMonthRange(date: LocalDate): DateRange {
-  return { start: `${date.slice(0, 7)}-01`, end: fromCalendarDate(dateFns.endOfMonth(toCalendarDate(date))) };
+  return { start: `${date.slice(0, 7)}-01`, end: fromCalendarDate(endOfMonth(toCalendarDate(date))) };
 }
 
 export function listDates({ start, end }: DateRange): LocalDate[] {

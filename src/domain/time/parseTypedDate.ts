@@ -1,4 +1,4 @@
-import { isExists } from 'date-fns';
+import { isExists } from 'date-fns/isExists';
 
 import type { LocalDate } from '@/types/api';
 import { fromCalendarDate } from './localDate';

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { cardStyles } from '@/components/Card';
@@ -22,8 +23,8 @@ import type { LocalDate } from '@/types/api';
 interface RegisterCardProps {
   entry: RegisterEntry;
   today: LocalDate;
-  onPress: () => void;
-  onOpenMenu: () => void;
+  onPress: (entry: RegisterEntry) => void;
+  onOpenMenu: (entry: RegisterEntry) => void;
 }
 
 function formatLabel({ child, status, openRecord }: RegisterEntry): string {
@@ -31,8 +32,8 @@ function formatLabel({ child, status, openRecord }: RegisterEntry): string {
   return `${openRecord ? 'Check out' : 'Check in'} ${getChildName(child)}, ${formatAttendanceStatus(status)}${allergyText}`;
 }
 
-/** A tile on tablets, and a row on phones. */
-export function RegisterCard({ entry, today, onPress, onOpenMenu }: RegisterCardProps) {
+/** A tile on tablets, and a row on phones. Memoized, so that a check-in renders one card. */
+export const RegisterCard = memo(function RegisterCard({ entry, today, onPress, onOpenMenu }: RegisterCardProps) {
   const { isPhone } = useLayout();
   const { child, bookings, records, status } = entry;
   const name = (
@@ -55,7 +56,7 @@ export function RegisterCard({ entry, today, onPress, onOpenMenu }: RegisterCard
     >
       <Touchable
         aria-label={formatLabel(entry)}
-        onPress={onPress}
+        onPress={() => onPress(entry)}
         style={isPhone ? styles.rowTarget : styles.tileTarget}
       >
         {isPhone ? (
@@ -92,12 +93,12 @@ export function RegisterCard({ entry, today, onPress, onOpenMenu }: RegisterCard
         icon={isPhone ? 'ellipsis-vertical' : 'ellipsis-horizontal'}
         label={`More for ${getChildName(child)}`}
         color={colors.textMuted}
-        onPress={onOpenMenu}
+        onPress={() => onOpenMenu(entry)}
         style={!isPhone && styles.tileMenuButton}
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0, padding: 0 },

@@ -32,8 +32,8 @@ export function RegisterGrid({ entries, today }: { entries: readonly RegisterEnt
             key={entry.child.id}
             entry={entry}
             today={today}
-            onPress={() => openCheckInOrOut(entry)}
-            onOpenMenu={() => openMenu(entry)}
+            onPress={openCheckInOrOut}
+            onOpenMenu={openMenu}
           />
         ))}
         {otherEntries.length > 0 && (

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { showActionMenu, type MenuAction } from '@/components/overlay/actionMenu';
 import { formatAttendanceStatus, formatVisitTimes } from '@/domain/attendance/attendanceStatus';
@@ -12,14 +12,15 @@ import { CheckInDialog } from '@/screens/attendance/CheckInDialog';
 import { CheckOutDialog } from '@/screens/attendance/CheckOutDialog';
 import { VisitFormDialog } from '@/screens/attendance/VisitFormDialog';
 import { callContact } from '@/screens/children/callContact';
+import type { LocalDate } from '@/types/api';
 
 import { ChildPickerDialog } from './ChildPickerDialog';
 
-/** Opens the dialogs and menus of the register. A dialog keeps the entry that it opened with, whatever sync delivers. */
-export function useRegisterActions() {
-  const navigation = useAppNavigation();
-  const today = useToday();
-  const [dialog, setDialog] = useState<ReactNode>(null);
+function createRegisterActions(
+  navigation: ReturnType<typeof useAppNavigation>,
+  today: LocalDate,
+  setDialog: (dialog: ReactNode) => void,
+) {
   const closeDialog = () => setDialog(null);
 
   function openCheckInOrOut(entry: RegisterEntry) {
@@ -89,5 +90,14 @@ export function useRegisterActions() {
     });
   }
 
-  return { dialog, openCheckInOrOut, openChildPicker, openMenu };
+  return { openCheckInOrOut, openChildPicker, openMenu };
+}
+
+/** Opens the dialogs and menus of the register. A dialog keeps the entry that it opened with, whatever sync delivers. */
+export function useRegisterActions() {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const [dialog, setDialog] = useState<ReactNode>(null);
+  const actions = useMemo(() => createRegisterActions(navigation, today, setDialog), [navigation, today]);
+  return { dialog, ...actions };
 }
