@@ -1,0 +1,61 @@
+import { toTimestamp } from '@/domain/time/londonTime';
+import { buildDiaryEntry } from '../../../dev/factories/diary';
+import { buildAttendance, buildChild, buildSetting } from '../../../dev/factories/records';
+import { openSyncedDatabase } from '../../../dev/testing/syncedRecords';
+import { TODAY } from '../../../dev/testTime';
+import type { Database } from '../Database';
+import { listChildEntries } from '../queries/diary';
+import { checkOutChild } from './attendance';
+import { addDiaryEntries, addSleepChecks, editDiaryEntry, endOpenNaps } from './diary';
+
+const child = buildChild();
+const visit = buildAttendance(child, { date: TODAY, start: '08:00' });
+const nap = buildDiaryEntry(child, 'nap', '12:30');
+
+const getTime = (time: string) => toTimestamp(TODAY, time);
+const openDatabase = () =>
+  openSyncedDatabase({ setting: [buildSetting()], child: [child], attendance: [visit], diaryEntry: [nap] });
+const listEntries = (database: Database) => database.read((reader) => listChildEntries(reader, child.id, TODAY));
+
+test('refuses a second nap for a sleeping child', async () => {
+  const database = await openDatabase();
+
+  const write = database.write((writer) => addDiaryEntries(writer, [buildDiaryEntry(child, 'nap', '12:45')]));
+
+  await expect(write).rejects.toThrow('Amara is already asleep.');
+});
+
+test('stores two checks in one minute once', async () => {
+  const database = await openDatabase();
+
+  await database.write((writer) => addSleepChecks(writer, [nap.id], '2027-01-12T12:40:05Z'));
+  await database.write((writer) => addSleepChecks(writer, [nap.id], '2027-01-12T12:40:50Z'));
+
+  expect(await listEntries(database)).toMatchObject([{ checkTimes: [getTime('12:40')] }]);
+});
+
+test('an edit keeps the sleep checks', async () => {
+  const database = await openDatabase();
+  await database.write((writer) => addSleepChecks(writer, [nap.id], getTime('12:40')));
+
+  await database.write((writer) => editDiaryEntry(writer, nap.id, { ...nap, note: 'In the buggy' }));
+
+  expect(await listEntries(database)).toMatchObject([{ note: 'In the buggy', checkTimes: [getTime('12:40')] }]);
+});
+
+test('a nap never ends before its start', async () => {
+  const database = await openDatabase();
+
+  await database.write((writer) => endOpenNaps(writer, child.id, getTime('12:28')));
+
+  expect(await listEntries(database)).toMatchObject([{ endedAt: getTime('12:30') }]);
+});
+
+test('a check-out ends an open nap', async () => {
+  const database = await openDatabase();
+  const checkOut = getTime('13:00');
+
+  await database.write((writer) => checkOutChild(writer, visit.id, { checkOut, collectedBy: '' }, new Date(checkOut)));
+
+  expect(await listEntries(database)).toMatchObject([{ endedAt: checkOut }]);
+});
