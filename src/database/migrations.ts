@@ -1,5 +1,6 @@
 import { CREATE_ATTENDANCE_INDEXES } from './schema/attendanceIndexes';
 import { CREATE_BOOKKEEPING_INDEXES } from './schema/bookkeepingIndexes';
+import { CREATE_CARE_INDEXES } from './schema/careIndexes';
 import { CREATE_CONTRACT_INDEXES } from './schema/contractIndexes';
 import { CREATE_INVOICE_INDEXES } from './schema/invoiceIndexes';
 import { CREATE_MESSAGE_TABLES } from './schema/messageTables';
@@ -24,6 +25,7 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_BOOKKEEPING_INDEXES,
   ADD_RESTORE_COLUMNS,
   CREATE_CONTRACT_INDEXES,
+  CREATE_CARE_INDEXES,
 ];
 
 export async function migrate(connection: SqlConnection, migrations = MIGRATIONS): Promise<void> {

@@ -1,15 +1,20 @@
+import { AccidentFormScreen } from '@/screens/accidents/AccidentFormScreen';
 import { BookEntriesScreen } from '@/screens/bookkeeping/BookEntriesScreen';
 import { BookkeepingScreen } from '@/screens/bookkeeping/BookkeepingScreen';
 import { ExpenseEditorScreen } from '@/screens/bookkeeping/ExpenseEditorScreen';
 import { TaxYearSummaryScreen } from '@/screens/bookkeeping/TaxYearSummaryScreen';
 import { WorkedHoursScreen } from '@/screens/bookkeeping/WorkedHoursScreen';
+import { CareLogScreen } from '@/screens/care/CareLogScreen';
+import { CareRecordScreen } from '@/screens/care/CareRecordScreen';
 import { ChildDetailScreen } from '@/screens/children/ChildDetailScreen';
 import { ChildrenScreen } from '@/screens/children/ChildrenScreen';
 import { ChildFormScreen } from '@/screens/children/form/ChildFormScreen';
 import { DiaryScreen } from '@/screens/diary/DiaryScreen';
+import { EmergencyScreen } from '@/screens/emergency/EmergencyScreen';
 import { InvoiceBuilderScreen } from '@/screens/invoices/InvoiceBuilderScreen';
 import { InvoiceDetailScreen } from '@/screens/invoices/InvoiceDetailScreen';
 import { InvoicesScreen } from '@/screens/invoices/InvoicesScreen';
+import { MedicinesScreen } from '@/screens/medicines/MedicinesScreen';
 import { InboxScreen } from '@/screens/messages/InboxScreen';
 import { ThreadScreen } from '@/screens/messages/ThreadScreen';
 import { useTotalUnreadCount } from '@/screens/messages/useUnreadCounts';
@@ -41,13 +46,18 @@ export const CHILDMINDER_TABS = {
 /** Registered in the stack of every tab, so that any screen can push any other. */
 export const CHILDMINDER_SCREENS = {
   BookEntries: BookEntriesScreen,
+  AccidentForm: AccidentFormScreen,
+  CareLog: CareLogScreen,
+  CareRecord: CareRecordScreen,
   ChildDetail: ChildDetailScreen,
   ChildForm: ChildFormScreen,
   Diary: DiaryScreen,
   Enquiry: EnquiryScreen,
   ExpenseEditor: ExpenseEditorScreen,
+  Emergency: EmergencyScreen,
   InvoiceBuilder: InvoiceBuilderScreen,
   InvoiceDetail: InvoiceDetailScreen,
+  Medicines: MedicinesScreen,
   Observation: ObservationScreen,
   ObservationEditor: ObservationEditorScreen,
   ProgressCheck: ProgressCheckScreen,

@@ -1,5 +1,8 @@
 import { AccountScreen } from '@/screens/account/AccountScreen';
 import { PrivacyScreen } from '@/screens/account/PrivacyScreen';
+import { CareLogScreen } from '@/screens/care/CareLogScreen';
+import { CareRecordScreen } from '@/screens/care/CareRecordScreen';
+import { ParentCareScreen } from '@/screens/care/ParentCareScreen';
 import { DiaryScreen } from '@/screens/diary/DiaryScreen';
 import { InboxScreen } from '@/screens/messages/InboxScreen';
 import { ThreadScreen } from '@/screens/messages/ThreadScreen';
@@ -25,8 +28,11 @@ export const PARENT_TABS = {
 /** Registered in the stack of every tab, so that any screen can push any other. */
 export const PARENT_SCREENS = {
   AttendanceHistory: AttendanceHistoryScreen,
+  CareLog: CareLogScreen,
+  CareRecord: CareRecordScreen,
   Diary: DiaryScreen,
   Observation: ObservationScreen,
+  ParentCare: ParentCareScreen,
   ParentInvoice: ParentInvoiceScreen,
   ParentTimeline: ParentTimelineScreen,
   ProgressCheck: ProgressCheckScreen,

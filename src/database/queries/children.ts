@@ -57,6 +57,8 @@ export function listFamilyMembers(reader: RecordReader, childId: Id): Promise<Fa
 export async function hasRetainedRecords(reader: RecordReader, childId: Id): Promise<boolean> {
   const records = await Promise.all([
     reader.findFirst('attendance', { childId }),
+    reader.findFirst('accident', { childId }),
+    reader.findFirst('medicinePermission', { childId }),
     reader.findFirst('invoice', { childId, where: `data ->> 'sentAt' IS NOT NULL` }),
   ]);
   return records.some((record) => record !== null);

@@ -11,3 +11,8 @@ export function listEmergencyContacts(guardians: readonly Guardian[], contacts: 
     ({ phone }) => phone !== '',
   );
 }
+
+/** Returns address on one line. */
+export function formatAddress(address: string): string {
+  return address.replace(/,?\s*\n\s*/g, ', ');
+}

@@ -4,7 +4,7 @@ import { formatInterval, formatPermissionDates } from '@/domain/medicine/permiss
 import { formatDate, formatRelativeDate } from '@/domain/time/formatDate';
 import { toLocalDate, toLocalTime } from '@/domain/time/londonTime';
 import type { LocalDate, Timestamp } from '@/types/api';
-import type { CareRecord } from './careRecord';
+import type { CareEvent, CareRecord } from './careRecord';
 
 export interface CareDetail {
   label: string;
@@ -64,4 +64,12 @@ function listAllDetails({ entity, record }: CareRecord): CareDetail[] {
 /** Returns what a signer reads under the title, without blank values. */
 export function listCareDetails(careRecord: CareRecord): CareDetail[] {
   return listAllDetails(careRecord).filter(({ value }) => value !== '');
+}
+
+/** Returns "Theo had an accident". */
+export function describeEvent({ entity, record }: CareEvent, childName: string): string {
+  if (entity === 'medicineDose') {
+    return `${childName} had medicine`;
+  }
+  return record.kind === 'accident' ? `${childName} had an accident` : `${childName} arrived with an injury`;
 }

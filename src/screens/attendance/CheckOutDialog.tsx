@@ -5,6 +5,7 @@ import { findCurrentBooking } from '@/domain/attendance/attendanceStatus';
 import type { RegisterEntry } from '@/domain/attendance/register';
 import { toLocalTime } from '@/domain/time/londonTime';
 import { useAdapters } from '@/hooks/useAdapters';
+import { UnsignedRecordsNotice } from '@/screens/care/UnsignedRecordsNotice';
 import type { Attendance } from '@/types/api';
 
 import { CollectorPicker } from './CollectorPicker';
@@ -21,7 +22,7 @@ interface CheckOutDialogProps {
   onClose: () => void;
 }
 
-export function CheckOutDialog({ entry: { child, family, usualCollector }, record, onClose }: CheckOutDialogProps) {
+export function CheckOutDialog({ entry: { child, usualCollector }, record, onClose }: CheckOutDialogProps) {
   const { clock } = useAdapters();
   const time = useTimeSelection(record.checkIn);
   const [collectedBy, setCollectedBy] = useState(usualCollector?.name ?? '');
@@ -53,11 +54,8 @@ export function CheckOutDialog({ entry: { child, family, usualCollector }, recor
     >
       <TimeStepper label="Check-out time" {...time.stepperProps} />
       <LatenessNotice record={{ ...record, checkOut: time.value }} />
-      <CollectorPicker
-        guardians={family.map(({ guardian }) => guardian)}
-        initialName={collectedBy}
-        onChange={setCollectedBy}
-      />
+      <CollectorPicker childId={child.id} initialName={usualCollector?.name ?? ''} onChange={setCollectedBy} />
+      <UnsignedRecordsNotice child={child} collectorName={collectedBy} />
     </VisitDialog>
   );
 }

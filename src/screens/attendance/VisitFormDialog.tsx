@@ -3,12 +3,10 @@ import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldRow';
 import { TimeField } from '@/components/form/TimeField';
 import { ToggleField } from '@/components/form/ToggleField';
-import { listFamilyMembers } from '@/database/queries/children';
 import { isMissingCheckOut } from '@/domain/attendance/attendanceStatus';
 import { formatList } from '@/domain/text/formatText';
 import { formatTimeRange } from '@/domain/time/formatDate';
 import { toLocalDate } from '@/domain/time/londonTime';
-import { useLiveQuery } from '@/hooks/useLiveQuery';
 import type { Attendance, Child, LocalDate } from '@/types/api';
 
 import { CollectorPicker } from './CollectorPicker';
@@ -37,7 +35,6 @@ export function VisitFormDialog({ child, record, onClose }: VisitFormDialogProps
     onClose,
   );
   const { control } = form;
-  const family = useLiveQuery(listFamilyMembers, child.id).data;
 
   return (
     <VisitDialog
@@ -59,13 +56,11 @@ export function VisitFormDialog({ child, record, onClose }: VisitFormDialogProps
       {record && parsedVisit && toLocalDate(parsedVisit.checkIn) === record.date && (
         <LatenessNotice record={{ ...record, ...parsedVisit }} />
       )}
-      {family && (
-        <CollectorPicker
-          guardians={family.map(({ guardian }) => guardian)}
-          initialName={record?.collectedBy ?? ''}
-          onChange={(name) => form.setValue('collectedBy', name, { shouldDirty: true })}
-        />
-      )}
+      <CollectorPicker
+        childId={child.id}
+        initialName={record?.collectedBy ?? ''}
+        onChange={(name) => form.setValue('collectedBy', name, { shouldDirty: true })}
+      />
       {record && (
         <Button label="Remove this visit" icon="trash-outline" variant="dangerSoft" onPress={() => remove(record)} />
       )}

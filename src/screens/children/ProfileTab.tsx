@@ -23,6 +23,7 @@ import { listWeeklyBookings } from '@/domain/schedule/scheduledDay';
 import { useLayout } from '@/hooks/useLayout';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
+import { ChildRecordCards } from '@/screens/care/ChildRecordCards';
 import { InviteFamilyButton } from '@/screens/invitations/InviteFamilyButton';
 import { colors, spacing } from '@/styles/tokens';
 import type { Child, Id, LocalDate } from '@/types/api';
@@ -113,6 +114,7 @@ export function ProfileTab({ child }: { child: Child }) {
           </Column>
         </Card>
       </Grid>
+      <ChildRecordCards child={child} />
     </ScrollView>
   );
 }

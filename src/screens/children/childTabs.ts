@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { AttendanceTab } from '@/screens/attendance/AttendanceTab';
+import { CareTab } from '@/screens/care/CareTab';
 import { ChildInvoicesTab } from '@/screens/invoices/ChildInvoicesTab';
 import { ChildMessagesTab } from '@/screens/messages/ChildMessagesTab';
 import { ChildObservationsTab } from '@/screens/observations/ChildObservationsTab';
@@ -17,6 +18,7 @@ export const CHILD_TABS = {
   Observations: ChildObservationsTab,
   Invoices: ChildInvoicesTab,
   Messages: ChildMessagesTab,
+  Care: CareTab,
   Profile: ProfileTab,
 };
 

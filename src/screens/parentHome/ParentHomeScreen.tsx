@@ -14,6 +14,7 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { FamilyCalendarCard } from '@/screens/absence/FamilyCalendarCard';
+import { CareLinksCard, CareUpdatesCard } from '@/screens/care/ParentCareCards';
 import { useUnreadCounts } from '@/screens/messages/useUnreadCounts';
 import { LatestObservations } from '@/screens/observations/LatestObservations';
 import { useInterruptedEditorRecovery } from '@/screens/observations/useInterruptedEditorRecovery';
@@ -42,9 +43,11 @@ function ParentHomeContent() {
       <EmptyState title="No children here yet" message="Ask your childminder to add you to your child’s record." />
     );
   }
+  const childList = days.map(({ child }) => child);
   return (
     <View style={[styles.sections, hasTwoPanes && styles.columns]}>
       <Column style={hasTwoPanes && styles.summaryColumn}>
+        <CareUpdatesCard childList={childList} />
         {days.map((day) => (
           <ChildDayCard key={day.child.id} day={day} today={today} unreadCount={unreadCounts[day.child.id] ?? 0} />
         ))}
@@ -52,6 +55,7 @@ function ParentHomeContent() {
         {days.map(({ child }) => (
           <SharedProgressCheckCard key={child.id} childId={child.id} today={today} />
         ))}
+        <CareLinksCard childList={childList} />
         <FamilyCalendarCard today={today} />
       </Column>
       <View style={hasTwoPanes && styles.observationColumn}>

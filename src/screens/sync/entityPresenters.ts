@@ -10,6 +10,7 @@ import { listWrittenSections } from '@/domain/progressCheck/progressCheck';
 import { formatDate, formatDateRange, formatTimeRange } from '@/domain/time/formatDate';
 import { toLocalTime } from '@/domain/time/londonTime';
 import type { useAppNavigation } from '@/hooks/useAppNavigation';
+import { SignedAccidentResolution } from '@/screens/accidents/SignedAccidentResolution';
 import { DuplicateVisitResolution } from '@/screens/attendance/DuplicateVisitResolution';
 import type { ErrorBody, RecordCatalog } from '@/types/api';
 
@@ -77,9 +78,21 @@ const ENTITY_PRESENTERS: { [Entity in EntityName]: EntityPresenter<RecordCatalog
   },
   comment: { label: 'Comment', getDetail: (comment) => comment.text },
   acknowledgement: { label: 'Acknowledgement' },
-  childProfile: { label: 'Child’s record' },
-  contact: { label: 'Contact', getDetail: (contact) => contact.name },
-  accident: { label: 'Accident record', getDetail: (accident) => accident.description },
+  childProfile: {
+    label: 'Child’s record',
+    openEditor: (navigation, { childId }) => navigation.navigate('ChildDetail', { childId, tab: 'Profile' }),
+  },
+  contact: {
+    label: 'Contact',
+    getDetail: (contact) => contact.name,
+    openEditor: (navigation, { childId }) => navigation.navigate('ChildDetail', { childId, tab: 'Profile' }),
+  },
+  accident: {
+    label: 'Accident record',
+    getDetail: (accident) => accident.description,
+    openEditor: (navigation, { id, childId }) => navigation.navigate('AccidentForm', { childId, accidentId: id }),
+    Resolution: SignedAccidentResolution,
+  },
   medicinePermission: { label: 'Medicine permission', getDetail: (permission) => permission.medicineName },
   medicineDose: { label: 'Medicine dose', getDetail: (dose) => `${dose.medicineName}, ${dose.dose}` },
   signature: { label: 'Signature', getDetail: (signature) => signature.signerName },

@@ -15,12 +15,12 @@ export function TodayActionTiles() {
     ...diary.tiles,
     {
       label: 'Observation',
-      icon: 'camera',
+      icon: 'sparkles',
       color: 'pink',
       onPress: () => navigation.navigate('ObservationEditor', {}),
     },
-    { label: 'Invoice', icon: 'receipt', color: 'teal', onPress: () => navigation.navigate('InvoiceBuilder', {}) },
-    { label: 'Add a child', icon: 'person-add', color: 'yellow', onPress: () => navigation.navigate('ChildForm', {}) },
+    { label: 'Accident', icon: 'bandage', color: 'orange', onPress: () => navigation.navigate('AccidentForm', {}) },
+    { label: 'Medicine', icon: 'medkit', color: 'lime', onPress: () => navigation.navigate('Medicines') },
   ];
 
   return (

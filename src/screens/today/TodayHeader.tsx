@@ -3,6 +3,7 @@ import { getFirstName } from '@/domain/text/formatText';
 import { formatDate } from '@/domain/time/formatDate';
 import { toLocalDate, toLocalTime } from '@/domain/time/londonTime';
 import { useNow } from '@/hooks/useNow';
+import { EmergencyButton } from '@/screens/emergency/EmergencyButton';
 import type { LocalTime } from '@/types/api';
 
 function getGreeting(time: LocalTime): string {
@@ -19,6 +20,7 @@ export function TodayHeader({ ownerName, isFirstUse }: { ownerName: string; isFi
     <ScreenHeader
       eyebrow={formatDate(toLocalDate(now), 'longWeekday')}
       title={`${greeting}, ${getFirstName(ownerName)}`}
+      actions={!isFirstUse && <EmergencyButton />}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { listReportedAbsenceItems } from '@/screens/absence/reportedAbsenceItems';
 import { listMissingCheckOutItems } from '@/screens/attendance/missingCheckOutItems';
+import { listCareItems } from '@/screens/care/todaySources';
 import { listOverdueInvoiceItems } from '@/screens/invoices/overdueInvoiceItems';
 import { listUnreadMessageItems } from '@/screens/messages/unreadMessageItems';
 import { listNewCommentItems } from '@/screens/observations/newCommentItems';
@@ -11,6 +12,7 @@ import type { ActionItemSource } from './actionItem';
 
 /** The sources of "Needs you", most urgent first. */
 export const ACTION_ITEM_SOURCES: readonly ActionItemSource[] = [
+  listCareItems,
   listMissingCheckOutItems,
   listReportedAbsenceItems,
   listUnreadMessageItems,

@@ -1,5 +1,6 @@
 import { listDayAttendance } from '@/database/queries/attendance';
 import type { RecordReader } from '@/database/RecordReader';
+import { listCareTimelineEvents } from '@/screens/care/todaySources';
 import { listDiaryEvents } from '@/screens/diary/diaryEvents';
 import type { LocalDate, Timestamp } from '@/types/api';
 
@@ -28,7 +29,7 @@ async function listAttendanceEvents(reader: RecordReader, date: LocalDate): Prom
   );
 }
 
-const TIMELINE_SOURCES: readonly TimelineSource[] = [listAttendanceEvents, listDiaryEvents];
+const TIMELINE_SOURCES: readonly TimelineSource[] = [listAttendanceEvents, listCareTimelineEvents, listDiaryEvents];
 
 /** Returns the events of date, newest first. */
 export async function listTimelineEvents(reader: RecordReader, date: LocalDate): Promise<TimelineEvent[]> {

@@ -1,0 +1,126 @@
+import { createFamily, createParent } from '../dev/api/accounts';
+import { buildAccident, buildDose, buildPermission, buildSignature } from '../dev/factories/careRecords';
+import { drawSignature, fillAccidentForm, pressExactButton } from './support/careActions';
+import { expect, test } from './support/fixtures';
+import { openTab } from './support/openTab';
+import { checkInOrOut, getRegisterCard } from './support/registerActions';
+
+const THEO = { firstName: 'Theo', lastName: 'Bell', allergies: 'Sesame' };
+const SAM = { name: 'Sam Bell', relationship: 'Dad', phone: '07700 900203' };
+
+test('an accident is recorded offline, then confirmed by the parent', async ({ childminder, inbox, openDevice }) => {
+  const { guardian } = await createFamily(childminder, THEO, SAM);
+  const parent = await createParent(childminder, guardian, inbox);
+  const device = await openDevice({ account: childminder });
+  const { page } = device;
+  await expect(getRegisterCard(page, 'Theo')).toBeVisible();
+  await device.goOffline();
+
+  await pressExactButton(page, 'Accident');
+  await fillAccidentForm(page);
+  await page.getByRole('switch', { name: 'Serious injury' }).click();
+  await pressExactButton(page, 'Save and tell the family');
+  await expect(page.getByText('Tell Ofsted by Tue 26 Jan').last()).toBeVisible();
+  await device.goOnline();
+
+  expect((await inbox.waitForMail(guardian.email, /accident record/)).text).toContain('Tripped on the path.');
+  const { page: parentPage } = await openDevice({ account: parent, size: 'phone' });
+  await parentPage.getByRole('button', { name: /^Theo had an accident/ }).click();
+  await expect(parentPage.getByRole('img', { name: 'Body map: Left knee' })).toBeVisible();
+  await pressExactButton(parentPage, 'I have read this');
+
+  await expect(page.getByText(/Confirmed in the app/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Edit', exact: true })).toBeHidden();
+});
+
+test('a dose is refused until the parent gives permission', async ({ childminder, inbox, openDevice }) => {
+  const { guardian } = await createFamily(childminder, THEO, SAM);
+  const parent = await createParent(childminder, guardian, inbox);
+  const { page } = await openDevice({ account: childminder });
+  await pressExactButton(page, 'Medicine');
+  await pressExactButton(page, 'Add a medicine');
+  await page.getByRole('textbox', { name: 'Medicine', exact: true }).fill('Paracetamol');
+  await page.getByRole('textbox', { name: 'Dose', exact: true }).fill('5 ml');
+  await page.getByRole('radio', { name: 'In their app' }).click();
+  await pressExactButton(page, 'Ask the family');
+
+  await pressExactButton(page, 'Give a dose of Paracetamol');
+  await expect(page.getByText('No parent has given permission for Paracetamol.')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Given at/ })).toBeHidden();
+
+  const { page: parentPage } = await openDevice({ account: parent, size: 'phone' });
+  await parentPage.getByRole('button', { name: /^Can Theo have this medicine/ }).click();
+  await pressExactButton(parentPage, 'I give permission');
+  await page.getByRole('button', { name: /^Given at/ }).click();
+  await inbox.waitForMail(guardian.email, /Theo was given medicine/);
+
+  await pressExactButton(page, 'Give a dose of Paracetamol');
+  await expect(page.getByText(/^Last dose: 5 ml, today at 09:0/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Given at/ })).toBeDisabled();
+});
+
+test('an authorised collector signs at check-out', async ({ childminder, openDevice }) => {
+  const { child } = await createFamily(childminder, THEO, SAM);
+  const permission = await childminder.api.create('medicinePermission', buildPermission(child));
+  await childminder.api.create('signature', buildSignature('medicinePermission', permission));
+  await childminder.api.create('medicineDose', buildDose(permission, '2027-01-12T08:30:00.000Z'));
+  await childminder.api.create('accident', buildAccident(child));
+  const { page } = await openDevice({ account: childminder });
+  await checkInOrOut(page, 'Theo', '08:00');
+  await openTab(page, 'Children');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await pressExactButton(page, 'Add a contact');
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Jean Bell');
+  await page.getByRole('textbox', { name: 'Phone' }).fill('07700 900771');
+  await page.getByRole('switch', { name: 'Allowed to collect' }).click();
+  await pressExactButton(page, 'Save');
+  await openTab(page, 'Today');
+
+  await getRegisterCard(page, 'Theo').click();
+  await expect(page.getByText('2 records to sign')).toBeVisible();
+  await page.getByRole('radio', { name: 'Jean' }).click();
+  await pressExactButton(page, 'Read and sign');
+  await drawSignature(page);
+  await pressExactButton(page, 'I have read this');
+  await expect(page.getByRole('button', { name: /^Check out at/ })).toBeVisible();
+  await expect(page.getByText('2 records to sign')).toBeHidden();
+  await page.getByRole('button', { name: /^Check out at/ }).click();
+
+  await expect.poll(async () => (await childminder.api.list('attendance'))[0]?.collectedBy).toBe('Jean Bell');
+  const signatures = await childminder.api.list('signature');
+  expect(signatures.filter(({ signerName, drawing }) => signerName === 'Jean Bell' && drawing !== '')).toHaveLength(2);
+});
+
+test('an offline edit that loses to a signature is kept as a correction', async ({ childminder, openDevice }) => {
+  const { child } = await createFamily(childminder, THEO, SAM);
+  const accident = await childminder.api.create('accident', buildAccident(child));
+  const device = await openDevice({ account: childminder });
+  const { page } = device;
+  await page.getByRole('button', { name: /^Injury record to be signed/ }).click();
+  await device.goOffline();
+  await pressExactButton(page, 'Edit');
+  await page.getByRole('textbox', { name: 'Injury', exact: true }).fill('Cut');
+  await pressExactButton(page, 'Save changes');
+  await childminder.api.create('signature', buildSignature('accident', accident));
+
+  await device.goOnline();
+  await page.getByRole('button', { name: /Review$/ }).click();
+  await pressExactButton(page, 'Add my changes as a correction');
+
+  await expect.poll(() => childminder.api.list('correction')).toMatchObject([{ text: 'Injury: Cut' }]);
+  expect(await childminder.api.list('accident')).toMatchObject([{ injury: 'Graze' }]);
+});
+
+test('the emergency screen opens offline with one tap', async ({ childminder, openDevice }) => {
+  await createFamily(childminder, THEO, SAM);
+  const device = await openDevice({ account: childminder });
+  const { page } = device;
+  await checkInOrOut(page, 'Theo');
+  await device.goOffline();
+
+  await pressExactButton(page, 'Emergency');
+
+  await expect(page.getByText('1 child checked in')).toBeVisible();
+  await expect(page.getByText('Allergy: Sesame')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Call Sam Bell (dad), 07700 900203' })).toBeVisible();
+});

@@ -1,0 +1,9 @@
+import type { ComponentType } from 'react';
+
+import { MedicinesSection } from '@/screens/medicines/MedicinesSection';
+import type { Child } from '@/types/api';
+
+import { RecentEventsSection } from './RecentEventsSection';
+
+/** The sections of a child's Care tab, from the top. Each loads its own records and does not scroll. */
+export const CARE_SECTIONS: readonly ComponentType<{ child: Child }>[] = [MedicinesSection, RecentEventsSection];
