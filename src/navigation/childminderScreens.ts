@@ -6,6 +6,7 @@ import { TaxYearSummaryScreen } from '@/screens/bookkeeping/TaxYearSummaryScreen
 import { WorkedHoursScreen } from '@/screens/bookkeeping/WorkedHoursScreen';
 import { CareLogScreen } from '@/screens/care/CareLogScreen';
 import { CareRecordScreen } from '@/screens/care/CareRecordScreen';
+import { ChildImportScreen } from '@/screens/childImport/ChildImportScreen';
 import { ChildDetailScreen } from '@/screens/children/ChildDetailScreen';
 import { ChildrenScreen } from '@/screens/children/ChildrenScreen';
 import { ChildFormScreen } from '@/screens/children/form/ChildFormScreen';
@@ -27,6 +28,7 @@ import { ProgressCheckScreen } from '@/screens/progressCheck/ProgressCheckScreen
 import { ReportsScreen } from '@/screens/reports/ReportsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { SettingsSectionScreen } from '@/screens/settings/SettingsSectionScreen';
+import { StatementImportScreen } from '@/screens/statements/StatementImportScreen';
 import { RefusedChangesScreen } from '@/screens/sync/RefusedChangesScreen';
 import { RestoredRecordsScreen } from '@/screens/sync/RestoredRecordsScreen';
 import { TodayScreen } from '@/screens/today/TodayScreen';
@@ -51,6 +53,7 @@ export const CHILDMINDER_SCREENS = {
   CareRecord: CareRecordScreen,
   ChildDetail: ChildDetailScreen,
   ChildForm: ChildFormScreen,
+  ChildImport: ChildImportScreen,
   Diary: DiaryScreen,
   Enquiry: EnquiryScreen,
   ExpenseEditor: ExpenseEditorScreen,
@@ -66,6 +69,7 @@ export const CHILDMINDER_SCREENS = {
   SettingCalendar: SettingCalendarScreen,
   SettingsSection: SettingsSectionScreen,
   TaxYearSummary: TaxYearSummaryScreen,
+  StatementImport: StatementImportScreen,
   Thread: ThreadScreen,
   WorkedHours: WorkedHoursScreen,
 };

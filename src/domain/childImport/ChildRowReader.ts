@@ -8,9 +8,12 @@ import { CHILD_FIELDS, getFieldLabel, type ChildColumns, type ChildField } from 
 import { parseTimeRanges, parseWeekdays } from './parseSchedule';
 
 const WEEKDAY_FIELDS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'] as const;
+const GUARDIAN_PREFIXES = ['guardian', 'secondGuardian'] as const;
 const YES_PATTERN = /^(?:y|yes|true|1|✓|✔)$/i;
 const NO_PATTERN = /^(?:n|no|false|0)$/i;
 const TIMES_HINT = 'Enter times such as 08:00-17:30.';
+
+type GuardianPrefix = (typeof GUARDIAN_PREFIXES)[number];
 
 /** Converts one row to the values of the child form, and collects what cannot be converted. */
 export class ChildRowReader {
@@ -37,6 +40,23 @@ export class ChildRowReader {
       photoConsent: this.readPhotoConsent(),
       ratePenceOverride: ratePence === null ? this.getText('rate') : formatPenceAsDecimal(ratePence),
     };
+  }
+
+  /** Adds an issue of the child form's schema, under the field that supplied the value at path. */
+  addFormIssue({ path, message }: { path: PropertyKey[]; message: string }): void {
+    const [name, memberIndex, memberName] = path;
+    const prefix = this.listGuardianPrefixes()[Number(memberIndex)];
+    const fieldsByName: Record<string, string> = {
+      ratePenceOverride: 'rate',
+      family: memberName === 'paymentReference' ? memberName : `${prefix}${String(memberName)}`,
+    };
+    const fieldName = (fieldsByName[String(name)] ?? String(name)).toLowerCase();
+    const field = CHILD_FIELDS.find((candidate) => candidate.toLowerCase() === fieldName);
+    if (field) {
+      this.addProblem(field, message);
+    } else {
+      this.problems.push(name === 'bookings' ? `Times: ${message}` : message);
+    }
   }
 
   addProblem(field: ChildField, message: string): void {
@@ -86,16 +106,22 @@ export class ChildRowReader {
   }
 
   private readFamily(): ChildFormValues['family'] {
-    const [first, second] = (['guardian', 'secondGuardian'] as const).map((prefix) => ({
+    return this.listGuardianPrefixes().map((prefix, index) => ({
       ...buildFamilyMemberValues(),
       name: this.getText(`${prefix}Name`),
       email: this.getText(`${prefix}Email`),
       phone: this.readPhone(`${prefix}Phone`),
       relationship: this.getText(`${prefix}Relationship`),
-      paymentReference: prefix === 'guardian' ? this.getText('paymentReference') : '',
+      paymentReference: index === 0 ? this.getText('paymentReference') : '',
     }));
-    const hasSecond = Boolean(second?.name || second?.email || second?.phone);
-    return [first, hasSecond ? second : undefined].filter((member) => member !== undefined);
+  }
+
+  /** Returns the guardians that the row has. With "Mum" and "Dad" columns, that may be only the second. */
+  private listGuardianPrefixes(): GuardianPrefix[] {
+    const prefixes = GUARDIAN_PREFIXES.filter(
+      (prefix) => this.getText(`${prefix}Name`) || this.getText(`${prefix}Email`) || this.getText(`${prefix}Phone`),
+    );
+    return prefixes.length > 0 ? prefixes : ['guardian'];
   }
 
   private readUsualTimes(): TimeRange[] {

@@ -1,7 +1,10 @@
 import Papa from 'papaparse';
-import type { ColumnMap, HeadingAliases } from '@/domain/csv/headings';
-import { normalizeHeading } from '@/domain/csv/headings';
+import { normalizeHeading, type ColumnMap, type HeadingAliases } from '@/domain/csv/headings';
+import { getCell, type CsvTable } from '@/domain/csv/readCsv';
+import type { LocalDate } from '@/types/api';
 
+const EXAMPLE_COUNT = 3;
+const EXAMPLE_AGE_YEARS = 2;
 const GUARDIAN_WORDS = ['parent', 'parentcarer', 'parentorcarer', 'parentguardian', 'carer', 'guardian', 'contact'];
 const FIRST_GUARDIAN = [...GUARDIAN_WORDS.flatMap((word) => [word, `${word}1`]), 'mum', 'mother'];
 const SECOND_GUARDIAN = [...GUARDIAN_WORDS.flatMap((word) => [`${word}2`, `second${word}`]), 'dad', 'father'];
@@ -75,6 +78,25 @@ export const CHILD_HEADINGS = Object.fromEntries(
   CHILD_FIELDS.map((field) => [field, [normalizeHeading(FIELDS[field].label), ...FIELDS[field].aliases]]),
 ) as unknown as HeadingAliases<ChildField>;
 
+export interface FileColumn {
+  index: number;
+  heading: string;
+  examples: string[];
+}
+
+/** Returns the columns that have a heading or a value. */
+export function listFileColumns({ headings, rows }: CsvTable): FileColumn[] {
+  const columnCount = Math.max(headings.length, ...rows.map(({ cells }) => cells.length));
+  return Array.from({ length: columnCount }, (_, index) => ({
+    index,
+    heading: headings[index] || `Column ${index + 1}`,
+    examples: rows
+      .map((row) => getCell(row, index))
+      .filter(Boolean)
+      .slice(0, EXAMPLE_COUNT),
+  })).filter(({ index, examples }) => headings[index] || examples.length > 0);
+}
+
 export function findColumnField(columns: ChildColumns, columnIndex: number): ChildField | null {
   return CHILD_FIELDS.find((field) => columns[field] === columnIndex) ?? null;
 }
@@ -93,11 +115,11 @@ export function listMissingFields(columns: ChildColumns): ChildField[] {
 }
 
 /** Returns headings and one example row. The byte-order mark makes Excel open and save the file as UTF-8. */
-export function buildTemplate(exampleBirthYear: number): string {
+export function buildTemplate(today: LocalDate): string {
   const example: Partial<Record<ChildField, string>> = {
     firstName: 'Example',
     lastName: 'Child',
-    dob: `25/03/${exampleBirthYear}`,
+    dob: `25/03/${Number(today.slice(0, 4)) - EXAMPLE_AGE_YEARS}`,
     days: 'Mon, Tue, Thu',
     start: '08:00',
     end: '17:30',

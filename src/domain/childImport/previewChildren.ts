@@ -1,30 +1,12 @@
 import { createChildFormSchema, type ChildFormOutput } from '@/domain/child/childForm';
 import { getChildName, normalizeForSearch, type NamedChild } from '@/domain/child/childName';
-import { createRowError, readCsv, type CsvRow, type CsvTable } from '@/domain/csv/readCsv';
+import { isMonthFirstDate, isReversibleDate } from '@/domain/csv/cellValues';
+import { createRowError, getCell, readCsv, type CsvRow, type CsvTable } from '@/domain/csv/readCsv';
 import type { LocalDate } from '@/types/api';
-import { CHILD_HEADINGS, type ChildColumns, type ChildField } from './childColumns';
+import { CHILD_HEADINGS, type ChildColumns } from './childColumns';
 import { ChildRowReader } from './ChildRowReader';
 
 const MAX_CHILD_COUNT = 500;
-
-/** Maps the path of a form value to the field that supplies it. */
-const FIELDS_BY_PATH: Record<string, ChildField> = {
-  firstName: 'firstName',
-  lastName: 'lastName',
-  dob: 'dob',
-  allergies: 'allergies',
-  medicalNotes: 'medicalNotes',
-  ratePenceOverride: 'rate',
-  'family.0.name': 'guardianName',
-  'family.0.email': 'guardianEmail',
-  'family.0.phone': 'guardianPhone',
-  'family.0.relationship': 'guardianRelationship',
-  'family.0.paymentReference': 'paymentReference',
-  'family.1.name': 'secondGuardianName',
-  'family.1.email': 'secondGuardianEmail',
-  'family.1.phone': 'secondGuardianPhone',
-  'family.1.relationship': 'secondGuardianRelationship',
-};
 
 type IdentifiedChild = NamedChild & { dob: LocalDate };
 
@@ -55,6 +37,7 @@ export function previewChildren(
 ): PreviewRow[] {
   const schema = createChildFormSchema(today);
   const duplicateMessages = new Map(storedChildren.map((child) => [getChildKey(child), 'Already in Wellies.']));
+  const monthFirstRow = rows.find((row) => isMonthFirstDate(getCell(row, columns.dob)));
 
   function previewRow(row: CsvRow): PreviewRow {
     const reader = new ChildRowReader(row, columns);
@@ -70,15 +53,14 @@ export function previewChildren(
         'This row has more columns than there are headings. Look for a stray comma or a missing heading.',
       );
     }
-    const result = schema.safeParse(values);
-    for (const { path, message } of result.error?.issues ?? []) {
-      const field = FIELDS_BY_PATH[path.join('.')];
-      if (field) {
-        reader.addProblem(field, message);
-      } else {
-        reader.problems.push(`Times: ${message}`);
-      }
+    if (monthFirstRow && isReversibleDate(getCell(row, columns.dob))) {
+      reader.addProblem(
+        'dob',
+        `Row ${monthFirstRow.rowNumber} has the month first, so this may too. Put the day first in every row.`,
+      );
     }
+    const result = schema.safeParse(values);
+    result.error?.issues.forEach((issue) => reader.addFormIssue(issue));
     if (!result.success || reader.problems.length > 0) {
       return { ...summary, status: 'invalid', problems: [...new Set(reader.problems)] };
     }

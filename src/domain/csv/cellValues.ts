@@ -3,6 +3,7 @@ import { parseTypedDate } from '@/domain/time/parseTypedDate';
 import type { LocalDate, Pence } from '@/types/api';
 
 const MAX_QUOTED_LENGTH = 40;
+const DAY_AND_MONTH_PATTERN = /^(\d{1,2})[./-](\d{1,2})[./-]/;
 const TIME_SUFFIX_PATTERN = /[T\s,]+\d{1,2}:\d{2}.*$/i;
 /** Nationwide and Santander write £ as a single byte, which decodes to U+FFFD. */
 const CURRENCY_PATTERN = /gbp|[£\uFFFD]/gi;
@@ -13,6 +14,21 @@ const NO_VALUE_PATTERN = /^(?:[-–—]*|n\/?a|none|nil|null)$/i;
 /** Parses a date, day first, and ignores a time after it. Returns null if text is not a date. */
 export function parseCsvDate(text: string): LocalDate | null {
   return parseTypedDate(text.replace(TIME_SUFFIX_PATTERN, ''));
+}
+
+function parseMonthFirstDate(text: string): LocalDate | null {
+  return DAY_AND_MONTH_PATTERN.test(text) ? parseCsvDate(text.replace(DAY_AND_MONTH_PATTERN, '$2/$1/')) : null;
+}
+
+/** Returns true for "2/14/2023", which is a date only with the month first. */
+export function isMonthFirstDate(text: string): boolean {
+  return parseCsvDate(text) === null && parseMonthFirstDate(text) !== null;
+}
+
+/** Returns true for "3/9/2024", which is a different date with the month first. */
+export function isReversibleDate(text: string): boolean {
+  const dates = [parseCsvDate(text), parseMonthFirstDate(text)];
+  return !dates.includes(null) && dates[0] !== dates[1];
 }
 
 /** Parses "£1,234.50", "1234,50", "12.00 CR" or, as negative, "(12.00)" and "12.00 DR". Returns null otherwise. */

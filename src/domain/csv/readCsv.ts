@@ -85,7 +85,10 @@ function isRepeatedHeader({ cells }: CsvRow, headings: string[]): boolean {
 
 /** Reads bytes as UTF-8; any other byte becomes U+FFFD. Throws a UserFacingError if they are not a table. */
 export function readCsv(bytes: Uint8Array, aliases: HeadingAliases<string>): CsvTable {
-  const text = new TextDecoder().decode(bytes).replace(/\r+\n?/g, '\n');
+  const text = new TextDecoder()
+    .decode(bytes)
+    .normalize()
+    .replace(/\r+\n?/g, '\n');
   const nulIndex = text.indexOf('\0');
   if (nulIndex >= 0) {
     throw createRowError(

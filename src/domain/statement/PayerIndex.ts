@@ -6,6 +6,24 @@ import { splitWords, type DescriptionTokens } from './parseDescription';
 
 const TITLES = new Set(['mr', 'mrs', 'ms', 'miss', 'mx', 'dr']);
 const MAX_INITIAL_COUNT = 2;
+/** Titles, and the short words and codes that banks print, which would otherwise pass for initials. */
+const NON_INITIALS = new Set([
+  ...TITLES,
+  'to',
+  'of',
+  'on',
+  'at',
+  'by',
+  'in',
+  'no',
+  'so',
+  'cr',
+  'fp',
+  'ft',
+  'bp',
+  'uk',
+  'gb',
+]);
 
 /** What identified the payer. `similarName` is never enough for a certain match. */
 export type Evidence = 'invoiceNumber' | 'taxFreeChildcare' | 'payerName' | 'similarName';
@@ -46,7 +64,7 @@ function listSurnameCandidates(words: string[]): { surname: string; neighbours: 
 
 /** Accepts the first name or, for a guardian, initials that start with its first letter. */
 function isFirstName(word: string, { firstName, isGuardian }: Person): boolean {
-  const isInitials = isGuardian && word.length <= MAX_INITIAL_COUNT && !TITLES.has(word);
+  const isInitials = isGuardian && word.length <= MAX_INITIAL_COUNT && !NON_INITIALS.has(word);
   return word !== '' && (word === firstName || (isInitials && word[0] === firstName[0]));
 }
 
@@ -101,7 +119,12 @@ export class PayerIndex {
     const invoices = sequences.flatMap((sequence) => this.invoicesBySequence.get(sequence) ?? []);
     const childIds = invoices.map(({ childId }) => childId);
     const isOtherFamily = otherPayer !== null && childIds.some((childId) => !otherPayer.childIds.includes(childId));
-    const payer = createPayer('invoiceNumber', childIds, isOtherFamily || invoices.length < sequences.length);
+    const siblingIds = isOtherFamily || invoices.length === 0 ? [] : (otherPayer?.childIds ?? []);
+    const payer = createPayer(
+      'invoiceNumber',
+      [...childIds, ...siblingIds],
+      isOtherFamily || invoices.length < sequences.length,
+    );
     return payer && { ...payer, invoiceIds: invoices.map(({ id }) => id) };
   }
 

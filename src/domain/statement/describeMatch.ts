@@ -1,5 +1,7 @@
+import { formatPence } from '@/domain/money/pence';
 import { formatDate } from '@/domain/time/formatDate';
 import type { UncertaintyReason } from './chooseInvoices';
+import type { Allocation } from './ledger';
 import type { Match } from './matchCredits';
 import type { Evidence } from './PayerIndex';
 
@@ -41,4 +43,15 @@ export function describeMatch({ status, evidence, uncertainty, earlierPaymentDat
   return evidence && evidence !== 'similarName'
     ? 'This family has no invoice waiting for it'
     : 'No invoice found for this';
+}
+
+/** Returns "£120.00, paid in full", "£50.00, leaving £70.00" or "£130.00, £10.00 too much". */
+export function describeAllocation({ invoice, amountPence }: Allocation): string {
+  const remainingPence = invoice.balancePence - amountPence;
+  const amount = formatPence(amountPence);
+  if (remainingPence === 0) {
+    return `${amount}, paid in full`;
+  }
+  const difference = formatPence(Math.abs(remainingPence));
+  return remainingPence > 0 ? `${amount}, leaving ${difference}` : `${amount}, ${difference} too much`;
 }

@@ -23,21 +23,27 @@ export interface EarlierPayments {
   isSameTransfer: boolean;
 }
 
-function isFromPayer(payment: Payment, { childIds, invoiceIds }: Payer): boolean {
-  return invoiceIds.length > 0 ? invoiceIds.includes(payment.invoiceId) : childIds.includes(payment.childId);
+function isForNamedInvoice(payments: Payment[], { invoiceIds }: Payer): boolean {
+  return invoiceIds.length === 0 || payments.some(({ invoiceId }) => invoiceIds.includes(invoiceId));
 }
 
 function listCandidates({ credit, payer }: IdentifiedCredit, paymentsByChildId: Map<Id, Payment[]>) {
   const payments = payer.childIds
     .flatMap((childId) => paymentsByChildId.get(childId) ?? [])
-    .filter((payment) => payment.amountPence <= credit.amountPence && isFromPayer(payment, payer))
+    .filter((payment) => payment.amountPence <= credit.amountPence)
     // A payment from another statement has the bank's date, so on any other date it is a different transfer.
     .filter((payment) => !payment.statementRowId || payment.date === credit.date);
 
   return [...groupBy(payments, ({ date }) => date)].flatMap(([date, dayPayments]) =>
     [...dayPayments.map((payment) => [payment]), ...(dayPayments.length > 1 ? [dayPayments] : [])]
       .filter((group) => sumBy(group, ({ amountPence }) => amountPence) === credit.amountPence)
-      .map((group) => ({ credit, payments: group, date, dayCount: Math.abs(countDaysBetween(credit.date, date)) }))
+      .map((group) => ({
+        credit,
+        isNamed: isForNamedInvoice(group, payer),
+        payments: group,
+        date,
+        dayCount: Math.abs(countDaysBetween(credit.date, date)),
+      }))
       .filter(({ dayCount }) => dayCount <= POSSIBLE_PAYMENT_DAY_COUNT),
   );
 }
@@ -53,14 +59,15 @@ export function findEarlierPayments(credits: IdentifiedCredit[], payments: Payme
   const paymentsByChildId = groupBy(bankPayments, ({ childId }) => childId);
   const candidates = credits
     .flatMap((credit) => listCandidates(credit, paymentsByChildId))
-    .sort((first, second) => first.dayCount - second.dayCount);
+    .sort((first, second) => Number(second.isNamed) - Number(first.isNamed) || first.dayCount - second.dayCount);
 
   const pairedPayments = new Set<Payment>();
   const paymentsByCreditId = new Map<Id, EarlierPayments>();
-  for (const { credit, payments: group, date, dayCount } of candidates) {
+  for (const { credit, isNamed, payments: group, date, dayCount } of candidates) {
     if (!paymentsByCreditId.has(credit.id) && !group.some((payment) => pairedPayments.has(payment))) {
       group.forEach((payment) => pairedPayments.add(payment));
-      const isSameTransfer = dayCount <= SAME_PAYMENT_DAY_COUNT && group.every((payment) => !payment.statementRowId);
+      const isSameTransfer =
+        dayCount <= SAME_PAYMENT_DAY_COUNT && isNamed && group.every((payment) => !payment.statementRowId);
       paymentsByCreditId.set(credit.id, { payments: group, date, isSameTransfer });
     }
   }

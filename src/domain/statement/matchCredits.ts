@@ -1,7 +1,7 @@
 import { groupBy } from '@/domain/groupBy';
 import type { Id, LocalDate, Payment } from '@/types/api';
-import { chooseInvoices, type UncertaintyReason } from './chooseInvoices';
-import { findEarlierPayments, type IdentifiedCredit } from './findEarlierPayments';
+import { chooseInvoices, type InvoiceChoice, type UncertaintyReason } from './chooseInvoices';
+import { findEarlierPayments, type EarlierPayments, type IdentifiedCredit } from './findEarlierPayments';
 import { allocateCredit, type Allocation, type Ledger, type LedgerInvoice } from './ledger';
 import { PayerIndex, type Evidence, type Payer } from './PayerIndex';
 import type { Credit } from './readStatement';
@@ -62,26 +62,54 @@ class Balances {
   }
 }
 
-function proposeMatch(identified: IdentifiedCredit, balances: Balances): Match {
-  const { credit, payer } = identified;
-  const match = { credit, evidence: payer.evidence };
+/** Looks beyond the invoices that the description names when they are paid, or too small for the credit. */
+function chooseWithinFamily(identified: IdentifiedCredit, balances: Balances): InvoiceChoice | null {
+  const { payer } = identified;
   const choice = chooseInvoices(identified, balances.listUnpaid(payer));
-  if (choice) {
-    const allocations = allocateCredit(credit.amountPence, choice.invoices);
-    return choice.uncertainty
-      ? { ...match, status: 'uncertain', allocations, uncertainty: choice.uncertainty }
-      : { ...match, status: 'certain', allocations };
+  if (payer.evidence !== 'invoiceNumber' || (choice && choice.uncertainty !== 'overpayment')) {
+    return choice;
+  }
+  const familyChoice = chooseInvoices(identified, balances.listUnpaid({ childIds: payer.childIds, invoiceIds: [] }));
+  if (!familyChoice || (choice && familyChoice.uncertainty === 'overpayment')) {
+    return choice;
   }
   // A standing order often keeps the number of an invoice that was paid long ago.
-  const otherChoice = chooseInvoices(identified, balances.listUnpaid({ ...payer, invoiceIds: [] }));
-  return otherChoice
-    ? {
-        ...match,
-        status: 'uncertain',
-        allocations: allocateCredit(credit.amountPence, otherChoice.invoices),
-        uncertainty: 'settledInvoice',
-      }
-    : { ...match, status: 'unmatched', allocations: [] };
+  return { ...familyChoice, uncertainty: choice ? 'severalInvoices' : 'settledInvoice' };
+}
+
+function proposeMatch(identified: IdentifiedCredit, balances: Balances): Match {
+  const {
+    credit,
+    payer: { evidence },
+  } = identified;
+  const choice = chooseWithinFamily(identified, balances);
+  if (!choice) {
+    return { credit, evidence, status: 'unmatched', allocations: [] };
+  }
+  const allocations = allocateCredit(credit.amountPence, choice.invoices);
+  return choice.uncertainty
+    ? { credit, evidence, allocations, status: 'uncertain', uncertainty: choice.uncertainty }
+    : { credit, evidence, allocations, status: 'certain' };
+}
+
+/** Returns the match of a credit that is not to be recorded without a decision. */
+function proposeForReview(
+  match: Match,
+  earlier: EarlierPayments | undefined,
+  isReversed: boolean,
+  balances: Balances,
+): Match {
+  if (earlier && (earlier.isSameTransfer || match.status === 'unmatched')) {
+    const allocations = balances.toAllocations(earlier.payments);
+    return { ...match, status: 'recorded', allocations, uncertainty: undefined, earlierPaymentDate: earlier.date };
+  }
+  if (earlier) {
+    return { ...match, status: 'uncertain', uncertainty: 'possibleDuplicate', earlierPaymentDate: earlier.date };
+  }
+  // Unless it was reversed, it looks certain only because later credits took the other invoices.
+  return match.status === 'certain'
+    ? { ...match, status: 'uncertain', uncertainty: isReversed ? 'reversed' : 'severalInvoices' }
+    : match;
 }
 
 /**
@@ -123,30 +151,7 @@ export function matchCredits(credits: Credit[], ledger: Ledger, skippedIds: Read
   for (const identified of identifiedCredits.filter(({ credit }) => matches.get(credit.id)?.status !== 'certain')) {
     const { id } = identified.credit;
     const match = proposeMatch(identified, balances);
-    const earlier = earlierPayments.get(id);
-    if (earlier && (earlier.isSameTransfer || match.status === 'unmatched')) {
-      const allocations = balances.toAllocations(earlier.payments);
-      matches.set(id, {
-        ...match,
-        status: 'recorded',
-        allocations,
-        uncertainty: undefined,
-        earlierPaymentDate: earlier.date,
-      });
-    } else if (earlier) {
-      matches.set(id, {
-        ...match,
-        status: 'uncertain',
-        uncertainty: 'possibleDuplicate',
-        earlierPaymentDate: earlier.date,
-      });
-    } else if (match.status === 'certain') {
-      // It became certain only because other credits took the alternatives, or its payment was reversed.
-      const uncertainty = paymentsByRowId.has(id) ? 'reversed' : 'severalInvoices';
-      matches.set(id, { ...match, status: 'uncertain', uncertainty });
-    } else {
-      matches.set(id, match);
-    }
+    matches.set(id, proposeForReview(match, earlierPayments.get(id), paymentsByRowId.has(id), balances));
   }
   return [...matches.values()];
 }

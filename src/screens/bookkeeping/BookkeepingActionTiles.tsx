@@ -14,6 +14,12 @@ export function BookkeepingActionTiles() {
     { label: 'Expense', icon: 'cart', color: 'pink', onPress: () => navigation.navigate('ExpenseEditor', {}) },
     { label: 'Mileage', icon: 'car', color: 'lime', onPress: () => setDialog('journey') },
     { label: 'Other income', icon: 'cash', color: 'yellow', onPress: () => setDialog('otherIncome') },
+    {
+      label: 'Bank statement',
+      icon: 'git-compare',
+      color: 'teal',
+      onPress: () => navigation.navigate('StatementImport'),
+    },
   ];
 
   return (

@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { cardStyles } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
+import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -29,6 +30,7 @@ export function ChildrenScreen() {
   const list = useChildList();
   const { children, selectedChild, searchText, archivedCount } = list;
   const openForm = () => navigation.navigate('ChildForm', {});
+  const openImport = () => navigation.navigate('ChildImport');
 
   function renderChild(child: Child) {
     const rowProps = { child, today, unreadCount: unreadCounts[child.id] };
@@ -66,6 +68,7 @@ export function ChildrenScreen() {
         ) : (
           <EmptyState title="Nobody on your register" message="Each child’s days, family and records will live here.">
             <Button label="Add a child" icon="add" size="large" onPress={openForm} />
+            <Button label="Import from a spreadsheet" variant="text" onPress={openImport} />
           </EmptyState>
         )}
       </Screen>
@@ -77,7 +80,19 @@ export function ChildrenScreen() {
       list={
         <Screen
           variant="fixed"
-          header={<ScreenHeader title="Children" />}
+          header={
+            <ScreenHeader
+              title="Children"
+              actions={
+                <IconButton
+                  icon="download-outline"
+                  label="Import from a spreadsheet"
+                  variant="soft"
+                  onPress={openImport}
+                />
+              }
+            />
+          }
           footer={<Button label="Add a child" icon="add" variant="dashed" size="large" onPress={openForm} />}
         >
           <SearchField label="Search children" value={searchText} onChangeText={list.setSearchText} />

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { ChoiceChips } from '@/components/ChoiceChips';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
+import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -109,7 +110,19 @@ export function InvoicesScreen() {
       list={
         <Screen
           variant="fixed"
-          header={<ScreenHeader title="Invoices" />}
+          header={
+            <ScreenHeader
+              title="Invoices"
+              actions={
+                <IconButton
+                  icon="git-compare-outline"
+                  label="Match a bank statement"
+                  variant="soft"
+                  onPress={() => navigation.navigate('StatementImport')}
+                />
+              }
+            />
+          }
           footer={<Button label="New invoice" icon="add" onPress={startInvoice} />}
         >
           <PagedList

@@ -4,6 +4,7 @@ import { formatSortCode } from '@/domain/setting/formatSortCode';
 import { bankDetailsSchema, cardPaymentsSchema } from '@/domain/setting/settingSchemas';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 
+import { InvoiceNumberCard } from './InvoiceNumberCard';
 import { SettingCard } from './SettingCard';
 import { BankDetailFields, CardPaymentFields } from './SettingFields';
 import { SettingLoader } from './SettingLoader';
@@ -35,6 +36,7 @@ export function PaymentsSection() {
             defaultValues={{ merchantId }}
             fields={<CardPaymentFields />}
           />
+          <InvoiceNumberCard />
           <Card>
             <ToggleRow
               label="Overdue reminders"

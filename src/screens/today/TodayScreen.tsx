@@ -67,6 +67,7 @@ function EmptyRegister({ isFirstUse }: { isFirstUse: boolean }) {
           size="large"
           onPress={() => navigation.navigate('ChildForm', {})}
         />
+        <Button label="Import from a spreadsheet" variant="text" onPress={() => navigation.navigate('ChildImport')} />
       </EmptyState>
     </Card>
   );
