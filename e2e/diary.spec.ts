@@ -72,7 +72,7 @@ test('an entry is edited, removed and restored in the child’s diary', async ({
   const { child } = await createArrivedFamily(childminder);
   await childminder.api.create('diaryEntry', buildDiaryEntry(child, 'meal', '08:30', { mealType: 'breakfast' }));
   const { page } = await openDevice({ account: childminder });
-  await page.getByRole('button', { name: /^More .*Amara/ }).click();
+  await page.getByRole('button', { name: 'More for Amara Okafor' }).click();
   await page.getByRole('button', { name: 'Open diary' }).click();
 
   await page.getByRole('button', { name: /^Edit Breakfast/ }).click();

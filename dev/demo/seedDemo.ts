@@ -5,6 +5,7 @@ import type { Inbox } from '../api/Inbox';
 import { seedAttendance } from './attendance';
 import { seedBookkeeping } from './bookkeeping';
 import type { Demo } from './Demo';
+import { seedDiary, seedInspectionRecords } from './diary';
 import { seedFamilies } from './families';
 import { seedInvoices } from './invoices';
 import { seedMessages } from './messages';
@@ -36,5 +37,7 @@ export async function seedDemo(api: ApiClient, inbox: Inbox, emailDomain: string
   await seedMessages(demo);
   await seedObservations(demo);
   await seedBookkeeping(demo);
+  await seedDiary(demo);
+  await seedInspectionRecords(demo);
   return demo;
 }
