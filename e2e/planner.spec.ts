@@ -19,6 +19,7 @@ function buildYoungChildren() {
 test('an enquiry for a fourth young child answers 1 September 2027', async ({ childminder, openDevice }) => {
   await childminder.api.createAll('child', buildYoungChildren());
   const { page } = await openDevice({ account: childminder });
+  await openTab(page, 'Planner');
 
   await enterEnquiry(page, '20.11.2024', ['Mon', 'Tue', 'Wed']);
 
@@ -85,6 +86,23 @@ test('a check-in over a ratio is confirmed with an exception and logged', async 
   await expect
     .poll(() => childminder.api.list('auditEntry'))
     .toMatchObject([{ action: 'ratioOverride', details: { ratioException: 'siblings' } }]);
+});
+
+test('an extra day is added, then removed', async ({ childminder, openDevice }) => {
+  await createFamily(childminder, { bookings: buildBookings('08:00', '13:00', [1]) });
+  const { page } = await openDevice({ account: childminder });
+  await openTab(page, 'Planner');
+
+  await openAddDialog(page, 'Extra day');
+  await page.getByRole('textbox', { name: 'From' }).fill('10');
+  await page.getByRole('textbox', { name: 'Until' }).fill('1430');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Amara Okafor, Extra · 10:00–14:30');
+  await pressButton(page, 'Edit extra 10:00–14:30');
+  await pressButton(page, 'Remove the extra 10:00–14:30');
+  await pressButton(page, 'Remove');
+
+  await expect(page.getByRole('button', { name: 'Tuesday 12 January, nobody expected' })).toBeVisible();
 });
 
 test('a raised limit clears the clash that an own child made', async ({ childminder, openDevice }) => {

@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
-import { openTab } from './openTab';
 import { pressButton } from './settingsActions';
 
-/** Enters an enquiry for 08:00–17:00 on each of days, which are short weekday names. */
+/** From the Planner, enters an enquiry for 08:00–17:00 on each of days, which are short weekday names. */
 export async function enterEnquiry(page: Page, dob: string, days: readonly string[]): Promise<void> {
-  await openTab(page, 'Planner');
   await pressButton(page, 'Can I take this child?');
   await page.getByRole('textbox', { name: 'Date of birth or due date' }).fill(dob);
   for (const day of days) {

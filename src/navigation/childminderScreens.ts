@@ -37,7 +37,7 @@ import { TodayScreen } from '@/screens/today/TodayScreen';
 export const CHILDMINDER_TABS = {
   Today: { icon: 'sunny', component: TodayScreen },
   Children: { icon: 'people', component: ChildrenScreen },
-  Planner: { icon: 'calendar', component: PlannerScreen },
+  Planner: { icon: 'calendar', component: PlannerScreen, isSecondary: true },
   Messages: { icon: 'chatbubbles', component: InboxScreen, useBadgeCount: useTotalUnreadCount },
   Invoices: { icon: 'receipt', component: InvoicesScreen },
   Accounts: { icon: 'pie-chart', component: BookkeepingScreen, isSecondary: true },

@@ -76,6 +76,15 @@ test('counts the childminder’s own child', () => {
   expect(answerEnquiry(source, enquiry, TODAY).startDate).toBe('2027-09-01');
 });
 
+test('names the children of every clashing weekday', () => {
+  const zara = buildChild({ firstName: 'Zara', bookings: buildBookings('08:00', '17:00', [1]) });
+  const source = buildSource([noah, theo, zara, { ...isla, bookings: buildBookings('08:00', '17:00', [2]) }]);
+
+  expect(answerEnquiry(source, enquiry, TODAY).clashes).toMatchObject([
+    { firstNames: ['Isla', 'Noah', 'Theo', 'Zara'] },
+  ]);
+});
+
 test('does not treat an absence as a free place', () => {
   const schedule = buildSchedule({ absences: [buildAbsence(theo, { start: TODAY, end: '2027-12-31' })] });
 

@@ -9,7 +9,7 @@ import type { PlannerSource } from './plannerDay';
 import { DAYS_PER_WEEK } from './plannerPeriod';
 
 export const ENQUIRY_HORIZON_YEARS = 5;
-export const ENQUIRY_CHILD_ID = 'enquiry';
+const ENQUIRY_CHILD_ID = 'enquiry';
 
 /** dob may be a due date. */
 export interface Enquiry extends AgeProfile {
@@ -19,6 +19,8 @@ export interface Enquiry extends AgeProfile {
 
 /** One limit that the enquiry would exceed on consecutive dates. occupants are those of its highest usage. */
 export interface EnquiryClash extends Omit<LimitUsage, 'time'> {
+  /** The other children who are part of it on any date. */
+  firstNames: string[];
   weekdays: Weekday[];
   range: DateRange;
 }
@@ -78,6 +80,7 @@ function listPeriodClashes(source: PlannerSource, enquiry: Enquiry, period: Date
           limitKind,
           maximum,
           occupants,
+          firstNames: occupants.filter(({ id }) => id !== ENQUIRY_CHILD_ID).map(({ firstName }) => firstName),
           weekdays: [getWeekday(date)],
           range: period,
         })),
@@ -94,6 +97,7 @@ function mergeClashes(clashes: readonly EnquiryClash[]): EnquiryClash[] {
     if (previous) {
       const weekdays = [...previous.weekdays, ...clash.weekdays];
       previous.weekdays = WEEKDAYS.filter((weekday) => weekdays.includes(weekday));
+      previous.firstNames = [...new Set([...previous.firstNames, ...clash.firstNames])].sort();
       previous.range = { start: previous.range.start, end: clash.range.end };
       previous.occupants = clash.occupants.length > previous.occupants.length ? clash.occupants : previous.occupants;
     } else {

@@ -1,4 +1,5 @@
 import type { VisitTimes } from '@/domain/attendance/attendanceStatus';
+import type { RegisterEntry } from '@/domain/attendance/register';
 import { toLocalDate, toLocalTime, toMinuteOfDay, toTimestamp } from '@/domain/time/londonTime';
 import type { TimeRange, Timestamp } from '@/types/api';
 
@@ -17,4 +18,15 @@ export function findUnattendedBooking(
       time < end &&
       !visits.some(({ checkOut }) => checkOut === null || checkOut > toTimestamp(toLocalDate(now), start)),
   );
+}
+
+/** Returns the children who are late without a missed day that explains it, each with the booking. */
+export function listLateArrivals(
+  entries: readonly RegisterEntry[],
+  now: Timestamp,
+): { entry: RegisterEntry; booking: TimeRange }[] {
+  return entries.flatMap((entry) => {
+    const booking = entry.missedKind === null && findUnattendedBooking(entry.bookings, entry.records, now);
+    return booking ? [{ entry, booking }] : [];
+  });
 }

@@ -9,7 +9,7 @@ import { Row } from '@/components/layout/Stack';
 import { ListRow } from '@/components/ListRow';
 import type { RegisterEntry } from '@/domain/attendance/register';
 import { formatWithRelationship } from '@/domain/child/family';
-import { findUnattendedBooking } from '@/domain/planner/lateArrivals';
+import { listLateArrivals } from '@/domain/planner/lateArrivals';
 import { toLocalDate } from '@/domain/time/londonTime';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useNow } from '@/hooks/useNow';
@@ -66,13 +66,14 @@ function LateArrivalRow({ entry: { child, family, usualCollector }, booking, onM
 export function LateArrivalsCard({ entries }: { entries: readonly RegisterEntry[] }) {
   const now = useNow();
   const [absentChild, setAbsentChild] = useState<Child>();
-  const rows = entries.flatMap((entry) => {
-    const booking = entry.missedKind === null && findUnattendedBooking(entry.bookings, entry.records, now);
-    const markAway = () => setAbsentChild(entry.child);
-    return booking
-      ? [<LateArrivalRow key={entry.child.id} entry={entry} booking={booking} onMarkAway={markAway} />]
-      : [];
-  });
+  const rows = listLateArrivals(entries, now).map(({ entry, booking }) => (
+    <LateArrivalRow
+      key={entry.child.id}
+      entry={entry}
+      booking={booking}
+      onMarkAway={() => setAbsentChild(entry.child)}
+    />
+  ));
 
   return (
     <>

@@ -9,16 +9,11 @@ import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { getEnquiryAnswer } from '@/database/queries/planner';
 import { formatBookedDays } from '@/domain/child/bookings';
-import { formatHundredths, formatPence } from '@/domain/money/pence';
-import {
-  ENQUIRY_CHILD_ID,
-  ENQUIRY_HORIZON_YEARS,
-  type EnquiryAnswer,
-  type EnquiryClash,
-} from '@/domain/planner/enquiry';
+import { formatPence } from '@/domain/money/pence';
+import { ENQUIRY_HORIZON_YEARS, type EnquiryAnswer, type EnquiryClash } from '@/domain/planner/enquiry';
 import { getWeeklyIncome, type EnquiryOutput } from '@/domain/planner/enquiryForm';
 import { formatClash } from '@/domain/planner/occupancy';
-import { formatList } from '@/domain/text/formatText';
+import { formatCount, formatList } from '@/domain/text/formatText';
 import { formatDate } from '@/domain/time/formatDate';
 import type { DateRange } from '@/domain/time/localDate';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
@@ -39,8 +34,7 @@ function describeAnswer({ startDate, range, reasons }: EnquiryAnswer, today: Loc
   return { tone: 'yellow', icon: 'time', eyebrow: 'Not yet. First space', title, detail } as const;
 }
 
-function formatClashDetail({ weekdays, range, occupants }: EnquiryClash, checkedRange: DateRange): string {
-  const names = occupants.filter(({ id }) => id !== ENQUIRY_CHILD_ID).map(({ firstName }) => firstName);
+function formatClashDetail({ weekdays, range, firstNames }: EnquiryClash, checkedRange: DateRange): string {
   const datesText = [
     formatBookedDays(weekdays.map((weekday) => ({ weekday }))),
     range.start > checkedRange.start && `from ${formatDate(range.start, 'year')}`,
@@ -48,7 +42,7 @@ function formatClashDetail({ weekdays, range, occupants }: EnquiryClash, checked
   ]
     .filter(Boolean)
     .join(' ');
-  return names.length > 0 ? `${datesText}, with ${formatList(names)}` : datesText;
+  return firstNames.length > 0 ? `${datesText}, with ${formatList(firstNames)}` : datesText;
 }
 
 export function EnquiryResult({ enquiry, today }: { enquiry: EnquiryOutput; today: LocalDate }) {
@@ -78,7 +72,7 @@ export function EnquiryResult({ enquiry, today }: { enquiry: EnquiryOutput; toda
       <DividedList>
         <ListRow
           title={`${formatPence(incomePence)} a week`}
-          subtitle={`${formatHundredths(hoursHundredths)} hours at ${formatPence(ratePence)}`}
+          subtitle={`${formatCount(hoursHundredths / 100, 'hour')} at ${formatPence(ratePence)}`}
           leading={<IconTile icon="wallet" tone="teal" />}
         />
         {answer.clashes.map((clash) => (
@@ -91,7 +85,7 @@ export function EnquiryResult({ enquiry, today }: { enquiry: EnquiryOutput; toda
         ))}
       </DividedList>
       <Text variant="caption" color={colors.textMuted}>
-        Guidance only, from your usual bookings and the ratios in Settings. It allows for no exceptions.
+        Guidance only, from your usual bookings and the ratios in Settings. Ratio exceptions aren’t included.
       </Text>
     </>
   );

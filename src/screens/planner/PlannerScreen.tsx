@@ -4,7 +4,6 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ErrorState } from '@/components/ErrorState';
 import { IconButton } from '@/components/IconButton';
-import { FieldRow } from '@/components/form/FieldRow';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Dialog } from '@/components/overlay/Dialog';
@@ -26,7 +25,7 @@ import { usePlannerActions } from './usePlannerActions';
 import { WeekGrid } from './WeekGrid';
 
 export function PlannerScreen() {
-  const { isPhone } = useLayout();
+  const { isPhone, hasTwoPanes } = useLayout();
   const navigation = useAppNavigation();
   const today = useToday();
   const [view, setView] = useState<PlannerView>('week');
@@ -46,6 +45,14 @@ export function PlannerScreen() {
   const gridProps = { today, selectedDate, onSelectDate: selectDate };
   const dayTitle = formatDate(selectedDate, 'longWeekday');
   const dayDetail = selectedDay && <DayDetail day={selectedDay} actions={actions} />;
+  const dayCard = selectedDay ? (
+    <Card variant="lead" eyebrow={formatDayEyebrow(selectedDay, today)} title={dayTitle}>
+      {dayDetail}
+    </Card>
+  ) : (
+    !error && <Skeleton height={320} />
+  );
+  const openEnquiry = () => navigation.navigate('Enquiry');
   const openAddMenu = () => actions.openAddMenu(selectedDate);
 
   return (
@@ -58,28 +65,14 @@ export function PlannerScreen() {
               <IconButton icon="add" label="Add to Planner" variant="primary" onPress={openAddMenu} />
             ) : (
               <>
-                <Button
-                  label="Can I take this child?"
-                  icon="person-add"
-                  variant="outline"
-                  onPress={() => navigation.navigate('Enquiry')}
-                />
+                <Button label="Can I take this child?" icon="person-add" variant="outline" onPress={openEnquiry} />
                 <Button label="Add" aria-label="Add to Planner" icon="add" onPress={openAddMenu} />
               </>
             )
           }
         />
       }
-      sidePanel={
-        !isPhone &&
-        (selectedDay ? (
-          <Card variant="lead" eyebrow={formatDayEyebrow(selectedDay, today)} title={dayTitle}>
-            {dayDetail}
-          </Card>
-        ) : (
-          <Skeleton height={320} />
-        ))
-      }
+      sidePanel={hasTwoPanes && dayCard}
     >
       <PlannerToolbar
         view={view}
@@ -92,23 +85,17 @@ export function PlannerScreen() {
       {!error && !page && <Skeleton height={420} />}
       {page?.view === 'week' && <WeekGrid page={page} {...gridProps} />}
       {page?.view === 'month' && <MonthGrid page={page} {...gridProps} />}
+      {!isPhone && !hasTwoPanes && dayCard}
       {page && <ClashList days={page.days} today={today} onSelectDate={selectDate} />}
-      <FieldRow minFieldWidth={240}>
-        {isPhone && (
-          <Button
-            label="Can I take this child?"
-            icon="person-add"
-            variant="outline"
-            onPress={() => navigation.navigate('Enquiry')}
-          />
-        )}
-        <Button
-          label="Terms, closures and bank holidays"
-          icon="school"
-          variant="soft"
-          onPress={() => navigation.navigate('SettingCalendar')}
-        />
-      </FieldRow>
+
+      {isPhone && <Button label="Can I take this child?" icon="person-add" variant="outline" onPress={openEnquiry} />}
+      <Button
+        label="Terms, closures and bank holidays"
+        icon="school"
+        variant="soft"
+        onPress={() => navigation.navigate('SettingCalendar')}
+      />
+
       {isPhone && isSheetOpen && selectedDay && (
         <Dialog
           eyebrow={formatDayEyebrow(selectedDay, today)}

@@ -8,6 +8,7 @@ import { Text } from '@/components/Text';
 import { formatPeriod, getAdjacentPeriod, type PlannerView } from '@/domain/planner/plannerPeriod';
 import { isInRange } from '@/domain/time/localDate';
 import { useLayout } from '@/hooks/useLayout';
+import { spacing } from '@/styles/tokens';
 import type { LocalDate } from '@/types/api';
 
 const VIEW_OPTIONS = [
@@ -72,7 +73,7 @@ export function PlannerToolbar({ view, date, today, onChangeView, onChangeDate }
 
 const styles = StyleSheet.create({
   period: { flexBasis: 320, flexGrow: 100 },
-  title: { flex: 1, paddingHorizontal: 4 },
+  title: { flex: 1, paddingHorizontal: spacing.xs },
   controls: { flexBasis: 270, flexGrow: 1 },
   views: { flex: 1 },
 });

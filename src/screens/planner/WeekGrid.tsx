@@ -16,7 +16,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { MISSED_DAY_STYLES } from '@/screens/absence/missedDayStyles';
 import { ChildAvatar } from '@/screens/children/ChildAvatar';
 import { colors, radii, spacing, tones } from '@/styles/tokens';
-import type { Child } from '@/types/api';
+import type { Child, LocalDate } from '@/types/api';
 
 import { BookingCell } from './BookingCell';
 import {
@@ -47,7 +47,7 @@ function ClosedBlock({ day, label, isCompact }: { day: PlannerDay; label: string
         {label}
       </Text>
       {!isCompact && detail ? (
-        <Text variant="caption" numberOfLines={3} {...textProps}>
+        <Text variant="caption" numberOfLines={3} style={styles.closedDetail} {...textProps}>
           {detail}
         </Text>
       ) : null}
@@ -55,7 +55,7 @@ function ClosedBlock({ day, label, isCompact }: { day: PlannerDay; label: string
   );
 }
 
-function ChildLabel({ child, date }: { child: Child; date: string }) {
+function ChildLabel({ child, date }: { child: Child; date: LocalDate }) {
   const { isPhone } = useLayout();
   return (
     <Row style={styles.row}>
@@ -163,6 +163,7 @@ const styles = StyleSheet.create({
   header: { alignItems: 'center', gap: 2, height: HEADER_HEIGHT, paddingBottom: spacing.xs, paddingTop: spacing.sm },
   row: { height: ROW_HEIGHT },
   cell: { paddingHorizontal: 2, paddingVertical: 3 },
+  closedDetail: { paddingHorizontal: spacing.sm },
   closedBlock: {
     alignItems: 'center',
     backgroundColor: tones.grey.fill,

@@ -51,7 +51,7 @@ const ENTITY_PRESENTERS: { [Entity in EntityName]: EntityPresenter<RecordCatalog
   ownChild: {
     label: 'Your own child',
     getDetail: (ownChild) => ownChild.firstName,
-    openEditor: (navigation) => navigation.navigate('Settings'),
+    openEditor: (navigation) => navigation.navigate('SettingsSection', { section: 'ratios' }),
   },
   contract: { label: 'Contract', getDetail: (contract) => `From ${formatDate(contract.startsOn, 'year')}` },
   refund: { label: 'Refund', getDetail: (refund) => formatPence(refund.amountPence) },

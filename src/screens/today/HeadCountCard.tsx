@@ -6,8 +6,10 @@ import { Column, Row } from '@/components/layout/Stack';
 import { ProgressRing } from '@/components/ProgressRing';
 import { Text } from '@/components/Text';
 import { countChildrenIn, type RegisterEntry } from '@/domain/attendance/register';
+import { listLateArrivals } from '@/domain/planner/lateArrivals';
 import { formatCount } from '@/domain/text/formatText';
 import { useLayout } from '@/hooks/useLayout';
+import { useNow } from '@/hooks/useNow';
 import { RatioChip } from '@/screens/ratios/RatioChip';
 import { colors, spacing } from '@/styles/tokens';
 
@@ -27,7 +29,10 @@ function formatHeadline(entries: readonly RegisterEntry[]): string {
 export function HeadCountCard({ entries, capacity }: HeadCountCardProps) {
   const { isPhone } = useLayout();
   const headCount = countChildrenIn(entries);
-  const expectedCount = entries.filter(({ status }) => status.kind === 'expected').length;
+  const lateEntries = listLateArrivals(entries, useNow()).map(({ entry }) => entry);
+  const expectedCount = entries.filter(
+    (entry) => entry.status.kind === 'expected' && !lateEntries.includes(entry),
+  ).length;
   const isOverCapacity = headCount > capacity;
 
   return (
@@ -46,6 +51,7 @@ export function HeadCountCard({ entries, capacity }: HeadCountCardProps) {
           <Row isWrapping gap="xs">
             {isOverCapacity && <Chip label="Over capacity" tone="red" icon="warning" />}
             {headCount > 0 && <RatioChip />}
+            {lateEntries.length > 0 && <Chip label={`${lateEntries.length} not arrived`} tone="red" icon="alarm" />}
             {expectedCount > 0 && <Chip label={`${expectedCount} still to come`} tone="yellow" icon="time" />}
           </Row>
         </Column>
