@@ -4,6 +4,7 @@ import type { ApiClient } from '../api/ApiClient';
 import type { Inbox } from '../api/Inbox';
 import { seedAttendance } from './attendance';
 import { seedBookkeeping } from './bookkeeping';
+import { seedCareRecords } from './careRecords';
 import type { Demo } from './Demo';
 import { seedDiary, seedInspectionRecords } from './diary';
 import { seedFamilies } from './families';
@@ -39,5 +40,6 @@ export async function seedDemo(api: ApiClient, inbox: Inbox, emailDomain: string
   await seedBookkeeping(demo);
   await seedDiary(demo);
   await seedInspectionRecords(demo);
+  await seedCareRecords(demo);
   return demo;
 }
