@@ -63,6 +63,36 @@ test('an offline expense and its receipt survive a restart, upload, and never re
   expect([...(await parent.api.list('expense')), ...(await parent.api.list('photo'))]).toEqual([]);
 });
 
+test('the expense form comes back after the app is destroyed with the camera open', async ({
+  childminder,
+  openDevice,
+}) => {
+  const device = await openDevice({ account: childminder });
+  const { page } = device;
+  await openTab(page, 'Accounts');
+  await page.getByRole('button', { name: 'Expense', exact: true }).click();
+  await page.getByRole('textbox', { name: 'Amount paid' }).fill('24.50');
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /^Camera/ }).click();
+  await fileChooser;
+
+  await device.restart();
+
+  await expect(page.getByRole('textbox', { name: 'Amount paid' })).toHaveValue('24.50');
+});
+
+test('deleting an expense takes it out of the totals', async ({ childminder, openDevice }) => {
+  await childminder.api.create('expense', buildExpense({ description: 'Fruit and milk' }));
+  const { page } = await openDevice({ account: childminder });
+  await openTab(page, 'Accounts');
+  await page.getByRole('button', { name: /^Fruit and milk/ }).click();
+
+  await page.getByRole('button', { name: 'Delete this expense' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+
+  await expect(page.getByText('Nothing recorded in 2026/27')).toBeVisible();
+});
+
 test('a journey saved as regular is logged again with one tap', async ({ childminder, openDevice }) => {
   const { page } = await openDevice({ account: childminder });
   await openTab(page, 'Accounts');

@@ -80,6 +80,6 @@ export function describeMethod({ isInMakingTaxDigital, method }: Books): string 
     return 'You’re in Making Tax Digital this year, so the agreement has ended and you claim actual costs.';
   }
   return method === 'agreement'
-    ? 'You’re not in Making Tax Digital this year, so you can use HMRC’s agreement for childminders.'
+    ? 'Your recorded income doesn’t put you in Making Tax Digital this year, so you can use HMRC’s agreement for childminders.'
     : 'You’ve chosen actual costs this year, though HMRC’s agreement for childminders is still open to you.';
 }

@@ -38,3 +38,13 @@ export function describeMakingTaxDigital(thresholds: readonly IncomeThreshold[])
     reason: `Your ${formatTaxYear(incomeTaxYear)} income is over ${formatPence(thresholdPence)}. From that date you claim actual costs and update HMRC each quarter.`,
   };
 }
+
+export function describeThreshold(threshold: IncomeThreshold): string {
+  const { thresholdPence, outsideIncomePence } = threshold;
+  const limit = `${formatPence(thresholdPence)} limit`;
+  if (getGrossIncomePence(threshold) === 0) {
+    return `Nothing recorded against the ${limit}`;
+  }
+  const status = `${isThresholdExceeded(threshold) ? 'Over' : 'Within'} the ${limit}`;
+  return outsideIncomePence > 0 ? `${status}, with ${formatPence(outsideIncomePence)} from elsewhere` : status;
+}

@@ -11,6 +11,7 @@ import { formatDateRange } from '@/domain/time/formatDate';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { useToday } from '@/hooks/useNow';
+import type { RegularJourney } from '@/types/api';
 import { BookkeepingActionTiles } from './BookkeepingActionTiles';
 import { BooksLoader } from './BooksLoader';
 import { LatestEntriesCard } from './LatestEntriesCard';
@@ -18,6 +19,7 @@ import { MonthlyChartCard } from './MonthlyChartCard';
 import { OutstandingCard } from './OutstandingCard';
 import { PeriodStepper } from './PeriodStepper';
 import { ProfitCard } from './ProfitCard';
+import { RegularJourneyDialog } from './RegularJourneyDialog';
 import { RegularJourneysCard } from './RegularJourneysCard';
 
 function EmptyYearCard({ books }: { books: Books }) {
@@ -41,6 +43,8 @@ export function BookkeepingScreen() {
   const currentTaxYear = getTaxYear(useToday());
   const [yearOffset, setYearOffset] = useState(0);
   const taxYear = currentTaxYear + yearOffset;
+  // Rotation remounts the side panel, which would close a dialog inside it.
+  const [editor, setEditor] = useState<{ journey?: RegularJourney } | null>(null);
 
   const header = (
     <ScreenHeader
@@ -64,6 +68,7 @@ export function BookkeepingScreen() {
       <Screen header={header} sidePanel={sidePanel}>
         <BookkeepingActionTiles />
         {content}
+        {editor && <RegularJourneyDialog journey={editor.journey} onClose={() => setEditor(null)} />}
       </Screen>
     );
   }
@@ -71,6 +76,7 @@ export function BookkeepingScreen() {
   function renderBooks(books: Books) {
     const chart = hasEntries(books) ? <MonthlyChartCard books={books} /> : <EmptyYearCard books={books} />;
     const latestEntries = hasEntries(books) && <LatestEntriesCard taxYear={taxYear} />;
+    const regularJourneys = <RegularJourneysCard onEdit={(journey) => setEditor({ journey })} />;
     const totals = (
       <>
         <ProfitCard books={books}>
@@ -87,13 +93,13 @@ export function BookkeepingScreen() {
       <>
         {!hasTwoPanes && totals}
         {chart}
-        {!hasTwoPanes && <RegularJourneysCard />}
+        {!hasTwoPanes && regularJourneys}
         {latestEntries}
       </>,
       hasTwoPanes && (
         <Column>
           {totals}
-          <RegularJourneysCard />
+          {regularJourneys}
         </Column>
       ),
     );

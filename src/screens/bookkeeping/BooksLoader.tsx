@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { ErrorState } from '@/components/ErrorState';
 import { Skeleton } from '@/components/Skeleton';
 import { loadBooks } from '@/database/queries/books';
+import type { RecordReader } from '@/database/RecordReader';
 import type { Books } from '@/domain/bookkeeping/books';
 import type { TaxYear } from '@/domain/tax/taxYear';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
 import { useSyncState } from '@/hooks/useSyncState';
 import { HistoryGate } from '@/screens/sync/syncGates';
+import type { LocalDate } from '@/types/api';
 
 interface BooksLoaderProps {
   taxYear: TaxYear;
@@ -16,25 +18,22 @@ interface BooksLoaderProps {
   children: (books: Books) => ReactNode;
 }
 
-function BooksQuery({ taxYear, renderFallback, children }: BooksLoaderProps) {
-  const { data: books, error, retry } = useLiveQuery(loadBooks, taxYear, useToday());
-  if (books) {
-    return children(books);
-  }
-  return renderFallback(
-    error ? (
-      <ErrorState onRetry={retry} />
-    ) : (
-      <>
-        <Skeleton height={220} />
-        <Skeleton height={320} />
-      </>
-    ),
-  );
+async function findBooks(reader: RecordReader, taxYear: TaxYear | null, today: LocalDate): Promise<Books | null> {
+  return taxYear === null ? null : loadBooks(reader, taxYear, today);
 }
 
 /** Waits for the whole history, so that no figure is computed from part of it. */
-export function BooksLoader(props: BooksLoaderProps) {
+export function BooksLoader({ taxYear, renderFallback, children }: BooksLoaderProps) {
   const hasHistory = useSyncState((state) => state.hasHistory);
-  return hasHistory ? <BooksQuery {...props} /> : props.renderFallback(<HistoryGate>{null}</HistoryGate>);
+  const { data: books, error, retry } = useLiveQuery(findBooks, hasHistory ? taxYear : null, useToday());
+  if (books) {
+    return children(books);
+  }
+  const skeleton = (
+    <>
+      <Skeleton height={220} />
+      <Skeleton height={320} />
+    </>
+  );
+  return renderFallback(<HistoryGate>{error ? <ErrorState onRetry={retry} /> : skeleton}</HistoryGate>);
 }

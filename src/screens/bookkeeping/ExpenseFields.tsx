@@ -4,10 +4,12 @@ import { ChoiceChips } from '@/components/ChoiceChips';
 import { DateField } from '@/components/form/DateField';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { FieldRow } from '@/components/form/FieldRow';
+import { Select } from '@/components/form/SelectField';
 import { MoneyField, TextField } from '@/components/form/TextField';
 import { useScrollOnFocus } from '@/components/layout/ScrollArea';
 import { Column } from '@/components/layout/Stack';
 import { EXPENSE_CATEGORIES, EXPENSE_CATEGORY_LABELS } from '@/domain/bookkeeping/expenseCategories';
+import { useLayout } from '@/hooks/useLayout';
 import { useToday } from '@/hooks/useNow';
 import type { ExpenseCategory } from '@/types/api';
 import { FIGURE_ICONS } from './figureStyles';
@@ -29,9 +31,16 @@ const SHARE_HINTS: Record<string, string> = {
 };
 
 export function ExpenseFields({ form: { control, selectCategory } }: { form: ExpenseForm }) {
+  const { isPhone } = useLayout();
   const today = useToday();
   const { field: categoryField, fieldState } = useController({ control, name: 'category' });
   const categoryRef = useScrollOnFocus(categoryField.ref);
+  const frameProps = { ref: categoryRef, label: 'Category', errorMessage: fieldState.error?.message };
+  const categoryProps = {
+    options: CATEGORY_OPTIONS,
+    value: categoryField.value as ExpenseCategory,
+    onChange: selectCategory.run,
+  };
 
   return (
     <Card>
@@ -46,14 +55,13 @@ export function ExpenseFields({ form: { control, selectCategory } }: { form: Exp
           label="What was it? (optional)"
           placeholder="Fruit and milk, poster paints…"
         />
-        <FieldFrame ref={categoryRef} label="Category" errorMessage={fieldState.error?.message}>
-          <ChoiceChips
-            label="Category"
-            options={CATEGORY_OPTIONS}
-            value={categoryField.value as ExpenseCategory}
-            onChange={selectCategory.run}
-          />
-        </FieldFrame>
+        {isPhone ? (
+          <Select {...frameProps} {...categoryProps} placeholder="Choose a category" />
+        ) : (
+          <FieldFrame {...frameProps}>
+            <ChoiceChips label={frameProps.label} {...categoryProps} />
+          </FieldFrame>
+        )}
         <TextField
           control={control}
           name="businessPercent"

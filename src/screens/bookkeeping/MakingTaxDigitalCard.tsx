@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/layout/Stack';
@@ -8,6 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { formatPence } from '@/domain/money/pence';
 import {
   describeMakingTaxDigital,
+  describeThreshold,
   getGrossIncomePence,
   isThresholdExceeded,
   type IncomeThreshold,
@@ -15,24 +16,20 @@ import {
 import { formatTaxYear } from '@/domain/tax/taxYear';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { colors, sizes, tileColors } from '@/styles/tokens';
-import { OutsideIncomeDialog } from './OutsideIncomeDialog';
 
 function ThresholdRow({ threshold }: { threshold: IncomeThreshold }) {
   const navigation = useAppNavigation();
-  const { incomeTaxYear, thresholdPence, outsideIncomePence } = threshold;
+  const { incomeTaxYear, thresholdPence } = threshold;
   const grossPence = getGrossIncomePence(threshold);
   const yearLabel = `${formatTaxYear(incomeTaxYear)} income`;
   const isExceeded = isThresholdExceeded(threshold);
-  const status = [
-    `${isExceeded ? 'Over' : 'Within'} the ${formatPence(thresholdPence)} limit`,
-    ...(outsideIncomePence > 0 ? [`includes ${formatPence(outsideIncomePence)} you added`] : []),
-  ].join('; ');
+  const status = describeThreshold(threshold);
 
   return (
     <Touchable
       aria-label={`${yearLabel}, ${formatPence(grossPence)}, ${status}`}
       onPress={() => navigation.navigate('BookEntries', { taxYear: incomeTaxYear, figure: 'income' })}
-      style={{ minHeight: sizes.touchTarget }}
+      style={styles.threshold}
     >
       <Column gap="xs" aria-hidden>
         <Row justify="space-between" isWrapping>
@@ -52,8 +49,12 @@ function ThresholdRow({ threshold }: { threshold: IncomeThreshold }) {
   );
 }
 
-export function MakingTaxDigitalCard({ thresholds }: { thresholds: IncomeThreshold[] }) {
-  const [isEditing, setIsEditing] = useState(false);
+interface MakingTaxDigitalCardProps {
+  thresholds: IncomeThreshold[];
+  onAddIncome: () => void;
+}
+
+export function MakingTaxDigitalCard({ thresholds, onAddIncome }: MakingTaxDigitalCardProps) {
   const { title, reason } = describeMakingTaxDigital(thresholds);
   return (
     <Card eyebrow="Making Tax Digital" title={title}>
@@ -63,8 +64,11 @@ export function MakingTaxDigitalCard({ thresholds }: { thresholds: IncomeThresho
       {thresholds.map((threshold) => (
         <ThresholdRow key={threshold.incomeTaxYear} threshold={threshold} />
       ))}
-      <Button label="Add income from elsewhere" variant="soft" onPress={() => setIsEditing(true)} />
-      {isEditing && <OutsideIncomeDialog thresholds={thresholds} onClose={() => setIsEditing(false)} />}
+      <Button label="Add income from elsewhere" variant="soft" onPress={onAddIncome} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  threshold: { minHeight: sizes.touchTarget },
+});

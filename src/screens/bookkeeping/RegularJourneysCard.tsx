@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -15,18 +14,17 @@ import { useWorkspace } from '@/hooks/useWorkspace';
 import { SyncMark } from '@/screens/sync/SyncMark';
 import { spacing } from '@/styles/tokens';
 import type { Id, RegularJourney } from '@/types/api';
-import { RegularJourneyDialog } from './RegularJourneyDialog';
 
 function describeJourney({ milesHundredths, todayCount }: RegularJourneyStatus): string {
   const miles = formatMiles(milesHundredths);
   return todayCount === 0 ? miles : `${miles} · ${todayCount} logged today`;
 }
 
-export function RegularJourneysCard() {
+/** onEdit receives no journey when the user adds one. */
+export function RegularJourneysCard({ onEdit }: { onEdit: (journey?: RegularJourney) => void }) {
   const { database } = useWorkspace();
   const today = useToday();
   const { data: journeys } = useLiveQuery(listRegularJourneys, today);
-  const [editor, setEditor] = useState<{ journey?: RegularJourney } | null>(null);
 
   const undo = useAsyncAction((journeyId: Id) => database.write((writer) => writer.delete('journey', journeyId)));
   const logJourney = useAsyncAction(async (journey: RegularJourney) => {
@@ -47,7 +45,7 @@ export function RegularJourneysCard() {
             subtitle={describeJourney(journey)}
             aria-label={`Edit ${journey.name}, ${describeJourney(journey)}`}
             trailing={<SyncMark recordId={journey.id} />}
-            onPress={() => setEditor({ journey })}
+            onPress={() => onEdit(journey)}
             action={
               <Button
                 label="Log"
@@ -63,10 +61,9 @@ export function RegularJourneysCard() {
         label="Add a regular journey"
         icon="add"
         variant="dashed"
-        onPress={() => setEditor({})}
+        onPress={() => onEdit()}
         style={styles.addButton}
       />
-      {editor && <RegularJourneyDialog journey={editor.journey} onClose={() => setEditor(null)} />}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
 import { IconTile } from '@/components/IconTile';
@@ -17,6 +18,7 @@ import { FigureRow } from './FigureRow';
 import { FIGURE_ICONS } from './figureStyles';
 import { MakingTaxDigitalCard } from './MakingTaxDigitalCard';
 import { MethodComparisonCard } from './MethodComparisonCard';
+import { OutsideIncomeDialog } from './OutsideIncomeDialog';
 import { ProfitCard } from './ProfitCard';
 import { QuartersCard } from './QuartersCard';
 import { TaxYearExportButtons } from './TaxYearExportButtons';
@@ -44,6 +46,8 @@ function IncomeCard({ books }: { books: Books }) {
 export function TaxYearSummaryScreen({ route: { params } }: ScreenProps<{ taxYear: TaxYear }>) {
   const navigation = useAppNavigation();
   const { hasTwoPanes } = useLayout();
+  // Rotation remounts the side panel, which would close a dialog inside it.
+  const [isAddingIncome, setIsAddingIncome] = useState(false);
   const title = `Tax year ${formatTaxYear(params.taxYear)}`;
   const header = <ScreenHeader eyebrow="Accounts" title={title} onBack={navigation.goBack} />;
 
@@ -55,7 +59,7 @@ export function TaxYearSummaryScreen({ route: { params } }: ScreenProps<{ taxYea
           sidePanel={
             <Column>
               {hasTwoPanes && <ProfitCard books={books} />}
-              <MakingTaxDigitalCard thresholds={books.thresholds} />
+              <MakingTaxDigitalCard thresholds={books.thresholds} onAddIncome={() => setIsAddingIncome(true)} />
             </Column>
           }
           footer={<TaxYearExportButtons books={books} />}
@@ -66,6 +70,9 @@ export function TaxYearSummaryScreen({ route: { params } }: ScreenProps<{ taxYea
           <MethodComparisonCard books={books} />
           <WorkedHoursCard books={books} />
           <QuartersCard books={books} />
+          {isAddingIncome && (
+            <OutsideIncomeDialog thresholds={books.thresholds} onClose={() => setIsAddingIncome(false)} />
+          )}
         </Screen>
       )}
     </BooksLoader>

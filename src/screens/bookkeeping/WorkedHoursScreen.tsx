@@ -22,6 +22,8 @@ import { colors } from '@/styles/tokens';
 import { BooksLoader } from './BooksLoader';
 import { LeadAmount } from './LeadAmount';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function WorkedWeekRow({ week, isAveraged }: { week: WorkedWeek; isAveraged: boolean }) {
   const days = week.days.map(
     (day) => `${getShortWeekdayName(getWeekday(day.date))} ${formatDuration(day.minuteCount)}`,
@@ -29,7 +31,7 @@ function WorkedWeekRow({ week, isAveraged }: { week: WorkedWeek; isAveraged: boo
   return (
     <ListRow
       title={formatDateRange(week.range)}
-      subtitle={days.join(' · ')}
+      subtitle={days.map((text) => text.replaceAll(' ', NO_BREAK_SPACE)).join(' · ')}
       trailing={
         <Column gap="xs" align="flex-end">
           <Text variant="label">{formatDuration(week.minuteCount)}</Text>
