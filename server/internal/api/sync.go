@@ -17,7 +17,7 @@ func (h *Handlers) PullChanges(ctx context.Context, request oapi.PullChangesRequ
 		since = *request.Params.Since
 	}
 	page, err := datasync.Pull(ctx, h.Store, member, since)
-	return oapi.PullChanges200JSONResponse(page), err
+	return pullResponse(page), err
 }
 
 func (h *Handlers) PushMutations(ctx context.Context, request oapi.PushMutationsRequestObject) (oapi.PushMutationsResponseObject, error) {

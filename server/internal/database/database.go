@@ -32,7 +32,7 @@ func Open(ctx context.Context, cfg config.Database) (*gorm.DB, error) {
 	}
 	connectionConfig.ConnectTimeout = connectTimeout
 
-	pool := stdlib.OpenDB(*connectionConfig)
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerUUIDEncoding))
 	pool.SetMaxOpenConns(cfg.MaxConnections)
 	pool.SetMaxIdleConns(cfg.MaxConnections)
 	pool.SetConnMaxIdleTime(connectionMaxIdleTime)

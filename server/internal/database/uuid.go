@@ -1,0 +1,37 @@
+package database
+
+import (
+	"context"
+	"slices"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+)
+
+// registerUUIDEncoding makes connection send a uuid.UUID parameter as its 16 bytes. Otherwise pgx formats it
+// as text, builds an error because that has no binary encoding, and parses the text again.
+func registerUUIDEncoding(_ context.Context, connection *pgx.Conn) error {
+	types := connection.TypeMap()
+	types.TryWrapEncodePlanFuncs = slices.Insert(types.TryWrapEncodePlanFuncs, 0, tryWrapUUID)
+	return nil
+}
+
+func tryWrapUUID(value any) (plan pgtype.WrappedEncodePlanNextSetter, nextValue any, isUUID bool) {
+	if _, isUUID := value.(uuid.UUID); !isUUID {
+		return nil, nil, false
+	}
+	return &uuidEncodePlan{}, pgtype.UUID{Valid: true}, true
+}
+
+type uuidEncodePlan struct {
+	next pgtype.EncodePlan
+}
+
+func (p *uuidEncodePlan) SetNext(next pgtype.EncodePlan) {
+	p.next = next
+}
+
+func (p *uuidEncodePlan) Encode(value any, buffer []byte) ([]byte, error) {
+	return p.next.Encode(pgtype.UUID{Bytes: value.(uuid.UUID), Valid: true}, buffer)
+}
