@@ -5,6 +5,7 @@ import type { Inbox } from '../api/Inbox';
 import { seedAttendance } from './attendance';
 import { seedBookkeeping } from './bookkeeping';
 import { seedCareRecords } from './careRecords';
+import { seedContracts } from './contracts';
 import type { Demo } from './Demo';
 import { seedDiary, seedInspectionRecords } from './diary';
 import { seedFamilies } from './families';
@@ -35,6 +36,7 @@ export async function seedDemo(api: ApiClient, inbox: Inbox, emailDomain: string
 
   await seedPayments(demo, await seedInvoices(demo));
   await seedPlanner(demo);
+  await seedContracts(demo);
   await seedMessages(demo);
   await seedObservations(demo);
   await seedBookkeeping(demo);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getFundingTerm } from '@/domain/contract/funding';
 import type { Schedule } from '@/domain/schedule/scheduledDay';
 import type { DateRange } from '@/domain/time/localDate';
 import type {
@@ -8,10 +9,12 @@ import type {
   Closure,
   Contract,
   ContractBooking,
+  CouncilPayment,
   ExtraBooking,
   Funding,
   LocalDate,
   LocalTime,
+  Pence,
   Term,
 } from '@/types/api';
 
@@ -70,4 +73,36 @@ export function buildExtraBooking(
 
 export function buildSchedule(overrides: Partial<Schedule> = {}): Schedule {
   return { nation: 'england', contracts: [], terms: [], closures: [], absences: [], extraBookings: [], ...overrides };
+}
+
+const SCHOOL_TERMS = [
+  ['Spring 1', '01-04', '02-12'],
+  ['Spring 2', '02-22', '03-25'],
+  ['Summer 1', '04-12', '05-28'],
+  ['Summer 2', '06-07', '07-21'],
+  ['Autumn 1', '09-02', '10-22'],
+  ['Autumn 2', '11-01', '12-17'],
+] as const;
+
+/** Returns six half terms for each calendar year from that of start to that of end. */
+export function buildSchoolTerms({ start, end }: DateRange): Term[] {
+  const firstYear = Number(start.slice(0, 4));
+  const years = Array.from({ length: Number(end.slice(0, 4)) - firstYear + 1 }, (_, index) => firstYear + index);
+  return years.flatMap((year) =>
+    SCHOOL_TERMS.map(([name, firstDay, lastDay]) =>
+      buildTerm({ start: `${year}-${firstDay}`, end: `${year}-${lastDay}` }, name),
+    ),
+  );
+}
+
+/** Returns a contract for the child's own weekly pattern. */
+export function buildUsualContract(child: Child, overrides: Partial<Contract> = {}): Contract {
+  return buildContract(child, {
+    bookings: child.bookings.map((booking) => ({ ...booking, weeks: 'all' })),
+    ...overrides,
+  });
+}
+
+export function buildCouncilPayment(date: LocalDate, amountPence: Pence): CouncilPayment {
+  return { id: randomUUID(), date, termStart: getFundingTerm(date).start, amountPence, reference: 'EY FUNDING' };
 }

@@ -49,7 +49,10 @@ test('invoices of a parent', async ({ demo, openDevice, capture }) => {
   await capture(page, 'parent-invoices');
 
   await openTab(page, 'Home');
-  await page.getByRole('button', { name: /^Pay INV-/ }).click();
+  await page
+    .getByRole('button', { name: /^Pay INV-/ })
+    .first()
+    .click();
   const paymentPage = await openPaymentPage(page);
   await capture(paymentPage, 'card-provider-page', ['phone']);
   await submitCard(paymentPage, TEST_CARDS.declined);

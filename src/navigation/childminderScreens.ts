@@ -1,4 +1,5 @@
 import { AccidentFormScreen } from '@/screens/accidents/AccidentFormScreen';
+import { BillingRunScreen } from '@/screens/billingRun/BillingRunScreen';
 import { BookEntriesScreen } from '@/screens/bookkeeping/BookEntriesScreen';
 import { BookkeepingScreen } from '@/screens/bookkeeping/BookkeepingScreen';
 import { ExpenseEditorScreen } from '@/screens/bookkeeping/ExpenseEditorScreen';
@@ -12,6 +13,8 @@ import { ChildrenScreen } from '@/screens/children/ChildrenScreen';
 import { ChildFormScreen } from '@/screens/children/form/ChildFormScreen';
 import { DiaryScreen } from '@/screens/diary/DiaryScreen';
 import { EmergencyScreen } from '@/screens/emergency/EmergencyScreen';
+import { ContractFormScreen } from '@/screens/contracts/ContractFormScreen';
+import { FundingScreen } from '@/screens/funding/FundingScreen';
 import { InvoiceBuilderScreen } from '@/screens/invoices/InvoiceBuilderScreen';
 import { InvoiceDetailScreen } from '@/screens/invoices/InvoiceDetailScreen';
 import { InvoicesScreen } from '@/screens/invoices/InvoicesScreen';
@@ -47,6 +50,7 @@ export const CHILDMINDER_TABS = {
 
 /** Registered in the stack of every tab, so that any screen can push any other. */
 export const CHILDMINDER_SCREENS = {
+  BillingRun: BillingRunScreen,
   BookEntries: BookEntriesScreen,
   AccidentForm: AccidentFormScreen,
   CareLog: CareLogScreen,
@@ -54,10 +58,12 @@ export const CHILDMINDER_SCREENS = {
   ChildDetail: ChildDetailScreen,
   ChildForm: ChildFormScreen,
   ChildImport: ChildImportScreen,
+  ContractForm: ContractFormScreen,
   Diary: DiaryScreen,
   Enquiry: EnquiryScreen,
   ExpenseEditor: ExpenseEditorScreen,
   Emergency: EmergencyScreen,
+  Funding: FundingScreen,
   InvoiceBuilder: InvoiceBuilderScreen,
   InvoiceDetail: InvoiceDetailScreen,
   Medicines: MedicinesScreen,

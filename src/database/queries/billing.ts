@@ -1,6 +1,5 @@
 import { isBillable } from '@/domain/billing/attendanceLines';
-import type { ContractAccount } from '@/domain/billing/contractBill';
-import type { UnbilledRecords } from '@/domain/billing/draftWarnings';
+import type { BillingRecords } from '@/domain/billing/billingRun';
 import { ADJUSTMENT_MONTH_COUNT } from '@/domain/billing/ledger';
 import { suggestContractPeriod, suggestPeriod } from '@/domain/billing/suggestPeriod';
 import { listUncoveredRanges, runsOnOrAfter } from '@/domain/contract/contractDates';
@@ -10,7 +9,13 @@ import type { Attendance, Child, Contract, Guardian, Id, Invoice, LocalDate } fr
 import { getOutboxSummary } from '../outbox/outboxSummary';
 import type { RecordFilter, RecordReader } from '../RecordReader';
 import { listAllChildren, listFamilyMembers } from './children';
-import { findLatestContractInvoice, hasRefusedScheduleChange, listContracts, loadContractAccount } from './contracts';
+import {
+  findLatestContractInvoice,
+  hasRefusedScheduleChange,
+  listContracts,
+  loadContractAccount,
+  needsTermDates,
+} from './contracts';
 import { findLatestIssuedInvoice, listChildDrafts } from './invoices';
 
 export interface BillableChild {
@@ -18,14 +23,6 @@ export interface BillableChild {
   unbilledCount: number;
   /** The child's last contract, while an invoice could still bill or adjust it. */
   contract: Contract | undefined;
-}
-
-/** Everything that a child's invoice for period depends on. */
-export interface BillingRecords extends UnbilledRecords {
-  period: DateRange;
-  contractAccount: ContractAccount;
-  hasRefusedScheduleChange: boolean;
-  recipients: Guardian[];
 }
 
 /** Attendance under a contract is never stamped, so these filters skip it by date. */
@@ -144,6 +141,7 @@ export async function getBillingRecords(
     refusedAttendance: unbilledAttendance.filter(isRefused),
     contractAccount: await loadContractAccount(reader, childId, period),
     hasRefusedScheduleChange: contracts.length > 0 && (await hasRefusedScheduleChange(reader, childId)),
+    lacksTermDates: await needsTermDates(reader, contracts, period),
     drafts: await listChildDrafts(reader, childId),
     recipients: await listInvoiceRecipients(reader, childId),
   };

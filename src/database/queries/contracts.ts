@@ -1,7 +1,9 @@
 import { buildContractAccount, type ContractAccount } from '@/domain/billing/contractBill';
 import { NO_CONTRACT_ACCOUNT } from '@/domain/billing/buildDraft';
+import { dependsOnTerms, lacksTermDates } from '@/domain/billing/contractEstimates';
 import { getLedgerRange } from '@/domain/billing/ledger';
 import { getScheduleRange, type PricedVisit } from '@/domain/billing/priceDays';
+import { areOverlapping } from '@/domain/contract/contractDates';
 import type { DateRange } from '@/domain/time/localDate';
 import type { Contract, Id, Invoice, LocalDate } from '@/types/api';
 import type { ListOptions, RecordReader } from '../RecordReader';
@@ -59,4 +61,18 @@ export async function hasRefusedScheduleChange(reader: RecordReader, childId: Id
     [childId],
   );
   return rows.length > 0;
+}
+
+/** Returns true if one of contracts is priced by term dates in period, and those have not been entered so far ahead. */
+export async function needsTermDates(
+  reader: RecordReader,
+  contracts: readonly Contract[],
+  period: DateRange,
+): Promise<boolean> {
+  const periodDates = { startsOn: period.start, endsOn: period.end };
+  if (!contracts.some((contract) => dependsOnTerms(contract) && areOverlapping(contract, periodDates))) {
+    return false;
+  }
+  const lastTerms = await reader.list('term', { index: 'term_by_end', orderBy: `data ->> 'end' DESC`, limit: 1 });
+  return lacksTermDates(lastTerms, period.end);
 }

@@ -22,6 +22,7 @@ const HOURLY_CATEGORIES: readonly InvoiceLineCategory[] = ['fundedHours', 'paidH
 export interface CategoryTotal {
   category: InvoiceLineCategory | 'adjustments';
   label: string;
+  quantityHundredths: number;
   amountPence: Pence;
 }
 
@@ -45,7 +46,7 @@ export function formatQuantity({ quantityHundredths, unit }: Pick<InvoiceLine, '
 function getCategoryTotal(category: InvoiceLineCategory, lines: readonly InvoiceLine[]): CategoryTotal {
   const quantityHundredths = sumBy(lines, (line) => line.quantityHundredths);
   const suffix = isHourlyCategory(category) ? `, ${formatQuantity({ quantityHundredths, unit: 'hours' })}` : '';
-  return { category, label: CATEGORY_LABELS[category] + suffix, amountPence: getTotalPence(lines) };
+  return { category, label: CATEGORY_LABELS[category] + suffix, quantityHundredths, amountPence: getTotalPence(lines) };
 }
 
 /** Returns one total for each category that has lines, and one for the adjustments to earlier invoices. */
@@ -57,10 +58,32 @@ export function listCategoryTotals(lines: readonly InvoiceLine[]): CategoryTotal
   const adjustments = lines.filter((line) => line.source === 'adjustment');
   return adjustments.length === 0
     ? totals
-    : [...totals, { category: 'adjustments', label: 'Adjustments', amountPence: getTotalPence(adjustments) }];
+    : [
+        ...totals,
+        {
+          category: 'adjustments',
+          label: 'Adjustments',
+          quantityHundredths: 0,
+          amountPence: getTotalPence(adjustments),
+        },
+      ];
 }
 
 /** Returns what the invoice says must be paid back to a family that has left. */
 export function getRefundPence(lines: readonly InvoiceLine[]): Pence {
   return getTotalPence(lines.filter((line) => line.category === 'refund'));
+}
+
+/** Returns "95 h funded · 19 h paid · Food · Adjustments". */
+export function summarizeLines(lines: readonly InvoiceLine[]): string {
+  const hourNames: Partial<Record<CategoryTotal['category'], string>> = {
+    fundedHours: 'funded',
+    paidHours: 'paid',
+    extraHours: 'extra',
+  };
+  return listCategoryTotals(lines)
+    .map(({ category, label, quantityHundredths }) =>
+      hourNames[category] ? `${formatHundredths(quantityHundredths)} h ${hourNames[category]}` : label,
+    )
+    .join(' · ');
 }

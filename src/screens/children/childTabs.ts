@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import { AttendanceTab } from '@/screens/attendance/AttendanceTab';
 import { CareTab } from '@/screens/care/CareTab';
+import { ContractTab } from '@/screens/contracts/ContractTab';
 import { ChildInvoicesTab } from '@/screens/invoices/ChildInvoicesTab';
 import { ChildMessagesTab } from '@/screens/messages/ChildMessagesTab';
 import { ChildObservationsTab } from '@/screens/observations/ChildObservationsTab';
@@ -19,6 +20,7 @@ export const CHILD_TABS = {
   Invoices: ChildInvoicesTab,
   Messages: ChildMessagesTab,
   Care: CareTab,
+  Contract: ContractTab,
   Profile: ProfileTab,
 };
 

@@ -1,11 +1,12 @@
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import type { BillingRecords } from '@/database/queries/billing';
+import type { BillingRecords } from '@/domain/billing/billingRun';
 import type { Draft } from '@/domain/billing/buildDraft';
 import { getDraftWarnings } from '@/domain/billing/draftWarnings';
 import { formatCount } from '@/domain/text/formatText';
 import { formatDate } from '@/domain/time/formatDate';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { TermDatesNotice } from '@/screens/contracts/TermDatesNotice';
 import type { Attendance, Id } from '@/types/api';
 import type { InvoiceDraftState } from './useInvoiceDraft';
 
@@ -40,6 +41,9 @@ export function DraftNotices({ state, draft, records, invoiceId }: DraftNoticesP
           message="A change to the contract or the planner wasn’t saved, so these lines may be wrong."
           action={<Button label="Review" variant="surface" onPress={() => navigation.navigate('RefusedChanges')} />}
         />
+      )}
+      {records.lacksTermDates && (
+        <TermDatesNotice message="Your term dates don’t reach this far, so these days are priced as holidays." />
       )}
       {refusedAttendance.length > 0 && (
         <Notice

@@ -22,6 +22,7 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { spacing } from '@/styles/tokens';
 import type { Id } from '@/types/api';
 import { InvoicePane } from './InvoiceDetailScreen';
+import { FundingButton, InvoiceListActions } from './InvoiceListActions';
 import { formatInvoicePeriod, InvoiceRow } from './InvoiceRow';
 import { InvoiceTotalsRow } from './InvoiceTotalsRow';
 
@@ -79,9 +80,12 @@ export function InvoicesScreen() {
 
   if (hasNoInvoices) {
     return (
-      <Screen header={<ScreenHeader title="Invoices" />}>
-        <EmptyState title="No invoices yet" message="Choose a child, and the hours fill in from your register.">
-          <Button label="New invoice" icon="add" size="large" onPress={startInvoice} />
+      <Screen header={<ScreenHeader title="Invoices" actions={<FundingButton />} />}>
+        <EmptyState
+          title="No invoices yet"
+          message="Choose a child, and the hours fill in from your register or their contract."
+        >
+          <InvoiceListActions onNewInvoice={startInvoice} />
         </EmptyState>
       </Screen>
     );
@@ -123,7 +127,7 @@ export function InvoicesScreen() {
               }
             />
           }
-          footer={<Button label="New invoice" icon="add" onPress={startInvoice} />}
+          footer={<InvoiceListActions onNewInvoice={startInvoice} />}
         >
           <PagedList
             items={error ? [] : invoices}

@@ -43,7 +43,7 @@ export function useInvoiceActions(invoice: NamedInvoice, onDeleted?: () => void)
     }
     const isConfirmed = await requestConfirmation({
       title: `Void ${name}?`,
-      message: `${description} will be cancelled, and its visits can be invoiced again. This can’t be undone.`,
+      message: `${description} will be cancelled, and its days can be invoiced again. This can’t be undone.`,
       confirmLabel: 'Void invoice',
       isDestructive: true,
     });

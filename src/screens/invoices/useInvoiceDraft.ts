@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { getBillingRecords, type BillingRecords } from '@/database/queries/billing';
+import { getBillingRecords } from '@/database/queries/billing';
 import type { RecordReader } from '@/database/RecordReader';
+import type { BillingRecords } from '@/domain/billing/billingRun';
 import { buildDraft, getDraftEdits, NO_EDITS, type DraftEdits } from '@/domain/billing/buildDraft';
 import { getPeriodErrors } from '@/domain/invoice/draftValidation';
 import type { DateRange } from '@/domain/time/localDate';

@@ -1,6 +1,8 @@
 import { listReportedAbsenceItems } from '@/screens/absence/reportedAbsenceItems';
 import { listMissingCheckOutItems } from '@/screens/attendance/missingCheckOutItems';
 import { listCareItems } from '@/screens/care/todaySources';
+import { listReconfirmationItems } from '@/screens/funding/reconfirmationItems';
+import { listLeaverRefundItems } from '@/screens/invoices/leaverRefundItems';
 import { listOverdueInvoiceItems } from '@/screens/invoices/overdueInvoiceItems';
 import { listUnreadMessageItems } from '@/screens/messages/unreadMessageItems';
 import { listNewCommentItems } from '@/screens/observations/newCommentItems';
@@ -19,6 +21,8 @@ export const ACTION_ITEM_SOURCES: readonly ActionItemSource[] = [
   listNewCommentItems,
   listOverdueInvoiceItems,
   listRefundDueItems,
+  listLeaverRefundItems,
+  listReconfirmationItems,
   listRenewalItems,
   listProgressCheckItems,
 ];

@@ -1,0 +1,119 @@
+import { formatCount } from '@/domain/text/formatText';
+import { addDays, getMonthRange, getWeekRange, type DateRange } from '@/domain/time/localDate';
+import type { Child, Contract, Guardian, Invoice, LocalDate } from '@/types/api';
+import { buildDraft, getDraftEdits, type DraftFields } from './buildDraft';
+import type { ContractAccount } from './contractBill';
+import { getDraftWarnings, type UnbilledRecords } from './draftWarnings';
+import { getDraftError } from '@/domain/invoice/draftValidation';
+import { runsOnOrAfter } from '@/domain/contract/contractDates';
+
+/** From this day of a month, the run is for the next one. */
+const MONTH_END_DAY = 20;
+
+export type BillingCycle = 'month' | 'week';
+
+/** Everything that a child's invoice for period depends on. */
+export interface BillingRecords extends UnbilledRecords {
+  period: DateRange;
+  contractAccount: ContractAccount;
+  hasRefusedScheduleChange: boolean;
+  /** True if the child's contract depends on term dates that have not been entered for period. */
+  lacksTermDates: boolean;
+  recipients: Guardian[];
+}
+
+export interface RunSource {
+  child: Child;
+  contract: Contract | undefined;
+  records: BillingRecords;
+  /** The draft whose period and edits the run keeps. */
+  savedDraft: Invoice | undefined;
+  /** A sent or paid invoice whose period includes the run's last day. */
+  issuedInvoice: Invoice | null;
+}
+
+export interface RunWarning {
+  message: string;
+  /** True if the invoice may be wrong, so that it is sent only when the childminder selects it. */
+  needsReview: boolean;
+}
+
+/** One child in a run. */
+export interface RunItem extends Pick<RunSource, 'child' | 'savedDraft' | 'issuedInvoice'> {
+  state: 'ready' | 'billed' | 'empty';
+  fields: DraftFields;
+  warnings: RunWarning[];
+  /** The first date of any unbilled care before the period. */
+  earliestUnbilledDate: LocalDate | undefined;
+}
+
+export function getCycleRange(cycle: BillingCycle, date: LocalDate): DateRange {
+  return cycle === 'month' ? getMonthRange(date) : getWeekRange(date);
+}
+
+/** Contracts are billed a month ahead of attendance, which is billed in arrears. */
+export function suggestRunMonth(today: LocalDate, hasContracts: boolean): DateRange {
+  const month = getMonthRange(today);
+  const isMonthEnd = Number(today.slice(8)) >= MONTH_END_DAY;
+  if (hasContracts) {
+    return isMonthEnd ? getMonthRange(addDays(month.end, 1)) : month;
+  }
+  return isMonthEnd ? month : getMonthRange(addDays(month.start, -1));
+}
+
+function listWarnings(
+  { child, contract, records }: RunSource,
+  fields: DraftFields,
+  openCount: number,
+  refusedCount: number,
+): RunWarning[] {
+  const draftError = getDraftError(fields);
+  const isArchivedUnderContract =
+    child.archived && contract !== undefined && runsOnOrAfter(contract, addDays(fields.periodEnd, 1));
+  const warnings: (RunWarning | false)[] = [
+    draftError !== null && { message: draftError, needsReview: true },
+    (refusedCount > 0 || records.hasRefusedScheduleChange) && {
+      message: 'A change wasn’t saved, so this may be wrong',
+      needsReview: true,
+    },
+    isArchivedUnderContract && { message: 'Archived, but the contract hasn’t ended', needsReview: true },
+    records.lacksTermDates && { message: 'No term dates yet, so this is priced as holidays', needsReview: true },
+    openCount > 0 && { message: `${formatCount(openCount, 'visit')} with no check-out yet`, needsReview: false },
+    records.recipients.length === 0 && { message: 'Nobody to email: share the PDF yourself', needsReview: false },
+  ];
+  return warnings.filter((warning) => warning !== false);
+}
+
+function getState({ issuedInvoice, savedDraft }: RunSource, { lines, calendar }: DraftFields): RunItem['state'] {
+  // Adjustments alone wait for the next period, so that repeating a run sends nothing.
+  const hasNewCare = calendar.length > 0 || lines.some(({ source }) => source === 'attendance');
+  if (issuedInvoice && !hasNewCare && !(savedDraft && lines.length > 0)) {
+    return 'billed';
+  }
+  return lines.length > 0 ? 'ready' : 'empty';
+}
+
+export function buildRunItem(source: RunSource): RunItem {
+  const { child, records, savedDraft, issuedInvoice } = source;
+  const { fields, earlierDates } = buildDraft({
+    childId: child.id,
+    period: records.period,
+    attendance: records.billableAttendance,
+    contractAccount: records.contractAccount,
+    edits: getDraftEdits(savedDraft?.lines ?? []),
+  });
+  const { openAttendance, refusedAttendance, earlierAttendance } = getDraftWarnings(
+    { ...fields, id: savedDraft?.id ?? null },
+    records,
+  );
+  const state = getState(source, fields);
+  return {
+    child,
+    savedDraft,
+    issuedInvoice,
+    fields,
+    state,
+    warnings: state === 'ready' ? listWarnings(source, fields, openAttendance.length, refusedAttendance.length) : [],
+    earliestUnbilledDate: [...earlierDates, ...earlierAttendance.map(({ date }) => date)].sort()[0],
+  };
+}

@@ -1,0 +1,44 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { DateField } from '@/components/form/DateField';
+import { FormDialog } from '@/components/form/FormDialog';
+import { showToast } from '@/components/overlay/toast';
+import { endContract } from '@/database/commands/contracts';
+import type { RecordWriter } from '@/database/RecordWriter';
+import { formatDate } from '@/domain/time/formatDate';
+import { dateSchema } from '@/domain/validation/fieldSchemas';
+import { useWorkspace } from '@/hooks/useWorkspace';
+import type { Child, Contract, LocalDate } from '@/types/api';
+
+const endSchema = z.object({ endsOn: dateSchema });
+
+interface EndContractDialogProps {
+  child: Child;
+  contract: Contract;
+  onClose: () => void;
+}
+
+export function EndContractDialog({ child, contract, onClose }: EndContractDialogProps) {
+  const { database } = useWorkspace();
+  const form = useForm({ resolver: zodResolver(endSchema), defaultValues: { endsOn: contract.endsOn ?? '' } });
+
+  async function saveEnd({ endsOn }: { endsOn: LocalDate }) {
+    await database.write((writer: RecordWriter) => endContract(writer, contract.id, endsOn));
+    onClose();
+    showToast({ message: `${child.firstName}’s last day is ${formatDate(endsOn)}` });
+  }
+
+  return (
+    <FormDialog
+      title={`End ${child.firstName}’s contract`}
+      subtitle="The next invoice credits any later days that you’ve billed, and settles monthly payments."
+      form={form}
+      submitLabel="Set last day"
+      onSubmit={saveEnd}
+      onClose={onClose}
+    >
+      <DateField control={form.control} name="endsOn" label="Last day" minDate={contract.startsOn} />
+    </FormDialog>
+  );
+}
