@@ -15,6 +15,8 @@ export function useEntryEditor() {
       case 'payment':
       case 'refund':
         return navigation.navigate('InvoiceDetail', { invoiceId: entry.record.invoiceId });
+      case 'councilPayment':
+        return navigation.navigate('Funding', { date: entry.record.termStart });
       case 'expense':
         return navigation.navigate('ExpenseEditor', { expenseId: entry.record.id });
       default:
