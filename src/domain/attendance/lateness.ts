@@ -2,7 +2,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { toTimestamp } from '@/domain/time/londonTime';
 import type { Attendance } from '@/types/api';
 
-const LATE_GRACE_MINUTES = 10;
+export const LATE_GRACE_MINUTES = 10;
 
 type Visit = Pick<Attendance, 'date' | 'checkIn' | 'checkOut' | 'bookings'>;
 

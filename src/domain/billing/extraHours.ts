@@ -1,8 +1,8 @@
+import { LATE_GRACE_MINUTES } from '@/domain/attendance/lateness';
 import { sumBy } from '@/domain/money/pence';
 import type { Timestamp } from '@/types/api';
 import { roundUpToIncrement } from './attendanceLines';
 
-const LATE_GRACE_MINUTES = 10;
 const MILLISECONDS_PER_MINUTE = 60_000;
 
 export interface TimestampRange {

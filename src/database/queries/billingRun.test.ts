@@ -1,0 +1,85 @@
+import { getFundingTerm } from '@/domain/contract/funding';
+import { getMonthRange } from '@/domain/time/localDate';
+import type { RecordCatalog } from '@/types/api';
+import { buildInvoice, buildManualLine } from '../../../dev/factories/invoices';
+import { buildChild, buildSetting } from '../../../dev/factories/records';
+import { buildAbsence, buildContract, buildFunding, buildSchedule } from '../../../dev/factories/schedule';
+import { billPeriod } from '../../../dev/testing/billPeriod';
+import { openTestDatabase } from '../../../dev/testing/openTestDatabase';
+import type { EntityName, RecordReader } from '../RecordReader';
+import type { RecordWriter } from '../RecordWriter';
+import { loadBillingRun } from './billingRun';
+import { getFundingSummary, listReconfirmationsDue } from './funding';
+import { listUnrefundedInvoices } from './refunds';
+
+const TODAY = '2027-02-10';
+const FEBRUARY = getMonthRange(TODAY);
+const child = buildChild();
+const funding = buildFunding({ councilRatePence: 800, reconfirmBy: '2027-03-03' });
+const contract = buildContract(child, { startsOn: '2027-02-01', funding, foodPencePerDay: 400 });
+const february = buildInvoice(child, {
+  ...billPeriod({ childId: child.id, schedule: buildSchedule({ contracts: [contract] }) }, FEBRUARY),
+  status: 'sent',
+});
+
+async function queryWith<Result>(
+  records: Partial<RecordCatalog>,
+  query: (reader: RecordReader) => Promise<Result>,
+): Promise<Result> {
+  const database = await openTestDatabase();
+  await database.write(async (writer: RecordWriter) => {
+    for (const [entity, record] of Object.entries({ setting: buildSetting(), child, contract, ...records })) {
+      await writer.create(entity as EntityName, record);
+    }
+  });
+  return database.read(query);
+}
+
+async function findRunItem(records: Partial<RecordCatalog>) {
+  const { items } = await queryWith(records, (reader) => loadBillingRun(reader, FEBRUARY, {}, TODAY));
+  return items[0];
+}
+
+test('a repeated run leaves later changes for the next period', async () => {
+  const item = await findRunItem({ invoice: february, absence: buildAbsence(child, { start: TODAY, end: TODAY }) });
+
+  expect(item?.state).toBe('billed');
+});
+
+test('a run keeps the manual lines of a saved draft', async () => {
+  const item = await findRunItem({ invoice: { ...february, status: 'draft', lines: [buildManualLine()] } });
+
+  expect(item?.fields.totalPence).toBe(february.totalPence + 300);
+});
+
+test.each([
+  ['an archived child whose contract continues', { child: { ...child, archived: true } }],
+  ['term-time funding without term dates', { contract: { ...contract, funding: buildFunding({ weeks: 'term' }) } }],
+])('a run asks for a review of %s', async (_, records) => {
+  const item = await findRunItem(records);
+
+  expect(item?.warnings.filter(({ needsReview }) => needsReview)).toHaveLength(1);
+});
+
+test('values the funded hours of a term at the council’s rate', async () => {
+  const { children } = await queryWith({}, (reader) => getFundingSummary(reader, getFundingTerm(TODAY)));
+
+  // Eight whole weeks, and 19 hours in the week of Easter Monday.
+  expect(children).toMatchObject([{ fundedHundredths: 20900, expectedPence: 167200 }]);
+});
+
+test.each([
+  ['2027-02-09', 0],
+  ['2027-02-10', 1],
+])('on %s, %d funding codes need reconfirming by 3 March', async (today, expectedCount) => {
+  expect(await queryWith({}, (reader) => listReconfirmationsDue(reader, today))).toHaveLength(expectedCount);
+});
+
+test('lists a leaver’s invoice until its refund is recorded', async () => {
+  const schedule = buildSchedule({ contracts: [{ ...contract, endsOn: TODAY }] });
+  const fields = billPeriod({ childId: child.id, schedule, invoices: [february] }, getMonthRange('2027-03-01'));
+
+  expect(
+    await queryWith({ invoice: buildInvoice(child, { ...fields, status: 'sent' }) }, listUnrefundedInvoices),
+  ).toHaveLength(1);
+});
