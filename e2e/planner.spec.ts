@@ -105,6 +105,20 @@ test('an extra day is added, then removed', async ({ childminder, openDevice }) 
   await expect(page.getByRole('button', { name: 'Tuesday 12 January, nobody expected' })).toBeVisible();
 });
 
+test('term dates mark their days in the Planner', async ({ childminder, openDevice }) => {
+  await createFamily(childminder);
+  const { page } = await openDevice({ account: childminder });
+  await openTab(page, 'Planner');
+
+  await openAddDialog(page, 'Term dates');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Spring 1');
+  await page.getByRole('textbox', { name: 'First day' }).fill('4.1.2027');
+  await page.getByRole('textbox', { name: 'Last day' }).fill('12.2.2027');
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText('Today · Spring 1')).toBeVisible();
+});
+
 test('a raised limit clears the clash that an own child made', async ({ childminder, openDevice }) => {
   await childminder.api.createAll('child', buildYoungChildren());
   const { page } = await openDevice({ account: childminder });

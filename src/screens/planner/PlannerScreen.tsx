@@ -62,11 +62,17 @@ export function PlannerScreen() {
           title="Planner"
           actions={
             isPhone ? (
-              <IconButton icon="add" label="Add to Planner" variant="primary" onPress={openAddMenu} />
+              <IconButton
+                icon="add"
+                label="Add to Planner"
+                variant="primary"
+                isDisabled={!page}
+                onPress={openAddMenu}
+              />
             ) : (
               <>
                 <Button label="Can I take this child?" icon="person-add" variant="outline" onPress={openEnquiry} />
-                <Button label="Add" aria-label="Add to Planner" icon="add" onPress={openAddMenu} />
+                <Button label="Add" aria-label="Add to Planner" icon="add" isDisabled={!page} onPress={openAddMenu} />
               </>
             )
           }
