@@ -48,7 +48,7 @@ function RestoredRecordList({ onDone }: { onDone: () => void }) {
       <SectionHeader title="Only on this device" hint={formatCount(keptChanges.length, 'record')} />
       <Text color={colors.textMuted}>
         Some things, such as a sent invoice or a parent’s message, can’t be uploaded again. You can still read them in
-        their usual place until you sign out. Invoice numbers are never used twice.
+        their usual place until you sign out.
       </Text>
       {keptChanges.slice(0, visibleCount).map((change) => (
         <KeptRecordCard key={change.recordId} change={change} childNamesById={childNamesById} />
