@@ -58,7 +58,7 @@ test('a nap is started, checked and ended from Today, and the parent follows it'
   await expect(phone.page.getByText('Asleep since 12:30')).toBeVisible();
   await clock.setTime(TODAY, '12:40');
   await expect(page.getByText('Check due')).toBeVisible({ timeout: 15_000 });
-  await page.getByRole('button', { name: 'Checked Amara' }).click();
+  await page.getByRole('button', { name: 'Log check for Amara' }).click();
   await expect(page.getByText('Checked 12:40')).toBeVisible();
   await clock.setTime(TODAY, '13:40');
   await page.getByRole('button', { name: 'Amara is awake' }).click();

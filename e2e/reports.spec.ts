@@ -30,7 +30,7 @@ test('the register PDF lists the visits of the chosen period', async ({ childmin
 
   const text = await createPdfText(page);
 
-  expect(text).toMatch(/Mon 14 Dec\s+Amara Okafor\s+08:00\s+13:05\s+5h 5m\s+Ngozi Okafor/);
+  expect(text).toMatch(/Mon 14 Dec 2026\s+Amara Okafor\s+08:00\s+13:05\s+5h 5m\s+Ngozi Okafor/);
   expect(text).not.toContain('Mon 11 Jan');
 });
 
@@ -51,7 +51,7 @@ test('the accident log PDF has the signature and the correction', async ({ child
 
   const text = await createPdfText(page);
 
-  expect(text).toMatch(/Correction, 12 Jan 2027[\s\S]*It was the right knee\.[\s\S]*Signed by Sam Bell/);
+  expect(text).toMatch(/Signed by Sam Bell[\s\S]*Correction, 12 Jan 2027[\s\S]*It was the right knee\./);
 });
 
 test('the medicine log PDF lists a dose under its permission', async ({ childminder, openDevice }) => {

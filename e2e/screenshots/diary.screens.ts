@@ -29,7 +29,8 @@ test('Diary, for the childminder', async ({ demo, clock, openDevice, capture }) 
   await page.getByRole('textbox', { name: 'Fell asleep' }).fill('11:50');
   await capture(page, 'diary-nap', ['landscape']);
   await pressButton('Save for Amara and Isla');
-  await pressButton('Checked Isla');
+  await pressButton('Log check for Isla');
+  await expect(page.getByText(/^Checked 12:/)).toBeVisible();
   await capture(page, 'today-asleep');
 
   await pressButton('More for Isla Kaur');

@@ -16,6 +16,7 @@ test('Reports and renewals', async ({ demo, openDevice, capture }) => {
   await capture(page, 'reports');
 
   await openReportDialog(page, 'Register');
+  await expect(page.getByText('Safeguarding training')).toBeVisible();
   await capture(page, 'report-dialog', ['landscape', 'phone']);
   await savePdf(page, 'report-register');
   await openReportDialog(page, 'Learning journal');

@@ -15,6 +15,11 @@ const (
 	imageSize    = (contentWidth - (imagesPerRow-1)*imageSpacing) / imagesPerRow
 )
 
+// ReserveImageSection starts a new page unless a heading, a few lines and a row of images fit on this one.
+func (d *Document) ReserveImageSection() {
+	d.reserveHeight(2*minSectionHeight + imageSize)
+}
+
 // AddImages adds JPEG files in rows of three, each scaled to fit a square without cropping.
 func (d *Document) AddImages(jpegFiles ...[]byte) {
 	for rowFiles := range slices.Chunk(jpegFiles, imagesPerRow) {

@@ -11,6 +11,9 @@ import (
 
 // addSection adds the parts that section has, in the order of the properties of ReportSection.
 func addSection(document *pdf.Document, section oapi.ReportSection, jpegFiles [][]byte) {
+	if len(jpegFiles) > 0 {
+		document.ReserveImageSection()
+	}
 	if section.Heading != "" {
 		document.AddHeading(section.Heading)
 	}

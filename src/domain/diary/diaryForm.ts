@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { z } from 'zod';
 
 import type { Child, DiaryEntry, DiaryKind, LocalDate, LocalTime, MealType, Timestamp } from '@/types/api';

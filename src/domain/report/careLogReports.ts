@@ -36,26 +36,31 @@ function toReportSignature({ drawing, signerName, signedAt }: Signature): Report
   return { drawing, caption: `${action} by ${signerName} on ${formatDateTime(signedAt)}` };
 }
 
-function toSection(careRecord: CareRecord, scope: ReportScope): ReportSection {
+/** Corrections follow the signatures, because the signer did not see them. */
+function toSections(careRecord: CareRecord, scope: ReportScope): ReportSection[] {
   const { record, signatures, corrections } = careRecord;
   const child = scope.children.find(({ id }) => id === record.childId);
-  return {
+  const signedSection = {
     heading: `${child ? getChildName(child) : ''}: ${getCareTitle(careRecord)}`,
     fields: [
       { label: 'Record', value: getKindLabel(careRecord) },
       ...listCareDetails(careRecord),
       ...listInspectionFields(careRecord, scope),
-      ...corrections.map(({ createdAt, text }) => ({ label: `Correction, ${formatDateTime(createdAt)}`, value: text })),
     ],
     signatures:
       signatures.length > 0
         ? signatures.map(toReportSignature)
         : [{ drawing: '', caption: 'Not yet signed by a parent or carer' }],
   };
+  const correctionFields = corrections.map(({ createdAt, text }) => ({
+    label: `Correction, ${formatDateTime(createdAt)}`,
+    value: text,
+  }));
+  return [signedSection, { fields: correctionFields }];
 }
 
 function buildLog(title: string, emptyText: string, scope: ReportScope, records: readonly CareRecord[]): Report {
-  const sections = records.length > 0 ? records.map((record) => toSection(record, scope)) : [{ note: emptyText }];
+  const sections = records.length > 0 ? records.flatMap((record) => toSections(record, scope)) : [{ note: emptyText }];
   return { title, subtitle: formatScope(scope), sections: [{ fields: listProviderFields(scope) }, ...sections] };
 }
 

@@ -6,11 +6,11 @@ import { toLocalDate, toLocalTime } from '../time/londonTime';
 import { formatScope, listProviderFields, type ReportScope } from './reportScope';
 
 const VISIT_COLUMNS: ReportColumn[] = [
-  { title: 'Date', weight: 2.5 },
+  { title: 'Date', weight: 3.4 },
   { title: 'Child', weight: 3.8 },
   { title: 'In', weight: 1.4 },
-  { title: 'Out', weight: 1.8 },
-  { title: 'Time', weight: 2 },
+  { title: 'Out', weight: 1.7 },
+  { title: 'Time', weight: 1.8 },
   { title: 'Collected by', weight: 3.6 },
 ];
 
@@ -48,7 +48,7 @@ function listMonthSections(scope: ReportScope, visits: readonly Attendance[]): R
     const month = visit.date.slice(0, 7);
     const rows = rowsByMonth.get(month) ?? [];
     rows.push([
-      formatDate(visit.date),
+      `${formatDate(visit.date)} ${visit.date.slice(0, 4)}`,
       namesById.get(visit.childId) ?? '',
       toLocalTime(visit.checkIn),
       formatCheckOut(visit, scope),

@@ -23,7 +23,7 @@ test('the register lists exact London times', () => {
   const visit = buildAttendance(child, { date: '2026-07-01', start: '08:00', end: '13:05' }, { collectedBy: 'Ngozi' });
 
   expect(listMonthSections(visit)[0]?.table?.rows).toEqual([
-    ['Wed 1 Jul', 'Amara Okafor', '08:00', '13:05', '5h 5m', 'Ngozi'],
+    ['Wed 1 Jul 2026', 'Amara Okafor', '08:00', '13:05', '5h 5m', 'Ngozi'],
   ]);
 });
 

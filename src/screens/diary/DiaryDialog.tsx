@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { ChoiceChips } from '@/components/ChoiceChips';
 import { DividedList } from '@/components/DividedList';
 import { ErrorState } from '@/components/ErrorState';
 import { FieldRow } from '@/components/form/FieldRow';
@@ -17,6 +18,7 @@ import { formatChildGroup } from '@/domain/diary/describeDiary';
 import type { DiaryActivity } from '@/domain/diary/diaryForm';
 import { KIND_LABELS, MEAL_LABELS } from '@/domain/diary/diaryLabels';
 import { formatRelativeDate } from '@/domain/time/formatDate';
+import { useLayout } from '@/hooks/useLayout';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
 import type { DiaryKind, Id } from '@/types/api';
@@ -45,6 +47,8 @@ function DiaryFormDialog({ candidates: latestCandidates, ...options }: DiaryForm
   });
   const { control } = form;
   const today = useToday();
+  // Five segments do not fit on a phone.
+  const ActivityChoice = useLayout().isPhone ? ChoiceChips : SegmentedControl;
   const isGroup = candidates.length > 1;
   const [areAllShown, setAreAllShown] = useState(!candidates.some(({ hasAttended }) => hasAttended));
   const hasActivityChoice = kind === 'meal' || (kind === 'bottle' && !entry);
@@ -63,7 +67,7 @@ function DiaryFormDialog({ candidates: latestCandidates, ...options }: DiaryForm
       onClose={onClose}
     >
       {hasActivityChoice && (
-        <SegmentedControl
+        <ActivityChoice
           label="Which meal"
           options={entry ? MEAL_OPTIONS : FOOD_OPTIONS}
           value={activity}
@@ -97,7 +101,7 @@ function DiaryFormDialog({ candidates: latestCandidates, ...options }: DiaryForm
             control={control}
             name="endTime"
             label="Woke up"
-            hint={date === today ? 'Leave blank while they sleep' : undefined}
+            hint={date === today ? 'Blank while asleep' : undefined}
           />
         )}
         <TextField

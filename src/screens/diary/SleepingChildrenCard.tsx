@@ -63,8 +63,8 @@ function SleepingChildRow({ child, nap }: SleepingChild) {
       </Row>
       <Row gap="sm" isWrapping style={styles.actions}>
         <Button
-          label="Checked"
-          aria-label={`Checked ${child.firstName}`}
+          label="Log check"
+          aria-label={`Log check for ${child.firstName}`}
           icon="eye"
           variant={isDue ? 'primary' : 'surface'}
           onPress={() => check.run([nap.id])}
@@ -100,7 +100,7 @@ export function SleepingChildrenCard({ today }: { today: LocalDate }) {
       title="Asleep now"
       action={
         napIds.length > 1 && (
-          <Button label="All checked" icon="checkmark-done" variant="surface" onPress={() => check.run(napIds)} />
+          <Button label="Log all checks" icon="checkmark-done" variant="surface" onPress={() => check.run(napIds)} />
         )
       }
       style={styles.card}

@@ -4,7 +4,7 @@ import type { DiaryKind } from '@/types/api';
 
 export const DIARY_ICONS: Record<DiaryKind, { icon: IconName; tone: Tone }> = {
   meal: { icon: 'restaurant', tone: 'yellow' },
-  bottle: { icon: 'pint', tone: 'pink' },
+  bottle: { icon: 'beaker', tone: 'pink' },
   nap: { icon: 'moon', tone: 'purple' },
   nappy: { icon: 'water', tone: 'teal' },
 };

@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
 import { ErrorState } from '@/components/ErrorState';
+import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { SkeletonList } from '@/components/Skeleton';
@@ -12,7 +13,7 @@ import { formatRenewalDate, getRenewalState, SUGGESTED_RENEWAL_NAMES } from '@/d
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
 import { SyncMark } from '@/screens/sync/SyncMark';
-import { spacing } from '@/styles/tokens';
+import { colors, spacing } from '@/styles/tokens';
 import type { Renewal } from '@/types/api';
 
 import { RENEWAL_ICONS } from './renewalIcons';
@@ -35,7 +36,12 @@ export function RenewalsCard({ onOpen }: { onOpen: (renewal: Partial<Renewal>) =
             title={renewal.name}
             subtitle={formatRenewalDate(renewal, today)}
             leading={<IconTile {...RENEWAL_ICONS[getRenewalState(renewal, today)]} />}
-            trailing={<SyncMark recordId={renewal.id} />}
+            trailing={
+              <>
+                <SyncMark recordId={renewal.id} />
+                <Icon name="chevron-forward" size={18} color={colors.textMuted} />
+              </>
+            }
             onPress={() => onOpen(renewal)}
           />
         ))}
