@@ -55,7 +55,7 @@ test('a dose is refused until the parent gives permission', async ({ childminder
   await inbox.waitForMail(guardian.email, /Theo was given medicine/);
 
   await pressExactButton(page, 'Give a dose of Paracetamol');
-  await expect(page.getByText(/^Last dose: 5 ml, today at 09:0/)).toBeVisible();
+  await expect(page.getByText(/^Last dose: Today at 09:0\d, 5 ml/)).toBeVisible();
   await expect(page.getByRole('button', { name: /^Given at/ })).toBeDisabled();
 });
 

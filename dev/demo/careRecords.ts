@@ -80,7 +80,7 @@ async function seedMedicines(demo: Demo): Promise<void> {
     ...ongoing,
     medicineName: 'Emollient cream',
     reason: 'Eczema',
-    dose: 'Thin layer',
+    dose: '1 pump',
     minIntervalHours: 0,
     isRequestedInApp: true,
     savedAt: toTimestamp(addDays(today, -3), '18:00'),

@@ -18,7 +18,7 @@ test.each([
 
 test.each([
   ['front', 'rightHand'],
-  ['back', 'leftHand'],
+  ['back', 'leftHandBack'],
 ] as const)('the hand on the left of the %s view is %s', (view, expectedArea) => {
   expect(findNearestArea(view, { x: 2, y: 175 })).toBe(expectedArea);
 });

@@ -2,7 +2,7 @@ import type { BodyArea } from '@/types/api';
 
 export type BodyView = 'front' | 'back';
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
@@ -10,48 +10,52 @@ export interface Point {
 /** The coordinate space of one view of the figure. */
 export const FIGURE_SIZE = { width: 140, height: 280 };
 
-type AreaDefinition = { label: string } & Partial<Record<BodyView, Point>>;
-
-function createLimbArea(side: 'Left' | 'Right', name: string, offset: number, y: number): Required<AreaDefinition> {
-  // Seen from the front, the child's left is on the viewer's right.
-  const frontOffset = side === 'Left' ? offset : -offset;
-  const centre = FIGURE_SIZE.width / 2;
-  return { label: `${side} ${name}`, front: { x: centre + frontOffset, y }, back: { x: centre - frontOffset, y } };
-}
-
-/** From head to foot. An area has a point on each view that shows it. */
-export const BODY_AREAS: Record<BodyArea, AreaDefinition> = {
-  forehead: { label: 'Forehead', front: { x: 70, y: 21 } },
-  backOfHead: { label: 'Back of head', back: { x: 70, y: 38 } },
-  nose: { label: 'Nose', front: { x: 70, y: 42 } },
-  mouth: { label: 'Mouth or chin', front: { x: 70, y: 58 } },
-  leftCheek: { label: 'Left side of face', front: { x: 90, y: 45 } },
-  rightCheek: { label: 'Right side of face', front: { x: 50, y: 45 } },
-  neck: { label: 'Neck', front: { x: 70, y: 75 }, back: { x: 70, y: 75 } },
-  leftShoulder: createLimbArea('Left', 'shoulder', 24, 88),
-  rightShoulder: createLimbArea('Right', 'shoulder', 24, 88),
-  chest: { label: 'Chest', front: { x: 70, y: 102 } },
-  abdomen: { label: 'Tummy', front: { x: 70, y: 132 } },
-  groin: { label: 'Groin', front: { x: 70, y: 158 } },
-  upperBack: { label: 'Upper back', back: { x: 70, y: 102 } },
-  lowerBack: { label: 'Lower back', back: { x: 70, y: 132 } },
-  buttocks: { label: 'Bottom', back: { x: 70, y: 158 } },
-  leftElbow: createLimbArea('Left', 'elbow', 41, 120),
-  rightElbow: createLimbArea('Right', 'elbow', 41, 120),
-  leftArm: createLimbArea('Left', 'arm', 48, 141),
-  rightArm: createLimbArea('Right', 'arm', 48, 141),
-  leftHand: createLimbArea('Left', 'hand', 54, 164),
-  rightHand: createLimbArea('Right', 'hand', 54, 164),
-  leftThigh: createLimbArea('Left', 'thigh', 15, 180),
-  rightThigh: createLimbArea('Right', 'thigh', 15, 180),
-  leftKnee: createLimbArea('Left', 'knee', 16, 207),
-  rightKnee: createLimbArea('Right', 'knee', 16, 207),
-  leftShin: { label: 'Left shin', front: { x: 86, y: 234 } },
-  rightShin: { label: 'Right shin', front: { x: 54, y: 234 } },
-  leftCalf: { label: 'Left calf', back: { x: 54, y: 234 } },
-  rightCalf: { label: 'Right calf', back: { x: 86, y: 234 } },
-  leftFoot: createLimbArea('Left', 'foot', 21, 263),
-  rightFoot: createLimbArea('Right', 'foot', 21, 263),
+/** From head to foot. Seen from the front, the child's left is on the viewer's right. */
+export const BODY_AREAS: Record<BodyArea, Point & { label: string; view: BodyView }> = {
+  forehead: { label: 'Forehead', view: 'front', x: 70, y: 21 },
+  backOfHead: { label: 'Back of head', view: 'back', x: 70, y: 38 },
+  nose: { label: 'Nose', view: 'front', x: 70, y: 42 },
+  mouth: { label: 'Mouth or chin', view: 'front', x: 70, y: 58 },
+  leftCheek: { label: 'Left side of face', view: 'front', x: 90, y: 45 },
+  rightCheek: { label: 'Right side of face', view: 'front', x: 50, y: 45 },
+  neck: { label: 'Front of neck', view: 'front', x: 70, y: 75 },
+  backOfNeck: { label: 'Back of neck', view: 'back', x: 70, y: 75 },
+  leftShoulder: { label: 'Left shoulder', view: 'front', x: 94, y: 88 },
+  rightShoulder: { label: 'Right shoulder', view: 'front', x: 46, y: 88 },
+  leftShoulderBlade: { label: 'Left shoulder blade', view: 'back', x: 50, y: 94 },
+  rightShoulderBlade: { label: 'Right shoulder blade', view: 'back', x: 90, y: 94 },
+  chest: { label: 'Chest', view: 'front', x: 70, y: 102 },
+  abdomen: { label: 'Tummy', view: 'front', x: 70, y: 132 },
+  groin: { label: 'Groin', view: 'front', x: 70, y: 158 },
+  upperBack: { label: 'Upper back', view: 'back', x: 70, y: 104 },
+  lowerBack: { label: 'Lower back', view: 'back', x: 70, y: 132 },
+  buttocks: { label: 'Bottom', view: 'back', x: 70, y: 158 },
+  leftUpperArm: { label: 'Left upper arm', view: 'front', x: 107, y: 110 },
+  rightUpperArm: { label: 'Right upper arm', view: 'front', x: 33, y: 110 },
+  leftElbow: { label: 'Left elbow', view: 'back', x: 29, y: 120 },
+  rightElbow: { label: 'Right elbow', view: 'back', x: 111, y: 120 },
+  leftForearm: { label: 'Left forearm', view: 'front', x: 117, y: 138 },
+  rightForearm: { label: 'Right forearm', view: 'front', x: 23, y: 138 },
+  leftWrist: { label: 'Left wrist', view: 'back', x: 20, y: 147 },
+  rightWrist: { label: 'Right wrist', view: 'back', x: 120, y: 147 },
+  leftHand: { label: 'Left hand', view: 'front', x: 124, y: 164 },
+  rightHand: { label: 'Right hand', view: 'front', x: 16, y: 164 },
+  leftHandBack: { label: 'Back of left hand', view: 'back', x: 16, y: 167 },
+  rightHandBack: { label: 'Back of right hand', view: 'back', x: 124, y: 167 },
+  leftThigh: { label: 'Left thigh', view: 'front', x: 85, y: 180 },
+  rightThigh: { label: 'Right thigh', view: 'front', x: 55, y: 180 },
+  leftThighBack: { label: 'Back of left thigh', view: 'back', x: 55, y: 186 },
+  rightThighBack: { label: 'Back of right thigh', view: 'back', x: 85, y: 186 },
+  leftKnee: { label: 'Left knee', view: 'front', x: 86, y: 207 },
+  rightKnee: { label: 'Right knee', view: 'front', x: 54, y: 207 },
+  leftShin: { label: 'Left shin', view: 'front', x: 86, y: 234 },
+  rightShin: { label: 'Right shin', view: 'front', x: 54, y: 234 },
+  leftCalf: { label: 'Left calf', view: 'back', x: 54, y: 226 },
+  rightCalf: { label: 'Right calf', view: 'back', x: 86, y: 226 },
+  leftFoot: { label: 'Left foot', view: 'front', x: 91, y: 263 },
+  rightFoot: { label: 'Right foot', view: 'front', x: 49, y: 263 },
+  leftHeel: { label: 'Left heel', view: 'back', x: 53, y: 262 },
+  rightHeel: { label: 'Right heel', view: 'back', x: 87, y: 262 },
 };
 
 export const BODY_AREA_KEYS = Object.keys(BODY_AREAS) as BodyArea[];
@@ -59,8 +63,8 @@ export const BODY_AREA_KEYS = Object.keys(BODY_AREAS) as BodyArea[];
 /** Returns the area of view that is nearest to point, so that a tap needs no precision. */
 export function findNearestArea(view: BodyView, point: Point): BodyArea {
   function getDistance(area: BodyArea): number {
-    const anchor = BODY_AREAS[area][view];
-    return anchor ? Math.hypot(anchor.x - point.x, anchor.y - point.y) : Infinity;
+    const anchor = BODY_AREAS[area];
+    return anchor.view === view ? Math.hypot(anchor.x - point.x, anchor.y - point.y) : Infinity;
   }
   return BODY_AREA_KEYS.reduce((nearest, area) => (getDistance(area) < getDistance(nearest) ? area : nearest));
 }

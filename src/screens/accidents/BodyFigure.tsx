@@ -42,9 +42,9 @@ export function BodyFigure({ view, areas }: { view: BodyView; areas: readonly Bo
       <Silhouette color={colors.primarySoft} extraWidth={0} />
       <Path d={FEATURE_PATHS[view]} fill="none" stroke={colors.accent} strokeWidth={2.5} strokeLinecap="round" />
       {areas.map((area) => {
-        const point = BODY_AREAS[area][view];
+        const point = BODY_AREAS[area];
         return (
-          point && (
+          point.view === view && (
             <G key={area}>
               <Circle cx={point.x} cy={point.y} r={12} fill={colors.danger} opacity={0.2} />
               <Circle cx={point.x} cy={point.y} r={6} fill={colors.danger} stroke={colors.surface} strokeWidth={2} />

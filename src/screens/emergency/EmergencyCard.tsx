@@ -39,12 +39,11 @@ function CallRow({ name, title, phone }: { name: string; title: string; phone: s
   );
 }
 
-function listMedicalDetails({ child, profile, todayDoses }: EmergencyEntry): CareDetail[] {
+function listDetails({ profile, todayDoses }: EmergencyEntry): CareDetail[] {
   const doseLines = todayDoses.map(
     ({ givenAt, medicineName, dose }) => `${toLocalTime(givenAt)} ${medicineName}, ${dose}`,
   );
   return [
-    { label: 'Medical notes', value: child.medicalNotes },
     { label: 'Medicine today', value: doseLines.join('\n') },
     { label: 'Home', value: formatAddress(profile?.address ?? '') },
   ].filter(({ value }) => value !== '');
@@ -53,7 +52,7 @@ function listMedicalDetails({ child, profile, todayDoses }: EmergencyEntry): Car
 export function EmergencyCard({ entry, today }: { entry: EmergencyEntry; today: LocalDate }) {
   const { child, guardians, contacts, profile } = entry;
   const people = listEmergencyContacts(guardians, contacts);
-  const details = listMedicalDetails(entry);
+  const details = listDetails(entry);
   const gpName = profile?.gpName ? `${profile.gpName} (GP)` : 'GP';
 
   return (
@@ -73,6 +72,9 @@ export function EmergencyCard({ entry, today }: { entry: EmergencyEntry; today: 
         <Notice variant="error" icon="warning" message={`Allergy: ${child.allergies}`} />
       ) : (
         <Notice variant="info" icon="checkmark-circle" message="No allergies recorded" />
+      )}
+      {child.medicalNotes !== '' && (
+        <DetailList isCompact details={[{ label: 'Medical notes', value: child.medicalNotes }]} />
       )}
       <DividedList>
         {people.length === 0 && (

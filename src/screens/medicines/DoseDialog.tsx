@@ -110,7 +110,7 @@ export function DoseDialog({ child, permission, recentDoses, onRequestSignature,
           <Notice
             variant="warning"
             title="Too soon for another dose"
-            message={`Last dose: ${conflictingDose.dose}, ${formatRelativeDateTime(conflictingDose.givenAt, today).toLowerCase()}. ${formatInterval(record.minIntervalHours)}.`}
+            message={`Last dose: ${formatRelativeDateTime(conflictingDose.givenAt, today)}, ${conflictingDose.dose}.\n${formatInterval(record.minIntervalHours)}.`}
           />
           <ToggleRow
             role="checkbox"
