@@ -80,7 +80,7 @@ export function ChildImportReview({ header, table, onImported }: ChildImportRevi
     <ReviewScreen
       header={header}
       summary={summary}
-      filter={<SegmentedControl label="Check" options={VIEW_OPTIONS} value={view} onChange={setView} />}
+      filter={<SegmentedControl role="tab" label="Check" options={VIEW_OPTIONS} value={view} onChange={setView} />}
       footer={
         <Button
           label={readyCount > 0 ? `Add ${childCountText}` : 'Nobody to add yet'}

@@ -12,20 +12,23 @@ import type { Allocation } from '@/domain/statement/ledger';
 import type { Match } from '@/domain/statement/matchCredits';
 import { formatDate } from '@/domain/time/formatDate';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLayout } from '@/hooks/useLayout';
 import { colors, radii, spacing } from '@/styles/tokens';
 import { MATCH_STATUS_CHIPS } from './matchStatuses';
 
 function AllocationRow({ allocation, isRecorded }: { allocation: Allocation; isRecorded: boolean }) {
   const { invoice } = allocation;
+  const { isPhone } = useLayout();
+  const Stack = isPhone ? Column : Row;
   return (
     <Row gap="md" style={styles.allocation}>
       <Avatar id={invoice.childId} name={invoice.childName} size={32} />
-      <Row isWrapping justify="space-between" gap="xs" style={styles.fill}>
+      <Stack justify="space-between" gap="xs" style={styles.fill}>
         <Text variant="labelMedium" style={styles.shrink}>{`${invoice.childName} · ${invoice.number}`}</Text>
         <Text variant="caption" color={colors.textMuted}>
           {isRecorded ? formatPence(allocation.amountPence) : describeAllocation(allocation)}
         </Text>
-      </Row>
+      </Stack>
     </Row>
   );
 }

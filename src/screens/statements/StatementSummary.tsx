@@ -28,7 +28,7 @@ export function StatementSummary({
   const end = credits[credits.length - 1]?.date;
   const notes = [
     start && end && `Money in, ${formatDateRange({ start, end })}.`,
-    debitCount > 0 && `${formatCount(debitCount, 'payment')} out left aside.`,
+    debitCount > 0 && `${formatCount(debitCount, 'outgoing payment')} ignored.`,
   ];
 
   return (
