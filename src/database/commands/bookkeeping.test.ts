@@ -32,3 +32,11 @@ test('a second choice for a tax year keeps the first', async () => {
     { weeklyHours: 30, preferredMethod: 'actualCosts' },
   ]);
 });
+
+test('a choice that equals the default stores no record', async () => {
+  const database = await openSyncedDatabase({});
+
+  await database.write((writer) => updateTaxYearChoices(writer, 2025, { outsideIncomePence: 0 }));
+
+  expect(await database.read((reader) => reader.count('taxYearOptions'))).toBe(0);
+});

@@ -60,7 +60,11 @@ export async function updateTaxYearChoices(
   const id = getTaxYearOptionsId(taxYear);
   if (await writer.find('taxYearOptions', id)) {
     await writer.update('taxYearOptions', id, changes);
-  } else {
-    await writer.create('taxYearOptions', { id, taxYear, ...DEFAULT_CHOICES, ...changes });
+    return;
+  }
+  // A create replaces what another device stored for taxYear, so one that holds only defaults is never sent.
+  const choices = { ...DEFAULT_CHOICES, ...changes };
+  if (JSON.stringify(choices) !== JSON.stringify(DEFAULT_CHOICES)) {
+    await writer.create('taxYearOptions', { id, taxYear, ...choices });
   }
 }

@@ -1,6 +1,6 @@
 /**
  * Every tax figure that the app uses. A tax year is the calendar year of its 6 April. Sources: HMRC BIM52751 for the
- * childminder agreement, GOV.UK's simplified expenses for mileage, and litrg.org.uk for Making Tax Digital.
+ * childminder agreement, GOV.UK's alphagov/smart-answers for mileage, and litrg.org.uk for Making Tax Digital.
  */
 export const TAX_RULES = {
   checkedOn: '2027-01-10',
