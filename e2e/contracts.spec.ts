@@ -24,6 +24,11 @@ async function startPeriod(page: Page, start: string, end: string): Promise<void
   await fillFields(page, { To: end, From: start });
 }
 
+async function sendInvoice(page: Page): Promise<void> {
+  await getSendButton(page).click();
+  await expect(page.getByRole('button', { name: 'Save draft' })).toHaveCount(0);
+}
+
 async function selectInvoice(page: Page, number: string): Promise<void> {
   await page.getByRole('button', { name: new RegExp(`^Amara Okafor.*${number}`) }).click();
 }
@@ -45,7 +50,7 @@ test('sick days are credited once, and again after the credit is voided', async 
 
   await test.step('February is sent at £183.50', async () => {
     await startInvoice(page);
-    await getSendButton(page).click();
+    await sendInvoice(page);
     await expect.poll(() => findInvoice('INV-0001')).toMatchObject({ status: 'sent', totalPence: 18350 });
     await api.create('absence', buildAbsence(child, { start: '2027-02-01', end: '2027-02-03' }));
   });
@@ -58,13 +63,14 @@ test('sick days are credited once, and again after the credit is voided', async 
       await startPeriod(page, start, end);
       await expect(getLine(page, FOOD_CREDIT).last()).toBeVisible();
       await page.getByRole('button', { name: 'Save draft' }).click();
+      await expect(getSendButton(page)).toHaveCount(0);
     }
   });
 
   await test.step('March carries £15.00 of credits', async () => {
     await selectInvoice(page, 'INV-0002');
     await page.getByRole('button', { name: 'Edit and send' }).click();
-    await getSendButton(page).click();
+    await sendInvoice(page);
     await expect.poll(() => findInvoice('INV-0002')).toMatchObject({ status: 'sent' });
     await expect(getLine(page, FOOD_CREDIT)).toBeVisible();
     await expect(getLine(page, CONSUMABLES_CREDIT)).toBeVisible();
@@ -75,7 +81,7 @@ test('sick days are credited once, and again after the credit is voided', async 
     expect(response.status).toBe(409);
     await selectInvoice(page, 'INV-0003');
     await page.getByRole('button', { name: 'Edit and send' }).click();
-    await getSendButton(page).click();
+    await sendInvoice(page);
     await expect.poll(() => findInvoice('INV-0003')).toMatchObject({ status: 'sent', totalPence: 18350 });
   });
 

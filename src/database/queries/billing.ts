@@ -125,19 +125,13 @@ export async function getBillingRecords(
   const contracts = await listContracts(reader, childId);
   const unbilledAttendance = await listUnbilledAttendance(reader, childId, contracts);
   const billableAttendance = unbilledAttendance.filter((record) => !isRefused(record) && isBillable(record));
-  const openAttendance = await reader.list('attendance', {
-    childId,
-    where: `data ->> 'checkOut' IS NULL`,
-    index: 'open_attendance_by_date',
-    orderBy: 'date',
-  });
   const period =
     chosenPeriod ?? (await loadSuggestedPeriod(reader, childId, contracts, billableAttendance[0]?.date ?? null, today));
 
   return {
     period,
     billableAttendance,
-    openAttendance: openAttendance.filter((record) => !isRefused(record)),
+    openAttendance: unbilledAttendance.filter((record) => !isRefused(record) && record.checkOut === null),
     refusedAttendance: unbilledAttendance.filter(isRefused),
     contractAccount: await loadContractAccount(reader, childId, period),
     hasRefusedScheduleChange: contracts.length > 0 && (await hasRefusedScheduleChange(reader, childId)),

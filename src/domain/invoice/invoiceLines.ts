@@ -74,11 +74,11 @@ export function getRefundPence(lines: readonly InvoiceLine[]): Pence {
   return getTotalPence(lines.filter((line) => line.category === 'refund'));
 }
 
-/** Returns "95 h funded · 19 h paid · Food · Adjustments". */
+/** Returns "95 h funded · 19 h charged · Food · Adjustments". */
 export function summarizeLines(lines: readonly InvoiceLine[]): string {
   const hourNames: Partial<Record<CategoryTotal['category'], string>> = {
     fundedHours: 'funded',
-    paidHours: 'paid',
+    paidHours: 'charged',
     extraHours: 'extra',
   };
   return listCategoryTotals(lines)

@@ -53,7 +53,7 @@ function DraftRow({ item, run }: RunItemRowProps) {
   const startText = period.start === run.period?.start ? '' : `From ${formatDate(period.start, 'dayMonth')} · `;
 
   return (
-    <Row gap={isPhone ? 'xs' : 'md'}>
+    <Row gap={isPhone ? 'sm' : 'md'}>
       <View style={styles.fill}>
         <ToggleRow
           role="checkbox"
@@ -69,7 +69,6 @@ function DraftRow({ item, run }: RunItemRowProps) {
         icon="create-outline"
         variant="soft"
         label={`Adjust ${getChildName(child)}’s invoice`}
-        style={styles.adjustButton}
         onPress={() => navigation.navigate('InvoiceBuilder', { childId: child.id, invoiceId: savedDraft?.id, period })}
       />
     </Row>
@@ -96,7 +95,7 @@ function SkippedRow({ item: { child, state, issuedInvoice, fields } }: Pick<RunI
 export function RunItemRow({ item, run }: RunItemRowProps) {
   const { child, state, warnings, earliestUnbilledDate } = item;
   return (
-    <View style={state === 'ready' && styles.draft}>
+    <View style={(state === 'ready' || earliestUnbilledDate !== undefined) && styles.draft}>
       {state === 'ready' ? <DraftRow item={item} run={run} /> : <SkippedRow item={item} />}
       {warnings.map((warning) => (
         <WarningRow key={warning.message} {...warning} />
@@ -119,12 +118,11 @@ export function RunItemRow({ item, run }: RunItemRowProps) {
 }
 
 const styles = StyleSheet.create({
-  adjustButton: { marginLeft: spacing.xs },
-  draft: { paddingVertical: spacing.xs },
+  draft: { gap: spacing.xs, paddingVertical: spacing.sm },
   fill: { flex: 1 },
   warning: {
     borderRadius: radii.field,
-    marginBottom: spacing.sm,
+
     minHeight: 32,
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,

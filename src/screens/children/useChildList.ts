@@ -1,12 +1,25 @@
 import { useState } from 'react';
 
 import { listAllChildren } from '@/database/queries/children';
+import { listContracts } from '@/database/queries/contracts';
+import type { RecordReader } from '@/database/RecordReader';
 import { matchesChildName } from '@/domain/child/childName';
+import { listWeeklyBookings } from '@/domain/schedule/scheduledDay';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
-import type { Id } from '@/types/api';
+import { useToday } from '@/hooks/useNow';
+import type { Child, Id, LocalDate } from '@/types/api';
+
+/** Replaces each child's bookings with the weekly pattern in force today, for display. */
+async function listChildrenWithCurrentBookings(reader: RecordReader, today: LocalDate): Promise<Child[]> {
+  const contracts = await listContracts(reader);
+  return (await listAllChildren(reader)).map((child) => ({
+    ...child,
+    bookings: listWeeklyBookings(contracts, child, today),
+  }));
+}
 
 export function useChildList() {
-  const { data: allChildren, error, retry } = useLiveQuery(listAllChildren);
+  const { data: allChildren, error, retry } = useLiveQuery(listChildrenWithCurrentBookings, useToday());
   const [searchText, setSearchText] = useState('');
   const [isArchiveRequested, setIsArchiveRequested] = useState(false);
   const [selectedId, setSelectedId] = useState<Id>();

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Grid } from '@/components/layout/Grid';
@@ -20,7 +21,7 @@ function formatCharge(percent: number): string {
 function FundingCard({ funding }: { funding: Funding }) {
   const navigation = useAppNavigation();
   return (
-    <Card title="Funded hours">
+    <Card title="Funded hours" style={styles.card}>
       <ValueRow
         label="Each week"
         value={`${formatHundredths(funding.weeklyHoursHundredths)} h, ${funding.weeks === 'term' ? 'term time' : 'stretched'}`}
@@ -44,12 +45,12 @@ export function ContractCards({ contract }: { contract: Contract }) {
   return (
     <Grid minColumnWidth={290} maxColumnCount={2}>
       <TypicalWeekCard contract={contract} />
-      <Card title="Booked days">
+      <Card title="Booked days" style={styles.card}>
         {listBookedWeekdays(bookings).map((weekday) => (
           <ValueRow key={weekday} label={getWeekdayName(weekday)} value={formatWeekdayBookings(bookings, weekday)} />
         ))}
       </Card>
-      <Card title="Charges">
+      <Card title="Charges" style={styles.card}>
         <ValueRow label="Hourly rate" value={formatPence(ratePence)} />
         {foodPencePerDay > 0 && <ValueRow label="Food" value={`${formatPence(foodPencePerDay)} a day`} />}
         {consumablesPencePerDay > 0 && (
@@ -63,3 +64,7 @@ export function ContractCards({ contract }: { contract: Contract }) {
     </Grid>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+});

@@ -22,14 +22,16 @@ interface LineEditor {
   initialValues: ManualLineValues;
 }
 
-/** Maps the label of each "add" button to the values that its form starts with. */
-function getLineTemplates(ratePence: Pence): Record<string, ManualLineValues> {
+/** Maps the label of each "add" button to the values that its form starts with. A contract has its own funding. */
+function getLineTemplates(ratePence: Pence, hasContract: boolean): Record<string, ManualLineValues> {
   const item = { unit: 'items', quantity: '1', unitPrice: '' } as const;
   const hours = { unit: 'hours', quantity: '', unitPrice: formatPenceAsDecimal(ratePence) } as const;
   return {
     Meals: { ...item, category: 'food', label: 'Meals' },
     Trip: { ...item, category: 'activities', label: 'Trip' },
-    'Funded hours': { ...hours, category: 'deduction', label: 'Funded hours' },
+    ...(hasContract
+      ? { Discount: { ...item, category: 'deduction', label: 'Discount' } }
+      : { 'Funded hours': { ...hours, category: 'deduction', label: 'Funded hours' } }),
     Other: { ...item, category: 'other', label: '' },
   };
 }
@@ -105,7 +107,7 @@ export function DraftLinesCard({ state, hasContract, ratePence }: DraftLinesProp
         />
       </View>
       <Row isWrapping>
-        {Object.entries(getLineTemplates(ratePence)).map(([label, initialValues]) => (
+        {Object.entries(getLineTemplates(ratePence, hasContract)).map(([label, initialValues]) => (
           <Button
             key={label}
             label={label}

@@ -63,6 +63,7 @@ function DayCell({ date, day }: CalendarCell) {
 
 /** Shows what each booked day of an invoice was charged as. An invoice from attendance has no calendar. */
 export function InvoiceCalendarCard({ calendar = [] }: { calendar?: InvoiceDay[] }) {
+  const { isPhone } = useLayout();
   if (calendar.length === 0) {
     return null;
   }
@@ -87,6 +88,11 @@ export function InvoiceCalendarCard({ calendar = [] }: { calendar?: InvoiceDay[]
           </Row>
         ))}
       </Column>
+      {isPhone && calendar.some((day) => day.fundedHundredths > 0 && day.paidHundredths > 0) && (
+        <Text variant="caption" color={colors.textMuted}>
+          Where a day has two figures, the funded hours come first.
+        </Text>
+      )}
       <Row isWrapping>
         {shownStyles.map(([kind, chip]) => (
           <Chip key={kind} {...chip} />

@@ -118,12 +118,15 @@ export function InvoicesScreen() {
             <ScreenHeader
               title="Invoices"
               actions={
-                <IconButton
-                  icon="git-compare-outline"
-                  label="Match a bank statement"
-                  variant="soft"
-                  onPress={() => navigation.navigate('StatementImport')}
-                />
+                <>
+                  <FundingButton />
+                  <IconButton
+                    icon="git-compare-outline"
+                    label="Match a bank statement"
+                    variant="soft"
+                    onPress={() => navigation.navigate('StatementImport')}
+                  />
+                </>
               }
             />
           }

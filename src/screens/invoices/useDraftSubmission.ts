@@ -53,12 +53,17 @@ export function useDraftSubmission(initialInvoiceId: Id | null, { isDirty, markS
       const id = await storeDraft(fields);
       await sendSavedDraft(workspace, id);
       allowRemoval();
-      if (recipients.length === 0) {
+      // The user may have left the builder while the request ran.
+      const isBuilderShown = navigation.isFocused();
+      if (recipients.length === 0 && isBuilderShown) {
         navigation.replace('InvoiceDetail', { invoiceId: id });
         return;
       }
-      showToast({ message: `Invoice sent to ${formatRecipientNames(recipients.map(({ name }) => name))}` });
-      navigation.goBack();
+      const names = formatRecipientNames(recipients.map(({ name }) => name));
+      showToast({ message: recipients.length > 0 ? `Invoice sent to ${names}` : 'Invoice marked as sent' });
+      if (isBuilderShown) {
+        navigation.goBack();
+      }
     },
     { errorDisplay: 'inline' },
   );

@@ -7,7 +7,6 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
 import { findParentChild, listVisits } from '@/database/queries/parentHome';
-import { formatBookedDays } from '@/domain/child/bookings';
 import { formatDate } from '@/domain/time/formatDate';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
@@ -42,13 +41,7 @@ export function AttendanceHistoryScreen({ route }: ScreenProps<{ childId: Id }>)
     );
   }
 
-  const header = (
-    <ScreenHeader
-      title="Attendance"
-      subtitle={child ? `${child.firstName} · ${formatBookedDays(child.bookings)}` : undefined}
-      onBack={navigation.goBack}
-    />
-  );
+  const header = <ScreenHeader title="Attendance" subtitle={child?.firstName} onBack={navigation.goBack} />;
   return (
     <Screen variant="fixed" header={header}>
       {error ? (

@@ -7,6 +7,7 @@ import { MoneyField, TextField } from '@/components/form/TextField';
 import { ToggleField } from '@/components/form/ToggleField';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { Notice } from '@/components/Notice';
 import { SkeletonList } from '@/components/Skeleton';
 import { getEarliestDob } from '@/domain/child/childForm';
 import { formatPence } from '@/domain/money/pence';
@@ -23,7 +24,7 @@ import { getChildFormData, type ChildFormData } from './childFormQuery';
 import { FamilyFields } from './FamilyFields';
 import { useChildForm } from './useChildForm';
 
-function ChildForm({ stored, otherChildren, defaultRatePence, hasRetainedRecords }: ChildFormData) {
+function ChildForm({ stored, otherChildren, defaultRatePence, hasRetainedRecords, hasContract }: ChildFormData) {
   const navigation = useAppNavigation();
   const hasHistory = useSyncState((state) => state.hasHistory);
   const { control, today, termsDialog, loadedChild: child, isSaving, submit, archive, remove } = useChildForm(stored);
@@ -49,6 +50,12 @@ function ChildForm({ stored, otherChildren, defaultRatePence, hasRetainedRecords
         </FieldRow>
         <SchoolStartField control={control} name="schoolStartDate" />
       </Card>
+      {hasContract && (
+        <Notice
+          variant="info"
+          message="From the day their contract starts, it sets their days and rate. Change those on the Contract tab."
+        />
+      )}
       <BookingFields control={control} />
       <FamilyFields control={control} otherChildren={otherChildren} />
       <Card title="Health and consent">

@@ -10,6 +10,7 @@ export interface ChildFormData {
   otherChildren: StoredChild[];
   defaultRatePence: Pence;
   hasRetainedRecords: boolean;
+  hasContract: boolean;
 }
 
 export async function getChildFormData(reader: RecordReader, childId: Id | null): Promise<ChildFormData> {
@@ -26,6 +27,7 @@ export async function getChildFormData(reader: RecordReader, childId: Id | null)
     stored: storedChildren.find(({ child }) => child.id === childId) ?? null,
     otherChildren: storedChildren.filter(({ child }) => child.id !== childId),
     defaultRatePence: (await getSetting(reader)).defaultRatePence,
+    hasContract: childId !== null && (await reader.count('contract', { childId })) > 0,
     hasRetainedRecords: childId !== null && (await hasRetainedRecords(reader, childId)),
   };
 }
