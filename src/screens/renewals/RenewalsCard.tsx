@@ -8,9 +8,8 @@ import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { SkeletonList } from '@/components/Skeleton';
-import { listRenewals } from '@/database/queries/renewals';
 import { formatRenewalDate, getRenewalState, SUGGESTED_RENEWAL_NAMES } from '@/domain/renewal/renewal';
-import { useLiveQuery } from '@/hooks/useLiveQuery';
+import type { LiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
 import { SyncMark } from '@/screens/sync/SyncMark';
 import { colors, spacing } from '@/styles/tokens';
@@ -18,10 +17,14 @@ import type { Renewal } from '@/types/api';
 
 import { RENEWAL_ICONS } from './renewalIcons';
 
-/** The caller renders the dialog, because rotation remounts a side panel. */
-export function RenewalsCard({ onOpen }: { onOpen: (renewal: Partial<Renewal>) => void }) {
+interface RenewalsCardProps {
+  query: LiveQuery<Renewal[]>;
+  onOpen: (renewal: Partial<Renewal>) => void;
+}
+
+export function RenewalsCard({ query, onOpen }: RenewalsCardProps) {
   const today = useToday();
-  const { data: renewals, error, retry } = useLiveQuery(listRenewals);
+  const { data: renewals, error, retry } = query;
   if (!renewals) {
     return <Card title="Renewals">{error ? <ErrorState onRetry={retry} /> : <SkeletonList />}</Card>;
   }

@@ -2,13 +2,13 @@ import { Notice } from '@/components/Notice';
 import { REMINDER_DAY_COUNT } from '@/domain/renewal/renewal';
 
 import { RenewalsCard } from './RenewalsCard';
-import { useRenewalDialog } from './useRenewalDialog';
+import { useRenewals } from './useRenewals';
 
 export function RenewalsSection() {
-  const { dialog, open } = useRenewalDialog();
+  const { cardProps, dialog } = useRenewals();
   return (
     <>
-      <RenewalsCard onOpen={open} />
+      <RenewalsCard {...cardProps} />
       <Notice variant="info" message={`Today reminds you ${REMINDER_DAY_COUNT} days before each date.`} />
       {dialog}
     </>

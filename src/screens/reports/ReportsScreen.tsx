@@ -11,7 +11,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { ProgressChecksCard } from '@/screens/progressCheck/ProgressChecksCard';
 import { RenewalsCard } from '@/screens/renewals/RenewalsCard';
-import { useRenewalDialog } from '@/screens/renewals/useRenewalDialog';
+import { useRenewals } from '@/screens/renewals/useRenewals';
 import { HistoryGate } from '@/screens/sync/syncGates';
 import { colors, spacing } from '@/styles/tokens';
 
@@ -39,11 +39,11 @@ function ReportCard({ kind, onPress }: { kind: ReportKind; onPress: () => void }
 
 export function ReportsScreen() {
   const [openKind, setOpenKind] = useState<ReportKind>();
-  const renewalDialog = useRenewalDialog();
+  const renewals = useRenewals();
   return (
     <Screen
       header={<ScreenHeader title="Reports" subtitle="PDFs for an inspection, or for a family" />}
-      sidePanel={<RenewalsCard onOpen={renewalDialog.open} />}
+      sidePanel={<RenewalsCard {...renewals.cardProps} />}
     >
       <HistoryGate>
         <Grid minColumnWidth={280} maxColumnCount={2}>
@@ -54,7 +54,7 @@ export function ReportsScreen() {
       </HistoryGate>
       <ProgressChecksCard />
       {openKind && <ReportDialog kind={openKind} onClose={() => setOpenKind(undefined)} />}
-      {renewalDialog.dialog}
+      {renewals.dialog}
     </Screen>
   );
 }
