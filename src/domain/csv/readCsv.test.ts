@@ -55,3 +55,13 @@ test('names the first row past 20,000', () => {
 test('rejects a file over 5 MB', () => {
   expect(() => assertCsvSize(5 * 1024 * 1024 + 1)).toThrow('5 MB');
 });
+
+test('reads exactly 20,000 rows', () => {
+  const bytes = encodeLines(['Name,Town', ...Array<string>(20_000).fill('Al,York')]);
+
+  expect(readCsv(bytes, HEADINGS).rows).toHaveLength(20_000);
+});
+
+test('accepts a file of exactly 5 MB', () => {
+  expect(() => assertCsvSize(5 * 1024 * 1024)).not.toThrow();
+});
