@@ -59,6 +59,42 @@ test('a dose is refused until the parent gives permission', async ({ childminder
   await expect(page.getByRole('button', { name: /^Given at/ })).toBeDisabled();
 });
 
+test('a dose given offline after a withdrawal is stored and flagged', async ({
+  childminder,
+  inbox,
+  clock,
+  openDevice,
+}) => {
+  const { guardian } = await createFamily(childminder, THEO, SAM);
+  const parent = await createParent(childminder, guardian, inbox);
+  const device = await openDevice({ account: childminder });
+  const { page } = device;
+  await pressExactButton(page, 'Medicine');
+  await pressExactButton(page, 'Add a medicine');
+  await page.getByRole('textbox', { name: 'Medicine', exact: true }).fill('Paracetamol');
+  await page.getByRole('textbox', { name: 'Dose', exact: true }).fill('5 ml');
+  await pressExactButton(page, 'Continue to sign');
+  await page.getByRole('radio', { name: 'Sam (dad)' }).click();
+  await drawSignature(page);
+  await pressExactButton(page, 'I give permission');
+  await expect.poll(() => childminder.api.list('signature')).toHaveLength(1);
+  await device.goOffline();
+
+  const { page: parentPage } = await openDevice({ account: parent, size: 'phone' });
+  await parentPage.getByRole('button', { name: /^Medicines and accidents/ }).click();
+  await pressExactButton(parentPage, 'Details of Paracetamol');
+  await pressExactButton(parentPage, 'Withdraw permission');
+  await parentPage.getByRole('dialog').getByRole('button', { name: 'Withdraw permission' }).click();
+  await expect(parentPage.getByText(/^Sam Bell stopped this medicine/)).toBeVisible();
+  await clock.setTime('2027-01-12', '10:00');
+  await pressExactButton(page, 'Give a dose of Paracetamol');
+  await page.getByRole('button', { name: /^Given at 10:0/ }).click();
+  await device.goOnline();
+
+  await page.getByRole('button', { name: /^Paracetamol, 5 ml, .*No permission$/ }).click();
+  await expect(page.getByText('This dose was given after permission had been withdrawn.')).toBeVisible();
+});
+
 test('an authorised collector signs at check-out', async ({ childminder, openDevice }) => {
   const { child } = await createFamily(childminder, THEO, SAM);
   const permission = await childminder.api.create('medicinePermission', buildPermission(child));
@@ -117,10 +153,17 @@ test('the emergency screen opens offline with one tap', async ({ childminder, op
   const { page } = device;
   await checkInOrOut(page, 'Theo');
   await device.goOffline();
+  await openTab(page, 'Children');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await pressExactButton(page, 'Change home, diet and doctor');
+  await page.getByRole('textbox', { name: 'GP’s phone' }).fill('0117 496 0321');
+  await pressExactButton(page, 'Save');
+  await openTab(page, 'Today');
 
   await pressExactButton(page, 'Emergency');
 
   await expect(page.getByText('1 child checked in')).toBeVisible();
-  await expect(page.getByText('Allergy: Sesame')).toBeVisible();
+  await expect(page.getByRole('alert').getByText('Allergy: Sesame')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Call Sam Bell (dad), 07700 900203' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Call GP, 0117 496 0321' })).toBeVisible();
 });
