@@ -1012,6 +1012,10 @@ components:
         userId: { allOf: [{ $ref: '#/components/schemas/Id' }], readOnly: true }
         inviteStatus: { allOf: [{ $ref: '#/components/schemas/InviteStatus' }], readOnly: true }
         inviteExpiresAt: { allOf: [{ $ref: '#/components/schemas/Timestamp' }], readOnly: true }
+        inviteFailedAt:
+          description: When delivery of the current code's mail failed permanently.
+          allOf: [{ $ref: '#/components/schemas/Timestamp' }]
+          readOnly: true
     PaymentReference:
       type: object
       additionalProperties: false

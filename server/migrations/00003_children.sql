@@ -40,6 +40,7 @@ CREATE TABLE guardians (
     user_id           uuid REFERENCES users,
     invite_status     text NOT NULL CHECK ((invite_status = 'joined') = (user_id IS NOT NULL)),
     invite_expires_at timestamptz,
+    invite_failed_at  timestamptz,
     PRIMARY KEY (setting_id, id)
 );
 CREATE INDEX guardians_user_index ON guardians (user_id) WHERE user_id IS NOT NULL;

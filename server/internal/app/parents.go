@@ -12,6 +12,7 @@ import (
 func registerInvitations(a *App, handlers *api.Handlers) {
 	a.Store.AddListeners(invitation.Listener)
 	handlers.Invitations = &invitation.Service{Store: a.Store, Auth: a.Auth, Mailer: a.Mailer}
+	a.Mailer.HandleFailure(invitation.MailTopic, invitation.RecordDeliveryFailure)
 }
 
 func registerMessages(a *App, handlers *api.Handlers) {

@@ -25,7 +25,7 @@ var Definition = entity.Definition[oapi.Guardian]{
 func DetachUser(record oapi.Guardian) oapi.Guardian {
 	record.UserID = nil
 	record.InviteStatus = new(oapi.InviteStatusNone)
-	record.InviteExpiresAt = nil
+	record.InviteExpiresAt, record.InviteFailedAt = nil, nil
 	return record
 }
 

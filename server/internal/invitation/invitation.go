@@ -26,8 +26,8 @@ const (
 )
 
 const upsertInvitationSQL = `
-	INSERT INTO invitations (setting_id, guardian_id, code_hash) VALUES (?, ?, ?)
-	ON CONFLICT (setting_id, guardian_id) DO UPDATE SET code_hash = excluded.code_hash`
+	INSERT INTO invitations (setting_id, guardian_id, code_hash, mail_reference_id) VALUES (?, ?, ?, ?)
+	ON CONFLICT (setting_id, guardian_id) DO UPDATE SET code_hash = excluded.code_hash, mail_reference_id = excluded.mail_reference_id`
 
 // Listener cancels a code when its guardian loses access, or is given another address before joining.
 var Listener = entity.OnChange(guardian.Table, cancelStaleCode)
@@ -68,16 +68,17 @@ func (s *Service) issueCode(tx *entity.Tx, record oapi.Guardian) error {
 	if err != nil {
 		return err
 	}
-	code := auth.GenerateCode()
-	if err := tx.DB.Exec(upsertInvitationSQL, tx.SettingID, record.ID, auth.HashCode(code)).Error; err != nil {
+	code, mailReferenceID := auth.GenerateCode(), uuid.New()
+	if err := tx.DB.Exec(upsertInvitationSQL, tx.SettingID, record.ID, auth.HashCode(code), mailReferenceID).Error; err != nil {
 		return fmt.Errorf("store invitation of guardian %s: %w", record.ID, err)
 	}
 	record.InviteStatus = new(oapi.InviteStatusInvited)
 	record.InviteExpiresAt = new(datetime.NewTimestamp(tx.Now.Add(codeLifetime)))
+	record.InviteFailedAt = nil
 	if err := guardian.Table.Update(tx, record); err != nil {
 		return err
 	}
-	return s.Mailer.Queue(tx, newInvitationMail(details, record, code))
+	return s.Mailer.Queue(tx, newInvitationMail(details, record, code, mailReferenceID))
 }
 
 // Revoke cancels a guardian's code and membership. Repeating it changes nothing.
@@ -124,7 +125,8 @@ func redeemCode(tx *entity.Tx, code string, userID uuid.UUID) error {
 	case record.UserID != nil || !tx.Now.Before(record.InviteExpiresAt.Time):
 		return newInvalidCodeError()
 	}
-	record.UserID, record.InviteStatus, record.InviteExpiresAt = &userID, new(oapi.InviteStatusJoined), nil
+	record.UserID, record.InviteStatus = &userID, new(oapi.InviteStatusJoined)
+	record.InviteExpiresAt, record.InviteFailedAt = nil, nil
 	return guardian.Table.Update(tx, record)
 }
 

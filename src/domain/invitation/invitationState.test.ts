@@ -15,3 +15,10 @@ test.each([
 
   expect(getInvitationState(guardian, now)).toBe(expected);
 });
+
+test('reports a failed delivery even after the code has expired', () => {
+  const inviteFailedAt = '2027-01-12T09:01:00.000Z';
+  const guardian = buildGuardian({ inviteStatus: 'invited', inviteExpiresAt: EXPIRES_AT, inviteFailedAt });
+
+  expect(getInvitationState(guardian, EXPIRES_AT)).toBe('undelivered');
+});

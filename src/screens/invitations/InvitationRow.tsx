@@ -21,6 +21,7 @@ const AVATAR_SIZE = 44;
 const STATE_CHIPS: Record<InvitationState, ChipProps> = {
   none: { label: 'Not invited', tone: 'grey', icon: 'remove-circle' },
   invited: { label: 'Invited', tone: 'yellow', icon: 'mail' },
+  undelivered: { label: 'Not delivered', tone: 'red', icon: 'alert-circle' },
   expired: { label: 'Code ran out', tone: 'red', icon: 'time' },
   joined: { label: 'Joined', tone: 'teal', icon: 'checkmark-circle' },
 };
@@ -84,6 +85,7 @@ export function InvitationRow({ guardian, detail }: { guardian: Guardian; detail
             {state === 'invited' &&
               guardian.inviteExpiresAt !== undefined &&
               `\nCode works until ${formatDate(toLocalDate(guardian.inviteExpiresAt))}`}
+            {state === 'undelivered' && '\nCheck this address in the child’s details, then send it again.'}
           </Text>
         </Column>
       </Row>
