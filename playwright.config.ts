@@ -1,8 +1,11 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './e2e/support/findChromium';
+import type { ScreenOptions } from './e2e/support/screenFixtures';
+
+const SCREEN_SCENARIOS = { testDir: 'e2e/screenshots', testMatch: '*.screens.ts', timeout: 300_000 };
 
 // The timeouts allow for a loaded machine with two cores.
-export default defineConfig({
+export default defineConfig<ScreenOptions>({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
@@ -22,6 +25,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testDir: 'e2e', testMatch: '*.spec.ts' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.screens.ts', timeout: 300_000 },
+    { name: 'screenshots', ...SCREEN_SCENARIOS },
+    { name: 'accessibility', ...SCREEN_SCENARIOS, use: { inspection: 'accessibility' } },
   ],
 });

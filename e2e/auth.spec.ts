@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { createFamily, logIn, TEST_PASSWORD } from '../dev/api/accounts';
 import { buildUniqueEmail } from '../dev/factories/records';
+import { getEnvironment } from './support/environment';
 import { expect, test } from './support/fixtures';
 
 async function signIn(page: Page, email: string, password: string) {
@@ -77,4 +78,16 @@ test('a check-in made before a 401 uploads after the next sign-in', async ({ chi
 
   const account = await logIn(api, childminder.credentials);
   await expect.poll(() => account.api.list('attendance')).toHaveLength(1);
+});
+
+test('a childminder whose first sync fails can sign out', async ({ childminder, openDevice }) => {
+  const { page, context } = await openDevice();
+  await context.route(`${getEnvironment().apiUrl}/sync*`, (route) => route.abort());
+  await signIn(page, childminder.credentials.email, TEST_PASSWORD);
+  await page.getByText('Connect to the internet to finish.').waitFor();
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(page.getByText('Welcome back')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { createFamily, createParent } from '../dev/api/accounts';
 import { buildAccident, buildDose, buildPermission, buildSignature } from '../dev/factories/careRecords';
 import { drawSignature, fillAccidentForm, pressExactButton } from './support/careActions';
+import { VIEWPORTS } from './support/Device';
 import { expect, test } from './support/fixtures';
 import { openTab } from './support/openTab';
 import { checkInOrOut, getRegisterCard } from './support/registerActions';
@@ -166,4 +167,18 @@ test('the emergency screen opens offline with one tap', async ({ childminder, op
   await expect(page.getByRole('alert').getByText('Allergy: Sesame')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Call Sam Bell (dad), 07700 900203' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Call GP, 0117 496 0321' })).toBeVisible();
+});
+
+test('the signature dialog stays open when the tablet is rotated', async ({ childminder, openDevice }) => {
+  const { child } = await createFamily(childminder, THEO, SAM);
+  await childminder.api.create('accident', buildAccident(child));
+  const { page } = await openDevice({ account: childminder });
+  await page.getByRole('button', { name: /^Injury record to be signed/ }).click();
+  await pressExactButton(page, 'Sign on this tablet');
+  await page.getByRole('radio', { name: /^Sam/ }).click();
+
+  await page.setViewportSize(VIEWPORTS.portrait);
+  await expect(page.getByText('Sign on this tablet')).toBeHidden();
+
+  await expect(page.getByRole('radio', { name: /^Sam/ })).toBeChecked();
 });

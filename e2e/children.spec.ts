@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { createFamily } from '../dev/api/accounts';
 import { buildAttendance, buildBookings } from '../dev/factories/records';
+import { VIEWPORTS } from './support/Device';
 import { expect, test } from './support/fixtures';
 import { openTab } from './support/openTab';
 import { getRegisterCard } from './support/registerActions';
@@ -102,4 +103,18 @@ test('a child without records is deleted with their guardian', async ({ childmin
 
   await expect.poll(() => childminder.api.list('child')).toEqual([]);
   expect(await childminder.api.list('guardian')).toEqual([]);
+});
+
+test('a half-typed visit survives a rotation to one pane', async ({ childminder, openDevice }) => {
+  await createFamily(childminder);
+  const { page } = await openDevice({ account: childminder });
+  await openTab(page, 'Children');
+  await pressButton(page, 'Add attendance');
+  const timeField = page.getByRole('textbox', { name: 'Check-in time' });
+  await timeField.fill('07:45');
+
+  await page.setViewportSize(VIEWPORTS.portrait);
+  await expect(page.getByText('No attendance yet')).toBeHidden();
+
+  await expect(timeField).toHaveValue('07:45');
 });

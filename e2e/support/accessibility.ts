@@ -48,18 +48,27 @@ export function resetTextScale(page: Page): Promise<void> {
   });
 }
 
-/** Returns each scaled text that crosses the window's left or right edge and cannot be scrolled into view. */
+/**
+ * Returns each scaled text that the window or an ancestor clips at its left or right edge, and that no horizontal
+ * scroll can reveal.
+ */
 export function listOverflowingText(page: Page): Promise<string[]> {
   return page.evaluate(() =>
     [...document.querySelectorAll<HTMLElement>('[data-scaled-text]')]
       .filter((element) => {
         const { left, right, width } = element.getBoundingClientRect();
+        const isOutside = (bounds: { left: number; right: number }) =>
+          width > 0 && (left < bounds.left - 1 || right > bounds.right + 1);
         for (let ancestor = element.parentElement; ancestor; ancestor = ancestor.parentElement) {
-          if (['auto', 'scroll'].includes(getComputedStyle(ancestor).overflowX)) {
+          const { overflowX } = getComputedStyle(ancestor);
+          if (overflowX === 'auto' || overflowX === 'scroll') {
             return false;
           }
+          if (overflowX !== 'visible' && isOutside(ancestor.getBoundingClientRect())) {
+            return true;
+          }
         }
-        return width > 0 && (left < -1 || right > window.innerWidth + 1);
+        return isOutside({ left: 0, right: window.innerWidth });
       })
       .map((element) => element.textContent ?? ''),
   );

@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.sm,
     justifyContent: 'center',
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     paddingHorizontal: spacing.lg + spacing.xs,

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, radii, shadows, spacing } from '@/styles/tokens';
 
 import { Text } from './Text';
+
+/** The width below which the action moves under the title, at the default font scale. */
+const MIN_TITLE_WIDTH = 110;
 
 interface CardProps {
   children?: ReactNode;
@@ -17,12 +20,13 @@ interface CardProps {
 }
 
 export function Card({ children, variant = 'regular', eyebrow, title, action, style }: CardProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[cardStyles.card, styles[variant], style]}>
       {eyebrow !== undefined && <Text variant="eyebrow">{eyebrow}</Text>}
       {title !== undefined && (
         <View style={[styles.titleRow, variant === 'list' && styles.listTitleRow]}>
-          <Text variant="bodyStrong" role="heading" style={styles.title}>
+          <Text variant="bodyStrong" role="heading" style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
             {title}
           </Text>
           {action}
@@ -50,7 +54,7 @@ const styles = StyleSheet.create({
   regular: {},
   lead: { borderColor: colors.leadBorder, padding: spacing.lg + spacing.xs },
   list: { gap: 0, paddingVertical: spacing.xs },
-  titleRow: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, justifyContent: 'space-between' },
+  titleRow: { alignItems: 'center', columnGap: spacing.md, flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
   listTitleRow: { paddingTop: spacing.md },
-  title: { flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

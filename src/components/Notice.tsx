@@ -46,6 +46,11 @@ export function Notice({ variant, message, title, icon, action }: NoticeProps) {
   );
 }
 
+/** Shows the `errorMessage` of an inline useAsyncAction, and nothing while it is undefined. */
+export function ErrorNotice({ message }: { message: string | undefined }) {
+  return message !== undefined && <Notice variant="error" message={message} />;
+}
+
 const styles = StyleSheet.create({
   notice: {
     alignItems: 'center',

@@ -15,6 +15,8 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
   /** `tab` switches content and scrolls when narrow; `radio` selects a value and wraps. */
   role?: 'tab' | 'radio';
+  /** Wraps radios into equal columns, instead of by the widths of their labels. */
+  columnCount?: number;
 }
 
 export function SegmentedControl<Value>({
@@ -23,6 +25,7 @@ export function SegmentedControl<Value>({
   value,
   onChange,
   role = 'radio',
+  columnCount,
 }: SegmentedControlProps<Value>) {
   const [initialValue] = useState(value);
   const scrollRef = useRef<ScrollView>(null);
@@ -42,7 +45,7 @@ export function SegmentedControl<Value>({
         {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
         onPress={() => onChange(option.value)}
         onLayout={isSelected && value === initialValue ? scrollToSegment : undefined}
-        style={styles.target}
+        style={[styles.target, columnCount !== undefined && { minWidth: `${Math.floor(100 / columnCount)}%` }]}
       >
         <View style={[styles.segment, isSelected && styles.selected]}>
           <Text

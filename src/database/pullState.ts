@@ -16,9 +16,12 @@ export interface PullProgress {
   fraction: number;
 }
 
+/** Why the device is pulling every record again. */
+type PullResetReason = ResetReason | 'cursorDiscarded';
+
 interface PullStateRow {
   cursor: string | null;
-  reset_reason: ResetReason | null;
+  reset_reason: PullResetReason | null;
   has_recent_records: number;
   has_history: number;
   received_count: number;
@@ -47,10 +50,16 @@ export async function getPullProgress(reader: RecordReader): Promise<PullProgres
 }
 
 /** Starts a new generation. Records that the full pull does not send again keep the previous one. */
-async function beginReset(transaction: Transaction, reason: ResetReason): Promise<void> {
+async function beginReset(transaction: Transaction, reason: PullResetReason): Promise<void> {
   await transaction.execute([], 'UPDATE pull_state SET generation = generation + 1, reset_reason = ?', [reason]);
   // A restored database issues revisions that this device has already seen.
   await transaction.execute([], 'UPDATE records SET revision = 0');
+}
+
+/** Makes the next pull a full one that replaces the stored records. The outbox stays. */
+export async function discardCursor(transaction: Transaction): Promise<void> {
+  await beginReset(transaction, 'cursorDiscarded');
+  await transaction.execute([], 'UPDATE pull_state SET cursor = NULL');
 }
 
 async function removeStaleRecords(transaction: Transaction): Promise<void> {

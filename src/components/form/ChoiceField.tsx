@@ -11,6 +11,8 @@ interface ChoiceFieldProps<Values extends FieldValues, Output> extends FieldBind
   options: readonly Option<unknown>[];
   /** With `multiple`, the form value is an array. */
   variant?: 'segments' | 'chips' | 'multiple';
+  /** Wraps segments into equal columns. */
+  columnCount?: number;
 }
 
 export function ChoiceField<Values extends FieldValues, Output>({
@@ -18,6 +20,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
   name,
   options,
   variant = 'segments',
+  columnCount,
   ...frameProps
 }: ChoiceFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
@@ -25,7 +28,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
   const groupProps = { label: frameProps.label, options, onChange: field.onChange };
   return (
     <FieldFrame ref={frameRef} errorMessage={fieldState.error?.message} {...frameProps}>
-      {variant === 'segments' && <SegmentedControl {...groupProps} value={field.value} />}
+      {variant === 'segments' && <SegmentedControl {...groupProps} columnCount={columnCount} value={field.value} />}
       {variant === 'chips' && <ChoiceChips {...groupProps} value={field.value} />}
       {variant === 'multiple' && <MultiChoiceChips {...groupProps} values={field.value} />}
     </FieldFrame>

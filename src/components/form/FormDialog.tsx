@@ -4,7 +4,7 @@ import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-f
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { confirmDiscard } from '@/hooks/useUnsavedChangesGuard';
 
-import { Notice } from '../Notice';
+import { ErrorNotice } from '../Notice';
 import { Dialog, type DialogProps } from '../overlay/Dialog';
 import { DialogActions } from '../overlay/DialogActions';
 
@@ -44,7 +44,7 @@ export function FormDialog<Values extends FieldValues, Output>({
       onClose={requestClose}
       footer={
         <>
-          {submit.errorMessage !== undefined && <Notice variant="error" message={submit.errorMessage} />}
+          <ErrorNotice message={submit.errorMessage} />
           <DialogActions
             confirmLabel={submitLabel}
             isDestructive={isDestructive}

@@ -8,6 +8,7 @@ import { sizes, spacing } from '@/styles/tokens';
 
 import { ScrollArea } from './ScrollArea';
 import { usePane } from './SplitView';
+import { useHeldTwoPanes } from './useHeldTwoPanes';
 
 interface ScreenProps {
   children: ReactNode;
@@ -36,7 +37,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
 
-  const hasSideColumn = hasTwoPanes && Boolean(sidePanel);
+  const hasSideColumn = useHeldTwoPanes() && Boolean(sidePanel);
   const isHeaderInMainColumn = hasSideColumn && isSidePanelFullHeight;
   const hasMainFooter = Boolean(footer) && !hasSideColumn;
   const paddingTop = isPhone || !header ? gutter : spacing.xs;
@@ -74,7 +75,7 @@ export function Screen({
           )}
         </View>
         {hasSideColumn && (
-          <View style={{ width: sizes.sidePanel + gutter }}>
+          <View style={hasTwoPanes ? { width: sizes.sidePanel + gutter } : styles.hidden}>
             <ScrollArea
               contentStyle={{
                 paddingBottom: gutter,
@@ -98,6 +99,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  hidden: { display: 'none' },
   columns: { flex: 1, flexDirection: 'row' },
   content: { flexGrow: 1, gap: spacing.lg },
   form: { alignSelf: 'center', maxWidth: sizes.form + 2 * spacing.xl, width: '100%' },

@@ -1,10 +1,10 @@
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '@/hooks/useLayout';
 import { colors, sizes, spacing } from '@/styles/tokens';
 
-import { useHasOpenDialog } from '../overlay/dialogStack';
+import { useHeldTwoPanes } from './useHeldTwoPanes';
 
 const ListPaneContext = createContext(false);
 
@@ -26,13 +26,7 @@ interface SplitViewProps {
 
 export function SplitView({ list, detail }: SplitViewProps) {
   const { hasTwoPanes } = useLayout();
-  const hasOpenDialog = useHasOpenDialog();
-  const [wasDetailMounted, setWasDetailMounted] = useState(hasTwoPanes);
-  // The detail may own the open dialog, whose typed text must survive a rotation to one pane.
-  const isDetailMounted = hasTwoPanes || (wasDetailMounted && hasOpenDialog);
-  if (isDetailMounted !== wasDetailMounted) {
-    setWasDetailMounted(isDetailMounted);
-  }
+  const isDetailMounted = useHeldTwoPanes() || hasTwoPanes;
 
   return (
     <View style={styles.container}>

@@ -1,8 +1,15 @@
 import type { z } from 'zod';
 import { dateSchema } from '@/domain/validation/fieldSchemas';
+import type { LocalDate } from '@/types/api';
 import { getBirthday, type AgeProfile } from './ageGroups';
 
 const EARLIEST_SCHOOL_START_AGE = 3;
+
+/** Returns false while dobText is not a date. */
+export function isOldEnoughForSchool(dobText: string, today: LocalDate): boolean {
+  const { data: dob } = dateSchema.safeParse(dobText);
+  return dob !== undefined && getBirthday(dob, EARLIEST_SCHOOL_START_AGE) <= today;
+}
 
 /** A zod refinement for a form with the fields dob and schoolStartDate. */
 export function validateSchoolStartDate({ dob, schoolStartDate }: AgeProfile, context: z.RefinementCtx): void {

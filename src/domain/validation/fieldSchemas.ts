@@ -97,3 +97,11 @@ export const passwordSchema = z
     (text) => countUtf8Bytes(text) <= SCHEMA_LIMITS.Password.maxLength,
     `That password is too long. Use up to ${SCHEMA_LIMITS.Password.maxLength} plain letters, numbers or symbols.`,
   );
+
+/** A value outside the password limits cannot match an existing password, so it gets wrongPasswordMessage. */
+export function createCurrentPasswordSchema(wrongPasswordMessage: string) {
+  return z
+    .string()
+    .min(1, 'Enter your password.')
+    .refine((text) => passwordSchema.safeParse(text).success, wrongPasswordMessage);
+}

@@ -1,15 +1,9 @@
-import { z } from 'zod';
-
-import { passwordSchema } from '@/domain/validation/fieldSchemas';
+import { createCurrentPasswordSchema } from '@/domain/validation/fieldSchemas';
 import { hasErrorCode } from '@/services/api/errors';
 
 export const WRONG_PASSWORD_MESSAGE = 'That isn’t your current password.';
 
-/** A value outside the password limits cannot be the current password, so it gets the same message as a wrong one. */
-export const currentPasswordSchema = z
-  .string()
-  .min(1, 'Enter your current password.')
-  .refine((text) => passwordSchema.safeParse(text).success, WRONG_PASSWORD_MESSAGE);
+export const currentPasswordSchema = createCurrentPasswordSchema(WRONG_PASSWORD_MESSAGE);
 
 /** Resolves to false if the server refuses the password of `request`, and rejects for any other failure. */
 export async function isPasswordAccepted(request: Promise<void>): Promise<boolean> {

@@ -3,7 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { DateField } from '@/components/form/DateField';
-import { Notice } from '@/components/Notice';
+import { ErrorNotice } from '@/components/Notice';
 import { Dialog } from '@/components/overlay/Dialog';
 import { DialogActions } from '@/components/overlay/DialogActions';
 import { showToast } from '@/components/overlay/toast';
@@ -85,7 +85,7 @@ export function ApplyTermsDialog({ change, recordDates, earliestDate, latestDate
         hint={`The earliest is on ${formatDate(earliestDate, 'year')}.`}
         maxDate={latestDate}
       />
-      {action.errorMessage !== undefined && <Notice variant="error" message={action.errorMessage} />}
+      <ErrorNotice message={action.errorMessage} />
     </Dialog>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/layout/Stack';
-import { Notice } from '@/components/Notice';
+import { ErrorNotice } from '@/components/Notice';
 import { Dialog } from '@/components/overlay/Dialog';
 import { DialogActions } from '@/components/overlay/DialogActions';
 import { getChildName } from '@/domain/child/childName';
@@ -37,7 +37,7 @@ export function VisitDialog(props: VisitDialogProps) {
       onClose={onClose}
       footer={
         <>
-          {errorMessage !== undefined && <Notice variant="error" message={errorMessage} />}
+          <ErrorNotice message={errorMessage} />
           {capacityWarning ? (
             <DialogActions
               confirmLabel="Check in anyway"

@@ -9,7 +9,7 @@ import { EmailField } from '@/components/form/TextField';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
-import { credentialsSchema } from '@/domain/auth/authSchemas';
+import { signInSchema } from '@/domain/auth/authSchemas';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAuth } from '@/hooks/useAuth';
 import { logIn } from '@/services/api/authApi';
@@ -24,7 +24,7 @@ export function SignInScreen() {
   const { refusal } = useAuth();
   const signIn = useSessionAction(logIn);
   const { control, getValues, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(credentialsSchema),
+    resolver: zodResolver(signInSchema),
     defaultValues: { email: refusal?.email ?? '', password: '' },
   });
   const submit = handleSubmit((credentials) => signIn.run(credentials));

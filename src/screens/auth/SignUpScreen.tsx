@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { EmailField } from '@/components/form/TextField';
-import { credentialsSchema } from '@/domain/auth/authSchemas';
+import { signUpSchema } from '@/domain/auth/authSchemas';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { signUp } from '@/services/api/authApi';
 import { NewPasswordField } from './authFields';
@@ -14,7 +14,7 @@ export function SignUpScreen() {
   const navigation = useAppNavigation();
   const createAccount = useSessionAction(signUp);
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(credentialsSchema),
+    resolver: zodResolver(signUpSchema),
     defaultValues: { email: '', password: '' },
   });
   const submit = handleSubmit((credentials) => createAccount.run(credentials));

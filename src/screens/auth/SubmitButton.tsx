@@ -1,5 +1,5 @@
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
+import { ErrorNotice } from '@/components/Notice';
 
 interface SubmitButtonProps {
   label: string;
@@ -11,7 +11,7 @@ interface SubmitButtonProps {
 export function SubmitButton({ label, action, onPress }: SubmitButtonProps) {
   return (
     <>
-      {action.errorMessage !== undefined && <Notice variant="error" message={action.errorMessage} />}
+      <ErrorNotice message={action.errorMessage} />
       <Button label={label} size="large" isLoading={action.isRunning} onPress={onPress} />
     </>
   );

@@ -43,7 +43,6 @@ export function BookkeepingScreen() {
   const currentTaxYear = getTaxYear(useToday());
   const [yearOffset, setYearOffset] = useState(0);
   const taxYear = currentTaxYear + yearOffset;
-  // Rotation remounts the side panel, which would close a dialog inside it.
   const [editor, setEditor] = useState<{ journey?: RegularJourney } | null>(null);
 
   const header = (

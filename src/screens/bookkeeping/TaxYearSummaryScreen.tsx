@@ -46,7 +46,6 @@ function IncomeCard({ books }: { books: Books }) {
 export function TaxYearSummaryScreen({ route: { params } }: ScreenProps<{ taxYear: TaxYear }>) {
   const navigation = useAppNavigation();
   const { hasTwoPanes } = useLayout();
-  // Rotation remounts the side panel, which would close a dialog inside it.
   const [isAddingIncome, setIsAddingIncome] = useState(false);
   const title = `Tax year ${formatTaxYear(params.taxYear)}`;
   const header = <ScreenHeader eyebrow="Accounts" title={title} onBack={navigation.goBack} />;

@@ -4,7 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/layout/Stack';
-import { Notice } from '@/components/Notice';
+import { ErrorNotice } from '@/components/Notice';
 import { Dialog } from '@/components/overlay/Dialog';
 import { DialogActions } from '@/components/overlay/DialogActions';
 import { showToast } from '@/components/overlay/toast';
@@ -107,7 +107,7 @@ export function SignatureDialog({ child, careRecords, initialSignerName = '', on
               />
             </Column>
           )}
-          {sign.errorMessage !== undefined && <Notice variant="error" message={sign.errorMessage} />}
+          <ErrorNotice message={sign.errorMessage} />
           <DialogActions
             confirmLabel={isPermission ? 'I give permission' : 'I have read this'}
             cancelLabel="Not now"

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/layout/Stack';
-import { Notice } from '@/components/Notice';
+import { ErrorNotice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import type { DraftFields } from '@/domain/billing/buildDraft';
 import { getDraftError } from '@/domain/invoice/draftValidation';
@@ -31,7 +31,7 @@ export function DraftActions({ fields, recipients, saveAction, sendAction }: Dra
 
   return (
     <Column gap="md">
-      {errorMessage !== undefined && <Notice variant="error" message={errorMessage} />}
+      <ErrorNotice message={errorMessage} />
       {!hasTwoPanes && fields && (
         <Row justify="space-between">
           <Text variant="labelMedium" color={colors.textMuted}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DividedList } from '@/components/DividedList';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
@@ -28,6 +28,9 @@ export const CATEGORY_ICONS: Record<InvoiceLineCategory, { icon: IconName; tone:
 
 const ADJUSTMENT_ICON = { icon: 'swap-vertical', tone: 'yellow' } as const;
 
+/** The width below which the figures move under the description, at the default font scale. */
+const MIN_DESCRIPTION_WIDTH = 110;
+
 interface InvoiceLineListProps {
   lines: readonly InvoiceLine[];
   /** Puts the quantity and unit price under the label. Phones always do. */
@@ -37,6 +40,7 @@ interface InvoiceLineListProps {
 }
 
 function InvoiceLineRow({ line, isCompact }: { line: InvoiceLine; isCompact: boolean }) {
+  const { fontScale } = useWindowDimensions();
   const quantity = formatQuantity(line);
   const unitPrice = formatPence(line.unitPence);
   const amount = formatPence(line.amountPence);
@@ -53,27 +57,29 @@ function InvoiceLineRow({ line, isCompact }: { line: InvoiceLine; isCompact: boo
       style={styles.line}
     >
       <IconTile {...(line.source === 'adjustment' ? ADJUSTMENT_ICON : CATEGORY_ICONS[line.category])} />
-      <View style={styles.description}>
-        <Text variant="label">{line.label}</Text>
-        {subtitle !== '' && (
-          <Text variant="caption" color={colors.textMuted}>
-            {subtitle}
-          </Text>
+      <Row gap="md" isWrapping style={styles.content}>
+        <View style={[styles.description, { flexBasis: MIN_DESCRIPTION_WIDTH * fontScale }]}>
+          <Text variant="label">{line.label}</Text>
+          {subtitle !== '' && (
+            <Text variant="caption" color={colors.textMuted}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {!isCompact && (
+          <>
+            <Text variant="bodySmall" align="right">
+              {quantity}
+            </Text>
+            <Text variant="bodySmall" color={colors.textMuted} align="right" style={styles.priceColumn}>
+              {unitPrice}
+            </Text>
+          </>
         )}
-      </View>
-      {!isCompact && (
-        <>
-          <Text variant="bodySmall" align="right">
-            {quantity}
-          </Text>
-          <Text variant="bodySmall" color={colors.textMuted} align="right" style={styles.priceColumn}>
-            {unitPrice}
-          </Text>
-        </>
-      )}
-      <Text variant="label" align="right" style={!isCompact && styles.priceColumn}>
-        {amount}
-      </Text>
+        <Text variant="label" align="right" style={!isCompact && styles.priceColumn}>
+          {amount}
+        </Text>
+      </Row>
     </Row>
   );
 }
@@ -94,7 +100,8 @@ export function InvoiceLineList({ lines, isCompact = false, renderAction }: Invo
 }
 
 const styles = StyleSheet.create({
-  description: { flex: 1 },
+  content: { flex: 1, rowGap: 0 },
+  description: { flexGrow: 1, flexShrink: 1 },
   line: { flex: 1, minHeight: 60, paddingVertical: spacing.sm },
   priceColumn: { minWidth: 68 },
 });

@@ -41,8 +41,8 @@ export function InvoiceRow(props: InvoiceRowProps) {
       <Row gap="md">
         {leading}
         <Column gap="xs" style={styles.fill}>
-          <Row>
-            <Text variant="label" numberOfLines={1} style={styles.fill}>
+          <Row isWrapping justify="space-between" style={styles.titleRow}>
+            <Text variant="label" numberOfLines={1} style={styles.title}>
               {title}
             </Text>
             <Text variant="label" style={invoice.status === 'void' && styles.voidTotal}>
@@ -65,6 +65,8 @@ export function InvoiceRow(props: InvoiceRowProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  titleRow: { rowGap: 0 },
+  title: { flexShrink: 1 },
   paneRow: { borderRadius: radii.tile, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   selected: { backgroundColor: colors.primarySoft },
   voidTotal: { color: colors.textMuted, textDecorationLine: 'line-through' },

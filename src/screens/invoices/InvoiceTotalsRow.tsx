@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { cardStyles } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
@@ -12,6 +12,8 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
 import { useSyncState } from '@/hooks/useSyncState';
 import { colors, radii, spacing, type Tone } from '@/styles/tokens';
+
+const MIN_TILE_WIDTH = 100;
 
 interface TotalTile {
   field: keyof InvoiceTotals;
@@ -29,6 +31,7 @@ const TOTAL_TILES: TotalTile[] = [
 
 export function InvoiceTotalsRow({ onSelect }: { onSelect: (status: InvoiceStatusFilter) => void }) {
   const { isPhone } = useLayout();
+  const { fontScale } = useWindowDimensions();
   const hasHistory = useSyncState((state) => state.hasHistory);
   const { data: totals } = useLiveQuery(getInvoiceTotals, useToday());
 
@@ -41,7 +44,7 @@ export function InvoiceTotalsRow({ onSelect }: { onSelect: (status: InvoiceStatu
             key={field}
             aria-label={`${label}, ${amount}`}
             onPress={() => onSelect(status)}
-            style={[cardStyles.card, styles.tile]}
+            style={[cardStyles.card, styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
           >
             {!isPhone && <IconTile icon={icon} tone={tone} size={40} />}
             <Column gap="xs" style={styles.text}>
@@ -62,7 +65,6 @@ const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
     borderRadius: radii.tile,
-    flexBasis: 100,
     flexDirection: 'row',
     flexGrow: 1,
     padding: spacing.md,

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { Input } from '@/components/form/Input';
 import { ToggleRow } from '@/components/form/ToggleField';
 import { Row } from '@/components/layout/Stack';
-import { Notice } from '@/components/Notice';
+import { ErrorNotice, Notice } from '@/components/Notice';
 import { Dialog } from '@/components/overlay/Dialog';
 import { DialogActions } from '@/components/overlay/DialogActions';
 import { showToast } from '@/components/overlay/toast';
@@ -77,7 +77,7 @@ export function DoseDialog({ child, permission, recentDoses, onRequestSignature,
       onClose={requestClose}
       footer={
         <>
-          {save.errorMessage !== undefined && <Notice variant="error" message={save.errorMessage} />}
+          <ErrorNotice message={save.errorMessage} />
           {status === 'unsigned' && (
             <Button label="Sign on this tablet" icon="create" size="large" onPress={onRequestSignature} />
           )}

@@ -34,7 +34,7 @@ export function SettingDetailFields() {
         name="nation"
         label="Where you’re registered"
         options={NATION_OPTIONS}
-        variant={isPhone ? 'chips' : 'segments'}
+        columnCount={isPhone ? 2 : undefined}
       />
       <FieldRow>
         <TextField

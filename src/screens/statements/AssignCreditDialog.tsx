@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { ToggleRow } from '@/components/form/ToggleField';
-import { Notice } from '@/components/Notice';
+import { ErrorNotice, Notice } from '@/components/Notice';
 import { Dialog } from '@/components/overlay/Dialog';
 import { DialogActions } from '@/components/overlay/DialogActions';
 import type { ConfirmedMatch } from '@/database/commands/statements';
@@ -84,7 +84,7 @@ export function AssignCreditDialog({ match, unpaidInvoices, onConfirm, onSkip, o
         />
       }
     >
-      {confirmation.errorMessage && <Notice variant="error" message={confirmation.errorMessage} />}
+      <ErrorNotice message={confirmation.errorMessage} />
       {status === 'uncertain' && <Notice variant="warning" icon="help-circle" message={describeMatch(match)} />}
       {status === 'recorded' && (
         <Notice

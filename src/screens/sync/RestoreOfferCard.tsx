@@ -1,6 +1,6 @@
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Notice } from '@/components/Notice';
+import { ErrorNotice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { ValueRow } from '@/components/ValueRow';
 import type { LostChange } from '@/database/queries/restore';
@@ -38,7 +38,7 @@ export function RestoreOfferCard({ changes }: { changes: LostChange[] }) {
       {countByLabel(changes).map(([label, count]) => (
         <ValueRow key={label} label={label} value={String(count)} />
       ))}
-      {upload.errorMessage !== undefined && <Notice variant="error" message={upload.errorMessage} />}
+      <ErrorNotice message={upload.errorMessage} />
       <Button
         label={isOnline ? 'Upload records' : 'Connect to upload'}
         icon="cloud-upload-outline"

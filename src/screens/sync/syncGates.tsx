@@ -5,10 +5,18 @@ import { EmptyState } from '@/components/EmptyState';
 import { ProgressBar } from '@/components/ProgressBar';
 import { useSyncState } from '@/hooks/useSyncState';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { useSignOut } from '@/screens/account/useSignOut';
 import { getErrorMessage } from '@/services/api/errorMessages';
 import { colors } from '@/styles/tokens';
 
-function FirstSyncProgress({ title, message }: { title: string; message: string }) {
+interface FirstSyncProgressProps {
+  title: string;
+  message: string;
+  /** Rendered under the progress bar or the retry button. */
+  action?: ReactNode;
+}
+
+function FirstSyncProgress({ title, message, action }: FirstSyncProgressProps) {
   const { syncScheduler } = useWorkspace();
   const fraction = useSyncState((state) => state.fraction);
   const isOnline = useSyncState((state) => state.isOnline);
@@ -19,6 +27,7 @@ function FirstSyncProgress({ title, message }: { title: string; message: string 
     return (
       <EmptyState title={title} message={reason}>
         <Button label="Try again" icon="refresh" variant="outline" onPress={() => syncScheduler.requestRun()} />
+        {action}
       </EmptyState>
     );
   }
@@ -27,8 +36,14 @@ function FirstSyncProgress({ title, message }: { title: string; message: string 
       <View style={styles.progress}>
         <ProgressBar label={title} progress={fraction} />
       </View>
+      {action}
     </EmptyState>
   );
+}
+
+function SignOutButton() {
+  const signOut = useSignOut();
+  return <Button label="Sign out" variant="muted" isLoading={signOut.isRunning} onPress={signOut.run} />;
 }
 
 /** Renders children once the setting and its recent records are on this device. */
@@ -39,7 +54,11 @@ export function FirstSyncGate({ children }: { children: ReactNode }) {
   }
   return (
     <View style={styles.screen}>
-      <FirstSyncProgress title="Fetching your records" message="After this, Wellies works without a signal too." />
+      <FirstSyncProgress
+        title="Fetching your records"
+        message="After this, Wellies works without a signal too."
+        action={<SignOutButton />}
+      />
     </View>
   );
 }

@@ -23,13 +23,13 @@ async function listActionItems(reader: RecordReader, context: ActionItemContext)
   return (await Promise.all(ACTION_ITEM_SOURCES.map((listItems) => listItems(reader, context)))).flat();
 }
 
-/** The caller renders an item's dialog, because rotation remounts the side panel. */
-export function ActionItemList({ onOpenDialog }: { onOpenDialog: (item: ActionItem) => void }) {
+export function ActionItemList() {
   const navigation = useAppNavigation();
   const now = useNow();
   const context = { now, today: toLocalDate(now), userId: useWorkspace().user.id };
   const { latestData: items, error, retry } = useLiveQuery(listActionItems, context);
   const [isExpanded, setIsExpanded] = useState(false);
+  const [dialogItem, setDialogItem] = useState<ActionItem>();
 
   return (
     <Card variant="list" title="Needs you">
@@ -49,7 +49,7 @@ export function ActionItemList({ onOpenDialog }: { onOpenDialog: (item: ActionIt
             title={item.title}
             subtitle={item.subtitle}
             leading={<IconTile icon={item.icon} tone={item.tone} />}
-            onPress={() => (item.open ? item.open(navigation) : onOpenDialog(item))}
+            onPress={() => (item.open ? item.open(navigation) : setDialogItem(item))}
           />
         ))}
         {items && items.length > COLLAPSED_ITEM_COUNT && (
@@ -60,6 +60,7 @@ export function ActionItemList({ onOpenDialog }: { onOpenDialog: (item: ActionIt
           />
         )}
       </DividedList>
+      {dialogItem?.renderDialog?.(() => setDialogItem(undefined))}
     </Card>
   );
 }

@@ -37,7 +37,7 @@ export const RegisterCard = memo(function RegisterCard({ entry, today, onPress, 
   const { isPhone } = useLayout();
   const { child, bookings, records, status } = entry;
   const name = (
-    <Row style={isPhone && styles.fill}>
+    <Row style={styles.name}>
       <Text variant={isPhone ? 'bodyStrong' : 'subheading'} numberOfLines={1} style={styles.name}>
         {getShortChildName(child)}
       </Text>
@@ -63,7 +63,7 @@ export const RegisterCard = memo(function RegisterCard({ entry, today, onPress, 
           <>
             <ChildAvatar child={child} />
             <Column gap="xs" style={styles.fill}>
-              <Row justify="space-between">
+              <Row isWrapping gap="xs" justify="space-between">
                 {name}
                 <AttendanceStatusChip status={status} />
               </Row>

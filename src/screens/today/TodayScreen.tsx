@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -21,7 +20,6 @@ import { SleepingChildrenCard } from '@/screens/diary/SleepingChildrenCard';
 import { useInterruptedEditorRecovery } from '@/screens/observations/useInterruptedEditorRecovery';
 import type { LocalDate } from '@/types/api';
 
-import type { ActionItem } from './actionItem';
 import { ActionItemList } from './ActionItemList';
 import { GettingStartedCard } from './GettingStartedCard';
 import { HeadCountCard } from './HeadCountCard';
@@ -78,7 +76,6 @@ export function TodayScreen() {
   const { membership } = useWorkspace();
   const today = useToday();
   const { latestData: register, error, retry } = useLiveQuery(getRegister, today);
-  const [dialogItem, setDialogItem] = useState<ActionItem>();
   useInterruptedEditorRecovery();
 
   if (!register) {
@@ -99,7 +96,7 @@ export function TodayScreen() {
       sidePanel={
         <>
           {hasTwoPanes && headCountCard}
-          {!isFirstUse && <ActionItemList onOpenDialog={setDialogItem} />}
+          {!isFirstUse && <ActionItemList />}
           <GettingStartedCard today={today} />
           {hasEntries && <TimelineCard date={today} />}
         </>
@@ -117,7 +114,6 @@ export function TodayScreen() {
       ) : (
         <EmptyRegister isFirstUse={isFirstUse} />
       )}
-      {dialogItem?.renderDialog?.(() => setDialogItem(undefined))}
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ const MESSAGES_BY_CODE: Record<ErrorCode, string> = {
   record_in_use: 'Other records depend on this, so it can’t be removed.',
   missing_reference: 'This belongs to something that was removed or hasn’t been saved.',
   database_restored: 'This device needs to catch up first. Try again in a moment.',
-  invalid_cursor: 'This device couldn’t catch up. Sign out and sign in again.',
+  invalid_cursor: 'This device couldn’t catch up. Please try again.',
 
   unauthenticated: 'Please sign in again. Any changes waiting on this device are safe.',
   token_expired: 'Please sign in again. Any changes waiting on this device are safe.',

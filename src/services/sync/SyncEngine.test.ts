@@ -58,3 +58,41 @@ test('pulls each page with the previous page’s cursor', async () => {
 
   expect(api.pullChanges.mock.calls).toEqual([[null], ['first']]);
 });
+
+describe('after invalid_cursor', () => {
+  const invalidCursorError = new ApiError(400, { code: 'invalid_cursor', message: 'cursor was not issued' });
+
+  test('pulls again without a cursor', async () => {
+    const { api, engine } = await createEngineWithChanges(0);
+    await engine.synchronize();
+    api.pullChanges.mockRejectedValueOnce(invalidCursorError);
+
+    await engine.synchronize();
+
+    expect(api.pullChanges.mock.calls).toEqual([[null], ['last'], [null]]);
+  });
+
+  test('uploads the same batch without a cursor', async () => {
+    const { database, api, engine } = await createEngineWithChanges(0);
+    await engine.synchronize();
+    await database.write((writer) => writer.create('child', buildChild()));
+    api.pushMutations.mockRejectedValueOnce(invalidCursorError);
+
+    await engine.upload();
+
+    const [[refusedBatch], repeatedCall] = api.pushMutations.mock.calls;
+    expect(repeatedCall).toEqual([refusedBatch, null]);
+  });
+
+  test('removes a record that the full pull does not deliver', async () => {
+    const { database, api, engine } = await createEngineWithChanges(0);
+    const record = { entity: 'child', id: 'deleted-child', revision: 1, fields: buildChild() };
+    api.pullChanges.mockResolvedValueOnce({ ...LAST_PAGE, records: [record] });
+    await engine.synchronize();
+    api.pullChanges.mockRejectedValueOnce(invalidCursorError);
+
+    await engine.synchronize();
+
+    expect(await database.read((reader) => reader.count('child'))).toBe(0);
+  });
+});

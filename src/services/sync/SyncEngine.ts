@@ -1,7 +1,7 @@
 import type { Database } from '@/database/Database';
 import type { RecordKey } from '@/database/outbox/outboxEntries';
 import { limitBatch, storeBatchResults, takeBatch } from '@/database/outbox/uploadBatches';
-import { getCursor, storePulledPage } from '@/database/pullState';
+import { discardCursor, getCursor, storePulledPage } from '@/database/pullState';
 import {
   createCounterMutation,
   createRestoringMutations,
@@ -100,25 +100,40 @@ export class SyncEngine {
   }
 
   private async pushBatch(batch: Mutation[]): Promise<MutationResult[]> {
-    const cursor = await this.database.read(getCursor);
-    const results = await this.api.pushMutations(batch, cursor).catch((error: unknown) => {
-      if (error instanceof ApiError && REFUSAL_STATUSES.includes(error.status)) {
-        return batch.map(({ mutationId }): MutationResult => ({ mutationId, status: 'rejected', error: error.body }));
-      }
-      throw error;
-    });
+    const results = await this.sendWithCursor((cursor) => this.api.pushMutations(batch, cursor)).catch(
+      (error: unknown) => {
+        if (error instanceof ApiError && REFUSAL_STATUSES.includes(error.status)) {
+          return batch.map(({ mutationId }): MutationResult => ({ mutationId, status: 'rejected', error: error.body }));
+        }
+        throw error;
+      },
+    );
     if (results.length !== batch.length) {
       throw new Error(`POST /sync returned ${results.length} results for ${batch.length} mutations`);
     }
     return results;
   }
 
-  private async pullPage(): Promise<PullResponse> {
-    const cursor = await this.database.read(getCursor);
-    const page = await this.api.pullChanges(cursor);
-    if (page.cursor !== cursor || page.records.length > 0) {
-      await this.database.write((transaction) => storePulledPage(transaction, page, this.role));
+  private pullPage(): Promise<PullResponse> {
+    return this.sendWithCursor(async (cursor) => {
+      const page = await this.api.pullChanges(cursor);
+      if (page.cursor !== cursor || page.records.length > 0) {
+        await this.database.write((transaction) => storePulledPage(transaction, page, this.role));
+      }
+      return page;
+    });
+  }
+
+  /** Calls send with the stored cursor. If the server cannot parse it, discards it and calls send once with null. */
+  private async sendWithCursor<Result>(send: (cursor: string | null) => Promise<Result>): Promise<Result> {
+    try {
+      return await send(await this.database.read(getCursor));
+    } catch (error) {
+      if (!hasErrorCode(error, 'invalid_cursor')) {
+        throw error;
+      }
+      await this.database.write(discardCursor);
+      return send(null);
     }
-    return page;
   }
 }

@@ -1,3 +1,5 @@
+import { useWatch } from 'react-hook-form';
+
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ErrorState } from '@/components/ErrorState';
@@ -11,18 +13,27 @@ import { Notice } from '@/components/Notice';
 import { SkeletonList } from '@/components/Skeleton';
 import { getEarliestDob } from '@/domain/child/childForm';
 import { formatPence } from '@/domain/money/pence';
+import { isOldEnoughForSchool } from '@/domain/ratio/schoolStartDate';
 import { addDays } from '@/domain/time/localDate';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useSyncState } from '@/hooks/useSyncState';
 import type { ScreenProps } from '@/navigation/routes';
 import { SchoolStartField } from '@/screens/ratios/SchoolStartField';
-import type { Id } from '@/types/api';
+import type { Id, LocalDate } from '@/types/api';
 
 import { BookingFields } from './BookingFields';
+import type { ChildFormControl } from './childFormControl';
 import { getChildFormData, type ChildFormData } from './childFormQuery';
 import { FamilyFields } from './FamilyFields';
 import { useChildForm } from './useChildForm';
+
+/** Keeps the first form short for a baby. A typed value stays visible, because it is still validated. */
+function NewChildSchoolStartField({ control, today }: { control: ChildFormControl; today: LocalDate }) {
+  const [dob, schoolStartDate] = useWatch({ control, name: ['dob', 'schoolStartDate'] });
+  const isVisible = schoolStartDate !== '' || isOldEnoughForSchool(dob, today);
+  return isVisible && <SchoolStartField control={control} name="schoolStartDate" />;
+}
 
 function ChildForm({ stored, otherChildren, defaultRatePence, hasRetainedRecords, hasContract }: ChildFormData) {
   const navigation = useAppNavigation();
@@ -48,7 +59,11 @@ function ChildForm({ stored, otherChildren, defaultRatePence, hasRetainedRecords
             maxDate={addDays(today, -1)}
           />
         </FieldRow>
-        <SchoolStartField control={control} name="schoolStartDate" />
+        {child ? (
+          <SchoolStartField control={control} name="schoolStartDate" />
+        ) : (
+          <NewChildSchoolStartField control={control} today={today} />
+        )}
       </Card>
       {hasContract && (
         <Notice
