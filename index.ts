@@ -7,7 +7,7 @@ import { App } from './App';
 
 const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
 if (typeof apiUrl !== 'string') {
-  throw new Error('extra.apiUrl is missing: set API_URL when building the app.');
+  throw new Error('extra.apiUrl is missing: set API_URL in .env before building the app.');
 }
 
 const adapters = createDeviceAdapters(apiUrl);

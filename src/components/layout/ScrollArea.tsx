@@ -1,8 +1,20 @@
-import { createContext, useCallback, useContext, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Keyboard, StyleSheet, TextInput, View, type HostInstance, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/styles/tokens';
+
+/** Leaves room for the label above an input. */
+const INPUT_SCROLL_MARGIN = spacing.xxl + spacing.sm;
 
 const ScrollToViewContext = createContext<((view: View) => void) | null>(null);
 
@@ -33,11 +45,25 @@ export function ScrollArea({ children, footerHeight = 0, isKeyboardAware = true,
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
 
-  const scrollToView = useCallback((view: View) => {
+  const scrollToView = useCallback((view: HostInstance, margin: number = spacing.lg) => {
     if (contentRef.current) {
-      view.measureLayout(contentRef.current, (_left, top) => scrollRef.current?.scrollTo({ y: top - spacing.lg }));
+      view.measureLayout(contentRef.current, (_left, top) => scrollRef.current?.scrollTo({ y: top - margin }));
     }
   }, []);
+
+  // An ancestor that shrinks for the keyboard can leave the focused input below the visible part.
+  useEffect(() => {
+    if (isKeyboardAware) {
+      return;
+    }
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      const input = TextInput.State.currentlyFocusedInput();
+      if (input) {
+        scrollToView(input, INPUT_SCROLL_MARGIN);
+      }
+    });
+    return () => subscription.remove();
+  }, [isKeyboardAware, scrollToView]);
 
   return (
     <KeyboardAwareScrollView

@@ -131,7 +131,7 @@ export async function findThread(reader: MessageReader, childId: Id, userId: Id,
   return { child, recipients };
 }
 
-/** Staged photos do not survive a restart, so photoId is null unless its photo is still stored. */
+/** photoId is null unless its photo is still stored. */
 export async function getDraft(reader: MessageReader, childId: Id): Promise<MessageDraft> {
   const [draft] = await reader.select<MessageDraft>(
     [MESSAGE_DRAFT_TOPIC, PHOTO_UPLOAD_TOPIC],

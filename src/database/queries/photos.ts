@@ -35,3 +35,15 @@ export async function findVisiblePhoto(reader: RecordReader, photoId: Id): Promi
   const [photo] = await listVisiblePhotos(reader, [photoId]);
   return photo ?? null;
 }
+
+/** Returns the photos among photoIds that can be downloaded again, except the keptCount that changed last. */
+export async function listEvictablePhotoIds(reader: RecordReader, photoIds: Id[], keptCount: number): Promise<Id[]> {
+  const filter = {
+    // After a restore of the server, this device may hold the only copy of a retained or queued photo.
+    where: `id IN (SELECT value FROM json_each(?)) AND retained_data IS NULL AND id NOT IN (SELECT id FROM photo_uploads)`,
+    parameters: [JSON.stringify(photoIds)],
+  };
+  const suffix = `ORDER BY revision DESC LIMIT -1 OFFSET ${keptCount}`;
+  const rows = await reader.selectColumns<{ id: Id }>('photo', 'id', filter, suffix);
+  return rows.map((row) => row.id);
+}

@@ -65,7 +65,7 @@ export function ContractPreview({ form, childId }: ContractPreviewProps) {
 export function WeekTotalRow({ form, childId }: ContractPreviewProps) {
   const terms = usePreviewTerms(form);
   return (
-    <Row justify="space-between">
+    <Row justify="space-between" isWrapping>
       <Text variant="labelMedium" color={colors.textMuted}>
         {terms && dependsOnTerms(terms) ? 'A week in term time' : 'A typical week'}
       </Text>

@@ -24,7 +24,7 @@ export function SentPhoto({ photoId, placeholderColor }: { photoId: Id; placehol
   }
   if (photo === null) {
     return (
-      <Row style={styles.placeholder}>
+      <Row isWrapping style={styles.placeholder}>
         <Icon name="image-outline" color={placeholderColor} />
         <Text variant="bodySmall" color={placeholderColor}>
           Photo not available
@@ -44,7 +44,7 @@ export function SentPhoto({ photoId, placeholderColor }: { photoId: Id; placehol
 export function DraftPhoto({ photoId, onRemove }: { photoId: Id; onRemove: () => void }) {
   const photo = useLiveQuery(findVisiblePhoto, photoId).data;
   return (
-    <Row>
+    <Row isWrapping>
       {photo && <Photo photo={photo} label="Photo to send" style={styles.draftPhoto} />}
       <Button label="Remove photo" icon="close" variant="muted" onPress={onRemove} />
     </Row>

@@ -15,7 +15,10 @@ export function useInterruptedEditorRecovery(): void {
     async function reopenEditor() {
       const pick = await recoverInterruptedPick(workspace);
       if (pick?.ownerEntity === 'message') {
-        await workspace.database.write((writer) => saveDraftPhoto(writer, pick.ownerId, pick.photoIds[0] ?? null));
+        const [photoId] = pick.photoIds;
+        if (photoId) {
+          await workspace.database.write((writer) => saveDraftPhoto(writer, pick.ownerId, photoId));
+        }
         navigation.navigate('Thread', { childId: pick.ownerId });
       } else if (pick?.ownerEntity === 'expense') {
         const recoveredValues = { ...pick.values, photoId: pick.photoIds[0] ?? null };

@@ -43,7 +43,7 @@ export function RegisterGrid({ entries, today }: { entries: readonly RegisterEnt
             style={[styles.addCard, isPhone ? styles.addRow : styles.addTile]}
           >
             <Icon name="add-circle" size={isPhone ? 24 : 36} color={colors.primary} />
-            <Text variant="label" color={colors.primary} align="center">
+            <Text variant="label" color={colors.primary} align="center" style={styles.addLabel}>
               Check in another child
             </Text>
           </Touchable>
@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: spacing.md,
   },
+  addLabel: { flexShrink: 1 },
   addRow: { flexDirection: 'row', minHeight: 56 },
   addTile: { minHeight: 120 },
 });

@@ -1,7 +1,7 @@
 import type { Database } from '@/database/Database';
 import { OUTBOX_TOPIC } from '@/database/outbox/outboxEntries';
 import { removeDetachedUploads, removeStagedUploads, stagePhoto, type PhotoDimensions } from '@/database/photoUploads';
-import { findVisiblePhoto, listVisiblePhotos } from '@/database/queries/photos';
+import { findVisiblePhoto, listEvictablePhotoIds, listVisiblePhotos } from '@/database/queries/photos';
 import { UserFacingError } from '@/domain/UserFacingError';
 import type { Id, PhotoSize } from '@/types/api';
 import type { ApiClient } from '../api/ApiClient';
@@ -9,6 +9,7 @@ import { downloadFile } from '../api/fileTransfers';
 import type { Adapters, Unsubscribe } from '../device/adapters';
 
 const MAX_PHOTO_SIDE_LENGTH = 2048;
+export const MAX_CACHED_PHOTO_COUNT = 1000;
 
 function getPhotoId(fileName: string): Id {
   return fileName.split('.')[0] ?? fileName;
@@ -32,7 +33,9 @@ export class PhotoStore {
   /** Purges files now, and after each change that can hide a photo. A failed purge is repeated by the next one. */
   start(): Unsubscribe {
     this.isStarted = true;
-    this.purgeAbandonedFiles().catch(() => undefined);
+    this.purgeAbandonedFiles()
+      .then(() => this.evictOldFiles())
+      .catch(() => undefined);
     const unsubscribe = this.database.changes.subscribe((topics) => {
       if (topics.has('photo')) {
         this.purgeHiddenFiles().catch(() => undefined);
@@ -122,12 +125,26 @@ export class PhotoStore {
   }
 
   private async purgeHiddenFiles(): Promise<void> {
-    const { files } = this.adapters;
-    const fileNames = await files.list(this.directory);
+    const fileNames = await this.adapters.files.list(this.directory);
     const photos = await this.database.read((reader) => listVisiblePhotos(reader, fileNames.map(getPhotoId)));
     const visibleIds = new Set(photos.map((photo) => photo.id));
-    for (const fileName of fileNames.filter((name) => !visibleIds.has(getPhotoId(name)))) {
-      await files.delete(`${this.directory}/${fileName}`);
+    await this.deleteFiles(fileNames.filter((name) => !visibleIds.has(getPhotoId(name))));
+  }
+
+  /** Runs only at the start, because a mounted photo keeps the address of its file. */
+  private async evictOldFiles(): Promise<void> {
+    const fileNames = await this.adapters.files.list(this.directory);
+    const evictableIds = new Set(
+      await this.database.read((reader) =>
+        listEvictablePhotoIds(reader, fileNames.map(getPhotoId), MAX_CACHED_PHOTO_COUNT),
+      ),
+    );
+    await this.deleteFiles(fileNames.filter((name) => evictableIds.has(getPhotoId(name))));
+  }
+
+  private async deleteFiles(fileNames: string[]): Promise<void> {
+    for (const fileName of fileNames) {
+      await this.adapters.files.delete(`${this.directory}/${fileName}`);
     }
   }
 }

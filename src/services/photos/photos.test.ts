@@ -1,12 +1,17 @@
 import axios from 'axios';
+import { saveDraftPhoto } from '@/database/commands/messages';
 import { getOutboxSummary } from '@/database/outbox/outboxSummary';
 import { attachPhotos } from '@/database/photoUploads';
+import type { MessageCatalog } from '@/database/queries/messages';
 import { findVisiblePhoto } from '@/database/queries/photos';
 import type { RecordWriter } from '@/database/RecordWriter';
+import { storeServerRecords } from '@/database/serverRecords';
 import type { Id } from '@/types/api';
 import { buildObservation } from '../../../dev/factories/observations';
+import { buildChild } from '../../../dev/factories/records';
 import { InMemoryServer } from '../../../dev/inMemoryServer/InMemoryServer';
 import { createTestAdapters } from '../../../dev/testing/createTestAdapters';
+import { storeSyncedRecords } from '../../../dev/testing/syncedRecords';
 import { TestNetwork } from '../../../dev/testing/TestNetwork';
 import { DEFAULT_NOW } from '../../../dev/testTime';
 import { ApiClient } from '../api/ApiClient';
@@ -14,6 +19,7 @@ import type { TransferResponse } from '../device/adapters';
 import { uploadAndCountUnsentChanges } from '../session/unsentChanges';
 import { Workspace } from '../session/Workspace';
 import { openWorkspaceDatabase } from '../session/workspaceStorage';
+import { MAX_CACHED_PHOTO_COUNT } from './PhotoStore';
 import { importImages } from './pickPhotos';
 
 const HEIC_URI = 'file:///cache/picked.heic';
@@ -47,6 +53,21 @@ async function queuePhoto({ database, photoStore, adapters }: Workspace): Promis
 async function uploadAll({ syncEngine, photoUploader }: Workspace): Promise<void> {
   await syncEngine.upload();
   await photoUploader.uploadReadyPhotos();
+}
+
+/** Stores count uploaded photos with their files, and returns their ids, oldest first. */
+async function cachePhotos({ adapters, database, photoStore }: Workspace, count: number): Promise<Id[]> {
+  const photoIds = Array.from({ length: count }, () => adapters.createId());
+  const records = photoIds.map((id, index) => ({ entity: 'photo', id, revision: index + 1, fields: { id } }));
+  await database.write((transaction) => storeServerRecords(transaction, records));
+  await Promise.all(photoIds.map((id) => adapters.files.write(photoStore.getPath(id, 'full'), 'jpeg')));
+  return photoIds;
+}
+
+async function stageDraftPhoto({ database, photoStore }: Workspace, childId: Id): Promise<Id> {
+  const photoId = await photoStore.importImage(HEIC_URI);
+  await database.write((writer: RecordWriter<MessageCatalog>) => saveDraftPhoto(writer, childId, photoId));
+  return photoId;
 }
 
 function findPhoto({ database }: Workspace, photoId: Id) {
@@ -161,6 +182,33 @@ describe('purging', () => {
     const stagedId = await workspace.photoStore.importImage(HEIC_URI);
 
     expect(await waitForPurge(workspace)).toBe(workspace.photoStore.getPath(stagedId, 'full'));
+  });
+
+  test('keeps the photo of a message draft from an earlier run', async () => {
+    const workspace = await openWorkspace();
+    const child = buildChild();
+    await storeSyncedRecords(workspace.database, { child: [child] });
+    const photoId = await stageDraftPhoto(workspace, child.id);
+    await workspace.photoStore.importImage(HEIC_URI);
+
+    await waitForPurge(workspace);
+
+    expect(await findPhoto(workspace, photoId)).toMatchObject({ uploadState: 'staged' });
+  });
+
+  test('deletes the photo of a message draft whose child is no longer visible', async () => {
+    const workspace = await openWorkspace();
+    const photoId = await stageDraftPhoto(workspace, workspace.adapters.createId());
+
+    expect(await waitForPurge(workspace)).toBe(workspace.photoStore.getPath(photoId, 'full'));
+  });
+
+  test('evicts the oldest uploaded photo beyond the cache limit, and no queued photo', async () => {
+    const workspace = await openWorkspace();
+    await queuePhoto(workspace);
+    const [oldestId = ''] = await cachePhotos(workspace, MAX_CACHED_PHOTO_COUNT + 1);
+
+    expect(await waitForPurge(workspace)).toBe(workspace.photoStore.getPath(oldestId, 'full'));
   });
 
   test('deletes a queued photo whose owner is deleted', async () => {

@@ -7,10 +7,13 @@ export interface SharedFile {
   mimeType: string;
 }
 
+/** Includes square brackets, which the URL parser leaves unescaped and Android's java.net.URI refuses. */
+const UNSAFE_FILE_NAME_PATTERN = /[\s/\\:*?"<>|%#[\]]+/g;
+
 /** The share sheet can return before the receiving app has read the file, so a file is deleted by the next share. */
 async function prepareSharePath({ adapters, directory }: Workspace, fileName: string): Promise<string> {
   await adapters.files.delete(`${directory}/shared`);
-  return `${directory}/shared/${fileName.replace(/[\s/\\:*?"<>|%#]+/g, '-')}`;
+  return `${directory}/shared/${fileName.replace(UNSAFE_FILE_NAME_PATTERN, '-')}`;
 }
 
 /** Downloads apiPath and opens the share sheet. Uploads first, so that the document includes every local change. */
