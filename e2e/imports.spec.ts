@@ -82,6 +82,7 @@ test('a spreadsheet adds siblings with one guardian, and she carries on her invo
     'Date of birth “31/02/2023”',
   );
   await page.getByRole('button', { name: 'Add 2 children' }).click();
+  await page.getByRole('button', { name: 'Add the rest' }).click();
   await page.getByRole('button', { name: 'Edit invoice numbering' }).click();
   await page.getByRole('textbox', { name: 'Next invoice number' }).fill('120');
   await page.getByRole('button', { name: 'Save' }).click();

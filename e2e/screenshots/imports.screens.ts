@@ -59,6 +59,9 @@ test('importing children', async ({ childminder, openDevice, capture }) => {
   await capture(page, 'child-import-columns');
 
   await page.getByRole('button', { name: 'Add 3 children' }).click();
+  await expect(page.getByText('Leave out 1 row?')).toBeVisible();
+  await capture(page, 'child-import-omission');
+  await page.getByRole('button', { name: 'Add the rest' }).click();
   await expect(page.getByText('3 children added')).toBeVisible();
   await capture(page, 'child-import-done');
 });

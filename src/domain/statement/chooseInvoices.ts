@@ -19,6 +19,7 @@ export type UncertaintyReason =
   | 'beforeInvoice'
   | 'settledInvoice'
   | 'possibleDuplicate'
+  | 'possiblyIncluded'
   | 'reversed';
 
 export interface InvoiceChoice {
@@ -71,11 +72,10 @@ function chooseByAmount(identified: IdentifiedCredit, invoices: LedgerInvoice[])
 /** Chooses among unpaidInvoices, which are the payer's, oldest first. Returns null if none is plausible. */
 export function chooseInvoices(identified: IdentifiedCredit, unpaidInvoices: LedgerInvoice[]): InvoiceChoice | null {
   const { credit, payer } = identified;
-  const isNumbered = payer.evidence === 'invoiceNumber';
   const plausibleInvoices = unpaidInvoices.filter(
     ({ sentOn }) => sentOn <= credit.date || countDaysBetween(credit.date, sentOn) <= MAX_ADVANCE_DAY_COUNT,
   );
-  const sentInvoices = plausibleInvoices.filter(({ sentOn }) => isNumbered || sentOn <= credit.date);
+  const sentInvoices = plausibleInvoices.filter(({ sentOn }) => sentOn <= credit.date);
   if (plausibleInvoices.length === 0) {
     return null;
   }

@@ -20,6 +20,7 @@ const UNCERTAINTY_DESCRIPTIONS: Record<Exclude<UncertaintyReason, 'possibleDupli
   overpayment: 'This is more than is owed',
   beforeInvoice: 'This arrived before you sent the invoice',
   settledInvoice: 'The invoice it names has nothing left to pay',
+  possiblyIncluded: 'A payment you recorded by hand may already include this',
   reversed: 'You recorded this before, then reversed it',
 };
 

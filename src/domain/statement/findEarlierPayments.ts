@@ -1,7 +1,8 @@
 import { groupBy } from '@/domain/groupBy';
 import { sumBy } from '@/domain/money/pence';
-import { countDaysBetween } from '@/domain/time/localDate';
+import { addDays, countDaysBetween } from '@/domain/time/localDate';
 import type { Id, LocalDate, Payment } from '@/types/api';
+import type { Ledger } from './ledger';
 import type { Payer } from './PayerIndex';
 import type { Credit } from './readStatement';
 
@@ -23,6 +24,10 @@ export interface EarlierPayments {
   isSameTransfer: boolean;
 }
 
+function isBankPayment({ method, reversedAt }: Payment): boolean {
+  return reversedAt === null && method !== 'card' && method !== 'cash';
+}
+
 function isForNamedInvoice(payments: Payment[], { invoiceIds }: Payer): boolean {
   return invoiceIds.length === 0 || payments.some(({ invoiceId }) => invoiceIds.includes(invoiceId));
 }
@@ -39,7 +44,7 @@ function listCandidates({ credit, payer }: IdentifiedCredit, paymentsByChildId: 
       .filter((group) => sumBy(group, ({ amountPence }) => amountPence) === credit.amountPence)
       .map((group) => ({
         credit,
-        isNamed: isForNamedInvoice(group, payer),
+        isNamed: payer.evidence !== 'similarName' && isForNamedInvoice(group, payer),
         payments: group,
         date,
         dayCount: Math.abs(countDaysBetween(credit.date, date)),
@@ -53,10 +58,7 @@ function listCandidates({ credit, payer }: IdentifiedCredit, paymentsByChildId: 
  * A payment accounts for at most one credit, so a second identical transfer still counts.
  */
 export function findEarlierPayments(credits: IdentifiedCredit[], payments: Payment[]): Map<Id, EarlierPayments> {
-  const bankPayments = payments.filter(
-    ({ method, reversedAt }) => reversedAt === null && method !== 'card' && method !== 'cash',
-  );
-  const paymentsByChildId = groupBy(bankPayments, ({ childId }) => childId);
+  const paymentsByChildId = groupBy(payments.filter(isBankPayment), ({ childId }) => childId);
   const candidates = credits
     .flatMap((credit) => listCandidates(credit, paymentsByChildId))
     .sort((first, second) => Number(second.isNamed) - Number(first.isNamed) || first.dayCount - second.dayCount);
@@ -72,4 +74,32 @@ export function findEarlierPayments(credits: IdentifiedCredit[], payments: Payme
     }
   }
   return paymentsByCreditId;
+}
+
+/**
+ * Returns the ids of the credits that manual payments may include, although earlierPayments does not pair them. "Mark
+ * paid" records one amount for several transfers, on any later date.
+ */
+export function findPossiblyIncludedIds(
+  credits: IdentifiedCredit[],
+  { invoices, payments }: Ledger,
+  earlierPayments: Map<Id, EarlierPayments>,
+): Set<Id> {
+  const sentDatesById = new Map(invoices.map(({ id, sentOn }) => [id, sentOn]));
+  const pairedPayments = new Set([...earlierPayments.values()].flatMap((earlier) => earlier.payments));
+  const unpairedByChildId = groupBy(
+    payments.filter((payment) => isBankPayment(payment) && !payment.statementRowId && !pairedPayments.has(payment)),
+    ({ childId }) => childId,
+  );
+
+  function isPossiblyIncluded({ credit, payer }: IdentifiedCredit): boolean {
+    const earliestDate = addDays(credit.date, -SAME_PAYMENT_DAY_COUNT);
+    const laterPayments = payer.childIds
+      .flatMap((childId) => unpairedByChildId.get(childId) ?? [])
+      .filter(({ date, invoiceId }) => date >= earliestDate && (sentDatesById.get(invoiceId) ?? date) <= credit.date)
+      .filter((payment) => isForNamedInvoice([payment], payer));
+    return sumBy(laterPayments, ({ amountPence }) => amountPence) >= credit.amountPence;
+  }
+
+  return new Set(credits.filter(isPossiblyIncluded).map(({ credit }) => credit.id));
 }

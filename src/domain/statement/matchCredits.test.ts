@@ -64,6 +64,24 @@ describe('by invoice number', () => {
     expect(await matchRow(description, '200')).toEqual({ outcome: 'certain', pence: { 12: 12_000, 13: 8000 } });
   });
 
+  test.each(['INVOICE 12 JAN', 'INV 12DEC26', 'INVOICE 12TH', 'inv 12 September', 'INV 12/01/27', 'INV 12/26'])(
+    'takes no invoice number from the date in %p',
+    async (description) => {
+      expect(await matchRow(description, '50')).toMatchObject({ outcome: 'unmatched' });
+    },
+  );
+
+  test.each(['INV-0012 JAN', 'INV 12 JANE', 'INV 12 THEO'])(
+    'takes %p for a number, not a date',
+    async (description) => {
+      expect(await matchRow(description, '50')).toMatchObject({ outcome: 'certain' });
+    },
+  );
+
+  test('asks about a number that was paid before the invoice with it was sent', async () => {
+    expect(await matchRows(['20/12/2026,INV 12,50'])).toMatchObject([{ outcome: 'beforeInvoice' }]);
+  });
+
   test('asks when the payer belongs to another family', async () => {
     expect(await matchRow('C ONEIL INV 12', '120')).toMatchObject({ outcome: 'ambiguousPayer' });
   });
@@ -161,6 +179,41 @@ describe('with earlier payments', () => {
     const payments = [buildPayment(theoInvoice, 5000, { date: '2027-01-11' })];
 
     expect(await matchRow('INV 12', '50', { payments })).toMatchObject({ outcome: 'possibleDuplicate' });
+  });
+
+  test('asks about one of several transfers that were marked paid as one amount', async () => {
+    const paidInvoice = buildLedgerInvoice(aoife, 3, 0);
+    const payments = [buildPayment(paidInvoice, 30_000, { date: '2027-01-06' })];
+
+    const match = await matchRow("AO'N12345TFC", '240', { invoices: [paidInvoice, aoifeInvoice], payments });
+
+    expect(match).toMatchObject({ outcome: 'possiblyIncluded' });
+  });
+
+  test('asks about a transfer that was marked paid four weeks later', async () => {
+    const paidInvoice = buildLedgerInvoice(theo, 3, 0);
+    const payments = [buildPayment(paidInvoice, 12_000, { date: '2027-02-01' })];
+
+    const match = await matchRow('S BELL', '120', { invoices: [paidInvoice, theoInvoice], payments });
+
+    expect(match).toMatchObject({ outcome: 'possiblyIncluded' });
+  });
+
+  test('ignores the payment of an invoice that was sent after the credit', async () => {
+    const laterInvoice = { ...buildLedgerInvoice(theo, 20, 0), sentOn: '2027-02-01' };
+    const payments = [buildPayment(laterInvoice, 12_000, { date: '2027-02-03' })];
+
+    const match = await matchRow('S BELL', '120', { invoices: [theoInvoice, laterInvoice], payments });
+
+    expect(match).toMatchObject({ outcome: 'certain' });
+  });
+
+  test('pairs a payment with the payer’s credit, not a closer one with only the surname', async () => {
+    const payments = [buildPayment(buildLedgerInvoice(theo, 3, 0), 12_000)];
+
+    const matches = await matchRows(['02/01/2027,S BELL,120', '04/01/2027,THE BELL INN,120'], { payments });
+
+    expect(matches).toMatchObject([{ outcome: 'recorded' }, { outcome: 'similarName' }]);
   });
 
   test('pairs a payment with only the closest of two equal credits', async () => {

@@ -1,7 +1,12 @@
 import { groupBy } from '@/domain/groupBy';
 import type { Id, LocalDate, Payment } from '@/types/api';
 import { chooseInvoices, type InvoiceChoice, type UncertaintyReason } from './chooseInvoices';
-import { findEarlierPayments, type EarlierPayments, type IdentifiedCredit } from './findEarlierPayments';
+import {
+  findEarlierPayments,
+  findPossiblyIncludedIds,
+  type EarlierPayments,
+  type IdentifiedCredit,
+} from './findEarlierPayments';
 import { allocateCredit, type Allocation, type Ledger, type LedgerInvoice } from './ledger';
 import { PayerIndex, type Evidence, type Payer } from './PayerIndex';
 import type { Credit } from './readStatement';
@@ -92,19 +97,25 @@ function proposeMatch(identified: IdentifiedCredit, balances: Balances): Match {
     : { credit, evidence, allocations, status: 'certain' };
 }
 
+/** What the stored payments say about one credit. */
+interface CreditHistory {
+  earlier: EarlierPayments | undefined;
+  isReversed: boolean;
+  isPossiblyIncluded: boolean;
+}
+
 /** Returns the match of a credit that is not to be recorded without a decision. */
-function proposeForReview(
-  match: Match,
-  earlier: EarlierPayments | undefined,
-  isReversed: boolean,
-  balances: Balances,
-): Match {
+function proposeForReview(match: Match, history: CreditHistory, balances: Balances): Match {
+  const { earlier, isReversed, isPossiblyIncluded } = history;
   if (earlier && (earlier.isSameTransfer || match.status === 'unmatched')) {
     const allocations = balances.toAllocations(earlier.payments);
     return { ...match, status: 'recorded', allocations, uncertainty: undefined, earlierPaymentDate: earlier.date };
   }
   if (earlier) {
     return { ...match, status: 'uncertain', uncertainty: 'possibleDuplicate', earlierPaymentDate: earlier.date };
+  }
+  if (isPossiblyIncluded && match.status !== 'unmatched') {
+    return { ...match, status: 'uncertain', uncertainty: 'possiblyIncluded' };
   }
   // Unless it was reversed, it looks certain only because later credits took the other invoices.
   return match.status === 'certain'
@@ -135,8 +146,9 @@ export function matchCredits(credits: Credit[], ledger: Ledger, skippedIds: Read
 
   const otherPayments = ledger.payments.filter(({ statementRowId }) => !statementRowId || !matches.has(statementRowId));
   const earlierPayments = findEarlierPayments(identifiedCredits, otherPayments);
+  const possiblyIncludedIds = findPossiblyIncludedIds(identifiedCredits, ledger, earlierPayments);
   const newCredits = identifiedCredits.filter(
-    ({ credit }) => !earlierPayments.has(credit.id) && !paymentsByRowId.has(credit.id),
+    ({ credit: { id } }) => !earlierPayments.has(id) && !paymentsByRowId.has(id) && !possiblyIncludedIds.has(id),
   );
   for (const evidence of EVIDENCE_ORDER) {
     for (const identified of newCredits.filter(({ payer }) => payer.evidence === evidence)) {
@@ -150,8 +162,12 @@ export function matchCredits(credits: Credit[], ledger: Ledger, skippedIds: Read
 
   for (const identified of identifiedCredits.filter(({ credit }) => matches.get(credit.id)?.status !== 'certain')) {
     const { id } = identified.credit;
-    const match = proposeMatch(identified, balances);
-    matches.set(id, proposeForReview(match, earlierPayments.get(id), paymentsByRowId.has(id), balances));
+    const history = {
+      earlier: earlierPayments.get(id),
+      isReversed: paymentsByRowId.has(id),
+      isPossiblyIncluded: possiblyIncludedIds.has(id),
+    };
+    matches.set(id, proposeForReview(proposeMatch(identified, balances), history, balances));
   }
   return [...matches.values()];
 }

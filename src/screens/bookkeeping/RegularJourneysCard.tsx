@@ -2,8 +2,10 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
+import { ErrorState } from '@/components/ErrorState';
 import { ListRow } from '@/components/ListRow';
 import { showToast } from '@/components/overlay/toast';
+import { Skeleton } from '@/components/Skeleton';
 import { logRegularJourney } from '@/database/commands/bookkeeping';
 import { listRegularJourneys, type RegularJourneyStatus } from '@/database/queries/bookEntries';
 import { formatMiles } from '@/domain/tax/mileage';
@@ -12,7 +14,7 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { SyncMark } from '@/screens/sync/SyncMark';
-import { spacing } from '@/styles/tokens';
+import { sizes, spacing } from '@/styles/tokens';
 import type { Id, RegularJourney } from '@/types/api';
 
 function describeJourney({ milesHundredths, todayCount }: RegularJourneyStatus): string {
@@ -24,7 +26,7 @@ function describeJourney({ milesHundredths, todayCount }: RegularJourneyStatus):
 export function RegularJourneysCard({ onEdit }: { onEdit: (journey?: RegularJourney) => void }) {
   const { database } = useWorkspace();
   const today = useToday();
-  const { data: journeys } = useLiveQuery(listRegularJourneys, today);
+  const { data: journeys, error, retry } = useLiveQuery(listRegularJourneys, today);
 
   const undo = useAsyncAction((journeyId: Id) => database.write((writer) => writer.delete('journey', journeyId)));
   const logJourney = useAsyncAction(async (journey: RegularJourney) => {
@@ -37,6 +39,7 @@ export function RegularJourneysCard({ onEdit }: { onEdit: (journey?: RegularJour
 
   return (
     <Card variant="list" title="Regular journeys">
+      {!journeys && (error ? <ErrorState onRetry={retry} /> : <Skeleton height={sizes.touchTarget} />)}
       <DividedList>
         {journeys?.map((journey) => (
           <ListRow
