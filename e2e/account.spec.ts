@@ -1,9 +1,17 @@
+import type { Page } from '@playwright/test';
 import { createChildminder, createFamily, createParent, logIn } from '../dev/api/accounts';
 import { expect, test } from './support/fixtures';
 import { openTab } from './support/openTab';
 import { openSettingsSection, pressButton } from './support/settingsActions';
+import { signIn } from './support/signIn';
 
 const NEW_PASSWORD = 'splashing-about';
+
+async function submitAccountDeletion(page: Page, password: string): Promise<void> {
+  await pressButton(page, 'Delete account');
+  await page.getByLabel('Your password').fill(password);
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete account' }).click();
+}
 
 test('signing out counts unsent changes and can be cancelled', async ({ childminder, openDevice }) => {
   const device = await openDevice({ account: childminder });
@@ -34,6 +42,24 @@ test('signing out persists across a restart', async ({ childminder, openDevice }
   await expect(page.getByText('Welcome back')).toBeVisible();
 });
 
+test('signing out anyway discards the unsent change', async ({ childminder, openDevice }) => {
+  const device = await openDevice({ account: childminder });
+  const { page } = device;
+  await openSettingsSection(page, 'Getting paid');
+  await device.goOffline();
+  await page.getByRole('switch', { name: 'Overdue reminders' }).click();
+  await openSettingsSection(page, 'Account');
+
+  await pressButton(page, 'Sign out');
+  await pressButton(page, 'Sign out anyway');
+  await page.getByText('Welcome back').waitFor();
+  await device.goOnline();
+  await signIn(page, childminder.credentials.email, childminder.credentials.password);
+
+  await openSettingsSection(page, 'Getting paid');
+  await expect(page.getByRole('switch', { name: 'Overdue reminders' })).toBeChecked();
+});
+
 test('a changed password signs in', async ({ api, childminder, openDevice }) => {
   const { page } = await openDevice({ account: childminder });
   await openSettingsSection(page, 'Account');
@@ -52,9 +78,7 @@ test('a wrong password does not delete the account', async ({ childminder, openD
   const { page } = await openDevice({ account: childminder });
   await openSettingsSection(page, 'Account');
 
-  await pressButton(page, 'Delete account');
-  await page.getByLabel('Your password').fill(NEW_PASSWORD);
-  await pressButton(page, 'Delete account');
+  await submitAccountDeletion(page, NEW_PASSWORD);
 
   await expect(page.getByText('That isn’t your current password.')).toBeVisible();
   expect(await childminder.api.list('setting')).toHaveLength(1);
@@ -66,11 +90,33 @@ test('a parent deletes their account', async ({ api, childminder, inbox, openDev
   const { page } = await openDevice({ account: parent, size: 'phone' });
   await openTab(page, 'Account');
 
-  await pressButton(page, 'Delete account');
-  await page.getByLabel('Your password').fill(parent.credentials.password);
-  await pressButton(page, 'Delete account');
+  await submitAccountDeletion(page, parent.credentials.password);
 
   await expect(page.getByText('Welcome back')).toBeVisible();
+  await expect(logIn(api, parent.credentials)).rejects.toThrow('invalid_credentials');
+});
+
+test('a childminder deletes her account', async ({ api, childminder, openDevice }) => {
+  await createFamily(childminder);
+  const { page } = await openDevice({ account: childminder });
+  await openSettingsSection(page, 'Account');
+
+  await submitAccountDeletion(page, childminder.credentials.password);
+
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  await expect(logIn(api, childminder.credentials)).rejects.toThrow('invalid_credentials');
+});
+
+test('a parent whose access was revoked deletes their account', async ({ api, childminder, inbox, openDevice }) => {
+  const { guardian } = await createFamily(childminder);
+  const parent = await createParent(childminder, guardian, inbox);
+  await childminder.api.post('/auth/revoke-invite', { body: { guardianId: guardian.id } });
+  const { page } = await openDevice({ size: 'phone' });
+  await signIn(page, parent.credentials.email, parent.credentials.password);
+
+  await submitAccountDeletion(page, parent.credentials.password);
+
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
   await expect(logIn(api, parent.credentials)).rejects.toThrow('invalid_credentials');
 });
 

@@ -1,14 +1,8 @@
-import type { Page } from '@playwright/test';
 import { createFamily, logIn, TEST_PASSWORD } from '../dev/api/accounts';
 import { buildUniqueEmail } from '../dev/factories/records';
 import { getEnvironment } from './support/environment';
 import { expect, test } from './support/fixtures';
-
-async function signIn(page: Page, email: string, password: string) {
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await page.getByRole('textbox', { name: 'Password' }).fill(password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
-}
+import { signIn } from './support/signIn';
 
 test('acceptance check 1: a new childminder signs up, completes setup and sees the empty state', async ({
   openDevice,

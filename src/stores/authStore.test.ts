@@ -99,6 +99,15 @@ test('erases the records on sign-out', async () => {
   expect(await countPendingChanges()).toBe(0);
 });
 
+test('clears the refusal on sign-out, which a deleted account can receive first', async () => {
+  await signInWithUnsentChange();
+  await refuseToken('membership_revoked');
+
+  await getState().signOut();
+
+  expect(getState().refusal).toBeNull();
+});
+
 test('counts the unsent changes of another membership before sign-out', async () => {
   await signInWithUnsentChange();
 

@@ -110,7 +110,7 @@ function createAuthStore(adapters: Adapters): AuthStore {
       await adapters.tokenStore.clear();
       // Signing out must work offline. The device has forgotten the token either way.
       logOut(api).catch(() => undefined);
-      await closeSession({});
+      await closeSession({ refusal: null });
       if (session) {
         await eraseWorkspaces(adapters, session.user.id, () => true);
       }

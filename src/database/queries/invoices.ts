@@ -5,9 +5,11 @@ import { getMonthRange } from '@/domain/time/localDate';
 import type { Id, Invoice, InvoiceStatus, LocalDate, Pence } from '@/types/api';
 import { INVOICE_SEQUENCE } from '../schema/invoiceIndexes';
 import type { RecordFilter, RecordReader } from '../RecordReader';
-import { applyLocalPayments, sumReceivedPence } from './payments';
+import { applyLocalPayments, listInvoiceIdsWithUnsentReversal, sumReceivedPence } from './payments';
 
 const NEWEST_FIRST = `${INVOICE_SEQUENCE} DESC`;
+/** Expands a parameter that toIdList returned. */
+const ID_LIST = '(SELECT value FROM json_each(?))';
 
 export type InvoiceStatusFilter = InvoiceStatus | 'overdue' | 'all';
 
@@ -27,26 +29,56 @@ export interface InvoiceTotals {
   receivedThisMonthPence: Pence;
 }
 
-function getStatusFilter(status: InvoiceStatusFilter, today: LocalDate): RecordFilter {
-  if (status === 'all') {
-    return { index: 'invoices_by_number', where: 'true', parameters: [] };
-  }
-  if (status === 'overdue') {
-    const where = `data ->> 'status' = 'sent' AND data ->> 'totalPence' > 0 AND data ->> 'dueDate' < ?`;
-    return { index: 'invoices_by_status', where, parameters: [today] };
-  }
+function getStoredStatusFilter(status: InvoiceStatus): RecordFilter {
   return { index: 'invoices_by_status', where: `data ->> 'status' = ?`, parameters: [status] };
 }
 
+/** Returns, with local payments applied, every invoice that is stored as sent or has a reversal in the outbox. */
+async function listUnsettledInvoices(reader: RecordReader): Promise<Invoice[]> {
+  const reversedInvoiceIds = await listInvoiceIdsWithUnsentReversal(reader);
+  const reopenedInvoices = (await reader.listByIds('invoice', reversedInvoiceIds)).filter(
+    (invoice) => invoice.status === 'paid',
+  );
+  const sentInvoices = await reader.list('invoice', getStoredStatusFilter('sent'));
+  return applyLocalPayments(reader, [...sentInvoices, ...reopenedInvoices]);
+}
+
+/** Sent, overdue and paid follow the local payments, which the stored status includes only after a sync. */
+async function getStatusFilter(
+  reader: RecordReader,
+  status: InvoiceStatusFilter,
+  today: LocalDate,
+): Promise<RecordFilter> {
+  if (status === 'all') {
+    return { index: 'invoices_by_number', where: 'true', parameters: [] };
+  }
+  if (status === 'draft' || status === 'void') {
+    return getStoredStatusFilter(status);
+  }
+  const unsettledInvoices = await listUnsettledInvoices(reader);
+  const matchingInvoices = unsettledInvoices.filter((invoice) =>
+    status === 'overdue' ? isOverdue(invoice, today) : invoice.status === status,
+  );
+  if (status !== 'paid') {
+    return { where: `id IN ${ID_LIST}`, parameters: [toIdList(matchingInvoices)] };
+  }
+  return {
+    index: 'invoices_by_number',
+    where: `(id IN ${ID_LIST} OR (data ->> 'status' = 'paid' AND id NOT IN ${ID_LIST}))`,
+    parameters: [toIdList(matchingInvoices), toIdList(unsettledInvoices)],
+  };
+}
+
+function toIdList(records: readonly { id: Id }[]): string {
+  return JSON.stringify(records.map((record) => record.id));
+}
+
 async function addSearchCondition(reader: RecordReader, filter: RecordFilter, text: string): Promise<RecordFilter> {
-  const childIds = (await reader.list('child'))
-    .filter((child) => matchesChildName(child, text))
-    .map((child) => child.id);
+  const children = (await reader.list('child')).filter((child) => matchesChildName(child, text));
   return {
     ...filter,
-    where: `${filter.where} AND (child_id IN (SELECT value FROM json_each(?))
-      OR instr(data ->> 'number', ?) > 0)`,
-    parameters: [...(filter.parameters ?? []), JSON.stringify(childIds), text.toUpperCase().replace(/\s+/, '-')],
+    where: `${filter.where} AND (child_id IN ${ID_LIST} OR instr(data ->> 'number', ?) > 0)`,
+    parameters: [...(filter.parameters ?? []), toIdList(children), text.toUpperCase().replace(/\s+/, '-')],
   };
 }
 
@@ -68,7 +100,7 @@ export async function listInvoices(
   limit: number,
 ): Promise<NamedInvoice[]> {
   const searchText = filter.searchText.trim();
-  const statusFilter = getStatusFilter(filter.status, filter.today);
+  const statusFilter = await getStatusFilter(reader, filter.status, filter.today);
   const recordFilter = searchText ? await addSearchCondition(reader, statusFilter, searchText) : statusFilter;
   return toNamedInvoices(reader, await reader.list('invoice', { ...recordFilter, orderBy: NEWEST_FIRST, limit }));
 }
@@ -95,16 +127,15 @@ export async function findInvoice(reader: RecordReader, invoiceId: Id | null): P
 
 /** Returns the overdue invoices, longest overdue first. */
 export async function listOverdueInvoices(reader: RecordReader, today: LocalDate): Promise<NamedInvoice[]> {
-  const options = { ...getStatusFilter('overdue', today), orderBy: `data ->> 'dueDate'` };
-  const invoices = await toNamedInvoices(reader, await reader.list('invoice', options));
-  return invoices.filter((invoice) => isOverdue(invoice, today));
+  const filter = await getStatusFilter(reader, 'overdue', today);
+  return toNamedInvoices(reader, await reader.list('invoice', { ...filter, orderBy: `data ->> 'dueDate'` }));
 }
 
 export async function getInvoiceTotals(reader: RecordReader, today: LocalDate): Promise<InvoiceTotals> {
-  const sentInvoices = await applyLocalPayments(reader, await reader.list('invoice', getStatusFilter('sent', today)));
-  const overdueInvoices = sentInvoices.filter((invoice) => isOverdue(invoice, today));
+  const unsettledInvoices = await listUnsettledInvoices(reader);
+  const overdueInvoices = unsettledInvoices.filter((invoice) => isOverdue(invoice, today));
   return {
-    outstandingPence: sumBy(sentInvoices, getBalancePence),
+    outstandingPence: sumBy(unsettledInvoices, getBalancePence),
     overduePence: sumBy(overdueInvoices, getBalancePence),
     receivedThisMonthPence: await sumReceivedPence(reader, getMonthRange(today)),
   };

@@ -2,6 +2,7 @@ import { sumBy } from '@/domain/money/pence';
 import { allocatePayments, applyPayments, hasRefundDue } from '@/domain/payment/allocatePayments';
 import type { DateRange } from '@/domain/time/localDate';
 import type { Id, Invoice, LocalDate, Payment, Pence } from '@/types/api';
+import { OUTBOX_TOPIC } from '../outbox/outboxEntries';
 import { REFUNDED_CONDITION } from '../schema/bookkeepingIndexes';
 import { REFUND_DUE_CONDITION } from '../schema/paymentIndexes';
 import type { ListOptions, RecordFilter, RecordReader } from '../RecordReader';
@@ -44,6 +45,16 @@ export async function applyLocalPayments<Fields extends Invoice>(
     paymentsByInvoiceId.set(payment.invoiceId, [...(paymentsByInvoiceId.get(payment.invoiceId) ?? []), payment]);
   }
   return invoices.map((invoice) => applyPayments(invoice, paymentsByInvoiceId.get(invoice.id) ?? []));
+}
+
+export async function listInvoiceIdsWithUnsentReversal(reader: RecordReader): Promise<Id[]> {
+  const rows = await reader.select<{ invoiceId: Id }>(
+    ['payment', OUTBOX_TOPIC],
+    `SELECT data ->> 'invoiceId' AS invoiceId FROM records
+     WHERE entity = 'payment' AND id IN (SELECT record_id FROM outbox WHERE entity = 'payment')
+       AND data ->> 'reversedAt' IS NOT NULL`,
+  );
+  return rows.map((row) => row.invoiceId);
 }
 
 /** Selects the records dated from start to end that count towards a total. */

@@ -10,6 +10,7 @@ import { Row } from '@/components/layout/Stack';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { useAuth } from '@/hooks/useAuth';
+import { useIsOnline } from '@/hooks/useSyncState';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { colors } from '@/styles/tokens';
 
@@ -42,6 +43,8 @@ function ProfileCard() {
 
 /** The account cards of both roles. `extraRow` is a ListRow that joins the account's actions. */
 export function AccountSection({ extraRow }: { extraRow?: ReactNode }) {
+  const { session } = useAuth();
+  const isOnline = useIsOnline();
   const signOut = useSignOut();
   const [openDialog, setOpenDialog] = useState<'joinSetting' | 'changePassword' | 'deleteAccount' | null>(null);
   const closeDialog = () => setOpenDialog(null);
@@ -81,7 +84,9 @@ export function AccountSection({ extraRow }: { extraRow?: ReactNode }) {
       />
       {openDialog === 'joinSetting' && <JoinSettingDialog onClose={closeDialog} />}
       {openDialog === 'changePassword' && <ChangePasswordDialog onClose={closeDialog} />}
-      {openDialog === 'deleteAccount' && <DeleteAccountDialog onClose={closeDialog} />}
+      {openDialog === 'deleteAccount' && session && (
+        <DeleteAccountDialog session={session} isOnline={isOnline} onClose={closeDialog} />
+      )}
     </>
   );
 }

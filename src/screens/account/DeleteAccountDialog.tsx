@@ -7,25 +7,32 @@ import { PasswordField } from '@/components/form/PasswordField';
 import { Notice } from '@/components/Notice';
 import { showToast } from '@/components/overlay/toast';
 import { Text } from '@/components/Text';
+import { useAdapters } from '@/hooks/useAdapters';
 import { useAuth } from '@/hooks/useAuth';
-import { useIsOnline } from '@/hooks/useSyncState';
-import { useWorkspace } from '@/hooks/useWorkspace';
 import { ExportButton } from '@/screens/settings/ExportButton';
 import { deleteAccount } from '@/services/api/accountApi';
 import { eraseWorkspaces } from '@/services/session/workspaceStorage';
 import { colors } from '@/styles/tokens';
-import type { DeleteAccountRequest } from '@/types/api';
+import type { DeleteAccountRequest, Session } from '@/types/api';
 
 import { currentPasswordSchema, isPasswordAccepted, WRONG_PASSWORD_MESSAGE } from './passwordConfirmation';
 
 const deleteAccountSchema = z.object({ password: currentPasswordSchema });
 
-export function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
-  const { adapters, api, user, membership } = useWorkspace();
-  const { session, signOut } = useAuth();
-  const isOnline = useIsOnline();
+interface DeleteAccountDialogProps {
+  session: Session;
+  /** Omitted without a workspace, where a failed request is the only sign of being offline. */
+  isOnline?: boolean;
+  onClose: () => void;
+}
+
+export function DeleteAccountDialog({ session, isOnline = true, onClose }: DeleteAccountDialogProps) {
+  const { user, membership, memberships } = session;
+  const adapters = useAdapters();
+  const { api, signOut } = useAuth();
   const form = useForm({ resolver: zodResolver(deleteAccountSchema), defaultValues: { password: '' } });
-  const ownedSettingName = session?.memberships.find(({ role }) => role === 'childminder')?.settingName;
+  const ownedSettingName = memberships.find(({ role }) => role === 'childminder')?.settingName;
+  const canExport = membership?.role === 'childminder';
 
   async function submitPassword(request: DeleteAccountRequest) {
     if (!(await isPasswordAccepted(deleteAccount(api, request)))) {
@@ -55,16 +62,16 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
         message={
           ownedSettingName
             ? `${ownedSettingName} is erased too, with every record, photo and invoice. Parents lose their access.`
-            : 'You’ll no longer see your child’s day. Your messages and invoices stay with your childminder.'
+            : 'You’ll no longer be able to sign in. Any childminder you’ve used keeps your contact details, messages, signatures and invoices.'
         }
       />
       {ownedSettingName !== undefined && (
         <Text variant="bodySmall" color={colors.textMuted}>
           You may have to keep registers and accounts for some years, so export them first
-          {membership.role === 'childminder' ? '.' : `: switch to ${ownedSettingName} and open Settings.`}
+          {canExport ? '.' : `: switch to ${ownedSettingName} and open Settings.`}
         </Text>
       )}
-      {membership.role === 'childminder' && <ExportButton variant="outline" />}
+      {canExport && <ExportButton variant="outline" />}
       <PasswordField control={form.control} name="password" label="Your password" />
     </FormDialog>
   );

@@ -9,14 +9,20 @@ import { colors, type Tone } from '@/styles/tokens';
 
 const TOPICS: { title: string; text: string; icon: IconName; tone: Tone }[] = [
   {
-    title: 'What is stored',
-    text: 'Your email address and a scrambled form of your password. For each child: their details, family contacts, attendance, care records, observations, photos, messages, invoices and payments. Card numbers never reach Wellies.',
+    title: 'What is stored about families',
+    text: 'For each child: their details, health and dietary needs, family and emergency contacts, contract, attendance, diary, observations, progress checks, photos, accidents, medicines, signatures, messages, invoices and payments. For each account: its email address and a scrambled form of its password. Card numbers never reach Wellies.',
     icon: 'albums',
     tone: 'teal',
   },
   {
+    title: 'What is stored about the childminder',
+    text: 'The setting’s address and bank details, and anything else they choose to add: expenses, receipts, mileage, tax figures, renewal dates and their own children’s details for ratios. An imported bank statement stays on the device, and only the payments recorded from it are kept.',
+    icon: 'briefcase',
+    tone: 'grey',
+  },
+  {
     title: 'Who can see it',
-    text: 'The childminder sees everything in their own setting. A parent sees only their own child, and never drafts, medical notes or another parent’s contact details. There are no adverts and no tracking.',
+    text: 'The childminder sees everything in their own setting. A parent sees only their own child, the setting’s details and its term dates. They never see drafts, medical notes, another parent’s contact details or the childminder’s accounts. Invoices also go out by email. There are no adverts and no tracking.',
     icon: 'eye',
     tone: 'purple',
   },
@@ -34,7 +40,7 @@ const TOPICS: { title: string; text: string; icon: IconName; tone: Tone }[] = [
   },
   {
     title: 'Getting a copy, and leaving',
-    text: 'A childminder can export everything from Settings, and a parent can ask their childminder for a copy. Deleting a childminder’s account erases the whole setting. When a parent deletes theirs, messages and invoices stay with the setting.',
+    text: 'A childminder can export everything from Settings, and a parent can ask their childminder for a copy. Deleting a childminder’s account erases the whole setting. When a parent deletes theirs, the setting keeps their contact details, messages, signatures and invoices.',
     icon: 'exit',
     tone: 'lime',
   },

@@ -14,6 +14,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAuth } from '@/hooks/useAuth';
 import { useLayout } from '@/hooks/useLayout';
+import { DeleteAccountDialog } from '@/screens/account/DeleteAccountDialog';
 import { RateFields, SettingDetailFields } from '@/screens/settings/SettingFields';
 import { createSetting } from '@/services/api/authApi';
 import { sizes } from '@/styles/tokens';
@@ -38,7 +39,9 @@ export function SettingSetupScreen() {
   const { isPhone } = useLayout();
   // One id for every attempt, so that a retry after a lost reply creates no second setting.
   const [settingId] = useState(useAdapters().createId);
-  const signOut = useAsyncAction(useAuth().signOut);
+  const { session, signOut } = useAuth();
+  const signOutAction = useAsyncAction(signOut);
+  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
   const save = useSessionAction(createSetting);
   const form = useForm({ resolver: zodResolver(setupSchema), defaultValues: DEFAULT_VALUES });
   const submit = form.handleSubmit((values) => save.run({ ...values, id: settingId }));
@@ -72,8 +75,12 @@ export function SettingSetupScreen() {
             variant="text"
             onPress={() => navigation.navigate('InvitationCode')}
           />
-          <Button label="Sign out" variant="muted" onPress={signOut.run} />
+          <Button label="Sign out" variant="muted" onPress={signOutAction.run} />
+          <Button label="Delete account" variant="muted" onPress={() => setIsDeleteDialogOpen(true)} />
         </Row>
+        {isDeleteDialogOpen && session && (
+          <DeleteAccountDialog session={session} onClose={() => setIsDeleteDialogOpen(false)} />
+        )}
       </Screen>
     </FormProvider>
   );

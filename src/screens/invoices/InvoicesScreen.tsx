@@ -104,10 +104,11 @@ export function InvoicesScreen() {
     </Column>
   );
   const noMatches = (
-    <EmptyState isCompact title="No invoices match">
+    <EmptyState isCompact={!hasTwoPanes} title="No invoices match">
       <Button label="Show all" variant="soft" onPress={clearFilters} />
     </EmptyState>
   );
+  const listEmptyState = hasTwoPanes ? undefined : noMatches;
 
   return (
     <SplitView
@@ -139,7 +140,7 @@ export function InvoicesScreen() {
             extraData={selectedId}
             onEndReached={loadMore}
             header={filters}
-            emptyState={error ? <ErrorState onRetry={retry} /> : noMatches}
+            emptyState={error ? <ErrorState onRetry={retry} /> : listEmptyState}
           />
         </Screen>
       }
@@ -150,6 +151,7 @@ export function InvoicesScreen() {
           </View>
           <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
             {selectedId && <InvoicePane key={selectedId} invoiceId={selectedId} />}
+            {invoices?.length === 0 && noMatches}
           </SafeAreaInsetsContext>
         </>
       }

@@ -23,9 +23,12 @@ export function ExportButton({ variant }: Pick<ButtonProps, 'variant'>) {
   const [receivedMegabytes, setReceivedMegabytes] = useState<string>();
 
   const exportAction = useAsyncAction(
-    () => {
+    async () => {
       setReceivedMegabytes(undefined);
-      return shareDownload(workspace, {
+      // The archive holds only the photos that the server has, and a photo uploads after its record.
+      await workspace.syncEngine.upload();
+      await workspace.photoUploader.uploadReadyPhotos();
+      await shareDownload(workspace, {
         apiPath: '/export.zip',
         fileName: `wellies-export-${today}.zip`,
         mimeType: 'application/zip',

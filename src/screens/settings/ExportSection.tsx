@@ -19,7 +19,7 @@ export function ExportSection() {
           />
           <ListRow
             title="Every photo"
-            subtitle="At the size it was uploaded"
+            subtitle="From observations, messages and receipts"
             leading={<IconTile icon="images" tone="pink" />}
           />
           <ListRow

@@ -7,11 +7,13 @@ import { IconTile } from '@/components/IconTile';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { SplitView } from '@/components/layout/SplitView';
+import { Column } from '@/components/layout/Stack';
 import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 
-import { SETTINGS_SECTIONS, type SettingsSectionName } from './settingsSections';
+import { SETTINGS_GROUPS, SETTINGS_SECTIONS, type SettingsSectionName } from './settingsSections';
 import { SettingsSectionPane } from './SettingsSectionScreen';
 
 export function SettingsScreen() {
@@ -19,7 +21,7 @@ export function SettingsScreen() {
   const { hasTwoPanes } = useLayout();
   const [selectedSection, setSelectedSection] = useState<SettingsSectionName>('details');
 
-  const rows = (Object.keys(SETTINGS_SECTIONS) as SettingsSectionName[]).map((section) => {
+  function renderRow(section: SettingsSectionName) {
     const { title, subtitle, icon, tone } = SETTINGS_SECTIONS[section];
     return (
       <ListRow
@@ -33,19 +35,26 @@ export function SettingsScreen() {
         }
       />
     );
-  });
+  }
 
   return (
     <SplitView
       list={
         <Screen header={<ScreenHeader title="Settings" />}>
-          {hasTwoPanes ? (
-            <View>{rows}</View>
-          ) : (
-            <Card variant="list">
-              <DividedList>{rows}</DividedList>
-            </Card>
-          )}
+          {SETTINGS_GROUPS.map(({ title, sections }) => (
+            <Column key={title} gap={hasTwoPanes ? 'xs' : 'sm'}>
+              <Text variant="eyebrow" role="heading">
+                {title}
+              </Text>
+              {hasTwoPanes ? (
+                <View>{sections.map(renderRow)}</View>
+              ) : (
+                <Card variant="list">
+                  <DividedList>{sections.map(renderRow)}</DividedList>
+                </Card>
+              )}
+            </Column>
+          ))}
         </Screen>
       }
       detail={<SettingsSectionPane key={selectedSection} section={selectedSection} />}

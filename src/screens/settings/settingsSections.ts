@@ -25,7 +25,6 @@ export interface SettingsSection {
   isList?: boolean;
 }
 
-/** Sections are displayed in key order. */
 export const SETTINGS_SECTIONS = {
   details: {
     title: 'Your setting',
@@ -34,12 +33,12 @@ export const SETTINGS_SECTIONS = {
     tone: 'teal',
     component: DetailsSection,
   },
-  rates: {
-    title: 'Rates and terms',
-    subtitle: 'Hourly rate and late fee',
-    icon: 'pricetag',
-    tone: 'yellow',
-    component: RatesSection,
+  invitations: {
+    title: 'Parents and carers',
+    subtitle: 'Invitations and access',
+    icon: 'people',
+    tone: 'lime',
+    component: InvitationsSection,
   },
   ratios: {
     title: 'Ratios',
@@ -48,26 +47,26 @@ export const SETTINGS_SECTIONS = {
     tone: 'pink',
     component: RatiosSection,
   },
-  payments: {
-    title: 'Getting paid',
-    subtitle: 'Bank, card and reminders',
-    icon: 'card',
-    tone: 'purple',
-    component: PaymentsSection,
-  },
-  invitations: {
-    title: 'Parents and carers',
-    subtitle: 'Invitations and access',
-    icon: 'people',
-    tone: 'lime',
-    component: InvitationsSection,
-  },
   renewals: {
     title: 'Renewal dates',
     subtitle: 'First aid, insurance and more',
     icon: 'hourglass',
     tone: 'yellow',
     component: RenewalsSection,
+  },
+  rates: {
+    title: 'Rates and terms',
+    subtitle: 'Hourly rate and late fee',
+    icon: 'pricetag',
+    tone: 'yellow',
+    component: RatesSection,
+  },
+  payments: {
+    title: 'Getting paid',
+    subtitle: 'Bank, card and reminders',
+    icon: 'card',
+    tone: 'purple',
+    component: PaymentsSection,
   },
   auditLog: {
     title: 'Audit log',
@@ -101,3 +100,10 @@ export const SETTINGS_SECTIONS = {
 } as const;
 
 export type SettingsSectionName = keyof typeof SETTINGS_SECTIONS;
+
+/** The rows of Settings, in display order. */
+export const SETTINGS_GROUPS: { title: string; sections: SettingsSectionName[] }[] = [
+  { title: 'Childminding', sections: ['details', 'invitations', 'ratios', 'renewals'] },
+  { title: 'Money', sections: ['rates', 'payments'] },
+  { title: 'Records and account', sections: ['auditLog', 'export', 'privacy', 'account'] },
+];
