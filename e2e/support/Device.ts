@@ -48,7 +48,7 @@ export class Device {
     });
   }
 
-  static async open(browser: Browser, clock: TestClock, options: DeviceOptions): Promise<Device> {
+  static async open(browser: Pick<Browser, 'newContext'>, clock: TestClock, options: DeviceOptions): Promise<Device> {
     const { previewUrl, apiUrl: defaultApiUrl } = getEnvironment();
     const { account, size = 'landscape', apiUrl = defaultApiUrl } = options;
     const localStorageItems = [

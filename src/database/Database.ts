@@ -6,6 +6,9 @@ import { RecordReader } from './RecordReader';
 import { RecordWriter } from './RecordWriter';
 import { runInTransaction, type SqlConnection } from './sqlConnection';
 
+/** Holds the indexes of five years' records. With the default of 2 MB, a first sync reads them again for every page. */
+const PAGE_CACHE_KIBIBYTES = 32_768;
+
 /**
  * One user's records for one setting. All access goes through one queue, so a task sees a consistent state. A task
  * must use the reader or writer that it is given: calling read or write from inside one deadlocks.
@@ -25,6 +28,7 @@ export class Database {
   static async open(connection: SqlConnection, createId: () => Id): Promise<Database> {
     try {
       await connection.execAsync('PRAGMA journal_mode = WAL');
+      await connection.execAsync(`PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}`);
       await migrate(connection);
     } catch (error) {
       await connection.closeAsync();
