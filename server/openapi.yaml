@@ -1732,6 +1732,11 @@ components:
           description: "SVG path data in a 600 x 240 view box. Empty for a parent's confirmation."
           pattern: '^[ML0-9 ]*$'
           maxLength: 20000
+        isDrawingWithheld:
+          type: boolean
+          description: "True in the family's copy of a drawn signature, whose drawing is empty."
+          readOnly: true
+          x-oapi-codegen-extra-tags: { gorm: '-' }
         signedAt: { $ref: '#/components/schemas/Timestamp' }
     Correction:
       type: object

@@ -4,6 +4,7 @@ import { ROOT_DIRECTORY } from '../../dev/stack/paths';
 import { openTab } from '../support/openTab';
 import { createPdf, openReportDialog } from '../support/reportActions';
 import { expect, test } from '../support/screenFixtures';
+import { openSettingsSection } from '../support/settingsActions';
 
 async function savePdf(page: Page, name: string): Promise<void> {
   await (await createPdf(page)).saveAs(path.join(ROOT_DIRECTORY, 'screenshots', `${name}.pdf`));
@@ -26,6 +27,13 @@ test('Reports and renewals', async ({ demo, openDevice, capture }) => {
 
   await page.getByRole('button', { name: /^Insurance/ }).click();
   await capture(page, 'renewal-dialog', ['landscape', 'phone']);
+});
+
+test('Renewal dates in Settings', async ({ demo, openDevice, capture }) => {
+  const { page } = await openDevice({ account: demo.childminder });
+  await openSettingsSection(page, 'Renewal dates');
+  await expect(page.getByText('Safeguarding training')).toBeVisible();
+  await capture(page, 'settings-renewals', ['landscape']);
 });
 
 test('Progress check', async ({ demo, openDevice, capture }) => {

@@ -85,6 +85,7 @@ CREATE TABLE medicine_doses (
     FOREIGN KEY (setting_id, child_id, permission_id) REFERENCES medicine_permissions (setting_id, child_id, id)
 );
 CREATE INDEX medicine_doses_permission_index ON medicine_doses (setting_id, permission_id);
+CREATE INDEX medicine_doses_child_index ON medicine_doses (setting_id, child_id, given_at);
 
 -- Of the three kinds of subject only an accident can be deleted, so accident_id alone needs a foreign key.
 CREATE TABLE signatures (

@@ -15,11 +15,11 @@ var Table = entity.Table[oapi.ChildProfile]{Entity: "childProfile", Name: "child
 // ContactTable stores emergency contacts and authorised collectors.
 var ContactTable = entity.Table[oapi.Contact]{Entity: "contact", Name: "contacts"}
 
-// Definition holds the rules of a profile. Devices derive its id from the child's.
+// Definition holds the rules of a profile. Devices derive its id from the child's. A second device's create is
+// rejected, not merged, because its blank fields would overwrite stored ones such as dietaryNeeds.
 var Definition = entity.Definition[oapi.ChildProfile]{
 	Table:                 Table,
 	ChildminderOperations: entity.Create | entity.Update,
-	OnDuplicate:           entity.UpdateDuplicate,
 	Listeners:             []entity.Listener{entity.CascadeDelete(child.Table, Table, "child_id")},
 }
 

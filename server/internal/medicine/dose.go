@@ -2,6 +2,7 @@ package medicine
 
 import (
 	"reflect"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -90,9 +91,23 @@ func prepareDose(tx *entity.Tx, mailer *mail.Mailer, record *oapi.MedicineDose) 
 		return apperror.NewInvalidField("childId", "must be the childId of the permission")
 	}
 	record.MedicineName, record.Flag = current.permission.MedicineName, current.getFlag(*record)
+	hasConflict, err := hasConflictingDose(tx, current.permission, *record)
+	if err != nil {
+		return err
+	}
+	record.IsEarly = record.IsEarly || hasConflict
 	return signoff.MailFamily(tx, mailer, record.ChildID, func(childName string) mail.Message {
 		return newDoseMail(childName, *record)
 	})
+}
+
+// hasConflictingDose reports whether a stored dose of the same medicine is less than the minimum interval from dose.
+// The device that recorded dose may not have received that one.
+func hasConflictingDose(tx *entity.Tx, permission oapi.MedicinePermission, dose oapi.MedicineDose) (bool, error) {
+	interval := time.Duration(permission.MinIntervalHours) * time.Hour
+	doses, err := DoseTable.List(tx.DB, tx.SettingID, "child_id = ? AND given_at > ? AND given_at < ? AND lower(medicine_name) = lower(?)",
+		dose.ChildID, dose.GivenAt.Add(-interval), dose.GivenAt.Add(interval), permission.MedicineName)
+	return len(doses) > 0, err
 }
 
 // updateFlags handles a withdrawal or signature that arrives after the doses that it affects.

@@ -110,6 +110,40 @@ func TestDose_LosesFlagWhenSignatureArrives(t *testing.T) {
 	assert.Nil(t, f.getFlag(dose))
 }
 
+func TestDose_IsMarkedEarlyAfterDoseFromAnotherDevice(t *testing.T) {
+	f := newSignedFixture(t)
+	f.childminder.CreateDose(f.permission, "2027-01-10T23:00:00Z")
+
+	assert.True(t, f.childminder.CreateDose(f.permission, "2027-01-11T02:59:00Z").IsEarly)
+}
+
+func TestDose_IsMarkedEarlyIfItArrivesAfterLaterDose(t *testing.T) {
+	f := newSignedFixture(t)
+	f.childminder.CreateDose(f.permission, midday)
+
+	assert.True(t, f.childminder.CreateDose(f.permission, morning).IsEarly)
+}
+
+func TestDose_IsNotEarlyAtMinimumInterval(t *testing.T) {
+	f := newSignedFixture(t)
+	f.childminder.CreateDose(f.permission, morning)
+
+	assert.False(t, f.childminder.CreateDose(f.permission, "2027-01-11T13:00:00Z").IsEarly)
+}
+
+func TestDose_IsNotEarlyAfterDoseOfAnotherChild(t *testing.T) {
+	f := newSignedFixture(t)
+	f.childminder.CreateDose(f.childminder.CreatePermission(f.childminder.CreateChild().ID), morning)
+
+	assert.False(t, f.childminder.CreateDose(f.permission, midday).IsEarly)
+}
+
+func TestDeleteChild_RejectsChildWithPermission(t *testing.T) {
+	f := newUnsignedFixture(t)
+
+	f.childminder.Delete("child", f.permission.ChildID).RequireRejected(oapi.ErrorCodeChildHasRecords)
+}
+
 func TestDose_CannotBeDeleted(t *testing.T) {
 	f := newSignedFixture(t)
 	dose := f.childminder.CreateDose(f.permission, midday)

@@ -1,12 +1,18 @@
 package signoff
 
 import (
+	"slices"
+
 	"github.com/google/uuid"
 
 	"wellies/server/internal/api/oapi"
 	"wellies/server/internal/apperror"
 	"wellies/server/internal/entity"
+	"wellies/server/internal/guardian"
 )
+
+// collectorLabel replaces the name of a signer who is not a guardian in the family's copy.
+const collectorLabel = "The adult who collected"
 
 // SignatureTable stores signatures.
 var SignatureTable = entity.Table[oapi.Signature]{Entity: "signature", Name: "signatures"}
@@ -17,11 +23,24 @@ func NewSignatureDefinition(loaders SubjectLoaders) entity.Definition[oapi.Signa
 		Table:                 SignatureTable,
 		ChildminderOperations: entity.Create,
 		ParentOperations:      entity.Create,
-		Publish: func(_ *entity.Tx, record oapi.Signature) (entity.Publication, error) {
-			return newPublication(record.SubjectEntity, record.ChildID, record.Date, record), nil
-		},
-		BeforeSave: loaders.prepareSignature,
+		Publish:               publishSignature,
+		BeforeSave:            loaders.prepareSignature,
 	}
+}
+
+// publishSignature withholds drawings and the names of collectors from the family, whose members may live apart.
+func publishSignature(tx *entity.Tx, record oapi.Signature) (entity.Publication, error) {
+	if record.Drawing != "" {
+		family, err := guardian.ListFamily(tx.DB, tx.SettingID, record.ChildID)
+		if err != nil {
+			return entity.Publication{}, err
+		}
+		if !slices.ContainsFunc(family, func(member oapi.Guardian) bool { return member.Name == record.SignerName }) {
+			record.SignerName = collectorLabel
+		}
+		record.Drawing, record.IsDrawingWithheld = "", new(true)
+	}
+	return newPublication(record.SubjectEntity, record.ChildID, record.Date, record), nil
 }
 
 // IsSigned reports whether the subject with subjectID has a signature.

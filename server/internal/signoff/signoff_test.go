@@ -29,6 +29,37 @@ func TestSignature_TakesNameOfParentFromAccount(t *testing.T) {
 	assert.Empty(t, signature.Drawing)
 }
 
+func TestSignature_ReachesParentWithoutDrawing(t *testing.T) {
+	childminder, subject := createAccident(t)
+	parent := childminder.CreateParent(subject.ChildID)
+
+	signature := apitest.DecodeResult[oapi.Signature](childminder.SignAccident(subject))
+
+	received := apitest.GetRecord[oapi.Signature](parent, "signature", signature.ID)
+	assert.Empty(t, received.Drawing)
+	assert.Equal(t, new(true), received.IsDrawingWithheld)
+}
+
+func TestSignature_ReachesParentWithoutNameOfCollector(t *testing.T) {
+	childminder, subject := createAccident(t)
+	parent := childminder.CreateParent(subject.ChildID)
+
+	signature := apitest.DecodeResult[oapi.Signature](childminder.SignAccident(subject))
+
+	assert.Equal(t, "The adult who collected", apitest.GetRecord[oapi.Signature](parent, "signature", signature.ID).SignerName)
+}
+
+func TestSignature_ReachesParentWithNameOfGuardian(t *testing.T) {
+	childminder, subject := createAccident(t)
+	parent := childminder.CreateParent(subject.ChildID)
+	record := apitest.NewAccidentSignature(subject)
+	record.SignerName = childminder.CreateGuardian(subject.ChildID).Name
+
+	childminder.Create("signature", record.ID, record).RequireApplied()
+
+	assert.Equal(t, record.SignerName, apitest.GetRecord[oapi.Signature](parent, "signature", record.ID).SignerName)
+}
+
 func TestSignature_RequiresDrawingFromChildminder(t *testing.T) {
 	childminder, subject := createAccident(t)
 	record := apitest.NewAccidentSignature(subject)

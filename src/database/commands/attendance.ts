@@ -10,7 +10,7 @@ import { listAdjacentAttendance, listOutdatedAttendance, loadCareTerms } from '.
 import { getChild } from '../queries/children';
 import type { RecordWriter } from '../RecordWriter';
 import { admitChild, type WriteContext } from './admission';
-import { endOpenNaps } from './diary';
+import { endOpenNaps, reopenLastNap } from './diary';
 
 export interface VisitInput {
   checkIn: Instant;
@@ -96,6 +96,9 @@ export async function undoCheckOut(writer: RecordWriter, recordId: Id, now: Date
   const record = await getEditableRecord(writer, recordId);
   const fields = buildCheckOutFields(record, null);
   await validateAgainstRegister(writer, await getChild(writer, record.childId), { ...record, ...fields }, now);
+  if (record.checkOut !== null) {
+    await reopenLastNap(writer, record.childId, record.checkOut);
+  }
   await writer.update('attendance', recordId, fields);
 }
 

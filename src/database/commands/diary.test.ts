@@ -5,7 +5,7 @@ import { openSyncedDatabase } from '../../../dev/testing/syncedRecords';
 import { TODAY } from '../../../dev/testTime';
 import type { Database } from '../Database';
 import { listChildEntries } from '../queries/diary';
-import { checkOutChild } from './attendance';
+import { checkOutChild, undoCheckOut } from './attendance';
 import { addDiaryEntries, addSleepChecks, editDiaryEntry, endOpenNaps } from './diary';
 
 const child = buildChild();
@@ -58,4 +58,27 @@ test('a check-out ends an open nap', async () => {
   await database.write((writer) => checkOutChild(writer, visit.id, { checkOut, collectedBy: '' }, new Date(checkOut)));
 
   expect(await listEntries(database)).toMatchObject([{ endedAt: checkOut }]);
+});
+
+async function checkOutAndUndo(database: Database, checkOut: string): Promise<void> {
+  const now = new Date(checkOut);
+  await database.write((writer) => checkOutChild(writer, visit.id, { checkOut, collectedBy: '' }, now));
+  await database.write((writer) => undoCheckOut(writer, visit.id, now));
+}
+
+test('undoing a check-out reopens the nap that it ended', async () => {
+  const database = await openDatabase();
+
+  await checkOutAndUndo(database, getTime('13:00'));
+
+  expect(await listEntries(database)).toMatchObject([{ endedAt: null }]);
+});
+
+test('undoing a check-out keeps a nap that had already ended', async () => {
+  const database = await openDatabase();
+  await database.write((writer) => endOpenNaps(writer, child.id, getTime('12:59')));
+
+  await checkOutAndUndo(database, getTime('13:00'));
+
+  expect(await listEntries(database)).toMatchObject([{ endedAt: getTime('12:59') }]);
 });

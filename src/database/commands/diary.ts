@@ -54,3 +54,13 @@ export async function endOpenNaps(writer: RecordWriter, childId: Id, instant: In
     await writer.update('diaryEntry', nap.id, { endedAt: endedAt < nap.occurredAt ? nap.occurredAt : endedAt });
   }
 }
+
+/** Reverses endOpenNaps: reopens the child's last nap of the date of instant, unless it ended before that minute. */
+export async function reopenLastNap(writer: RecordWriter, childId: Id, instant: Instant): Promise<void> {
+  const nap = (await listChildEntries(writer, childId, toLocalDate(instant)))
+    .filter(({ kind }) => kind === 'nap')
+    .pop();
+  if (nap?.endedAt && nap.endedAt >= truncateToMinute(instant)) {
+    await writer.update('diaryEntry', nap.id, { endedAt: null });
+  }
+}

@@ -46,6 +46,11 @@ test('records a dose on the last day of a signed permission', async () => {
 test.each<[string, Scenario, string]>([
   ['without a signature', { isSigned: false }, 'No parent has given permission'],
   ['before the first day', { permission: { startDate: '2027-01-13' } }, 'doesn’t start until Wed 13 Jan'],
+  [
+    'dated before the day of the signature',
+    { permission: { savedAt: NOON }, givenAt: '2027-01-11T12:00:00.000Z' },
+    'hadn’t been signed',
+  ],
   ['after the last day', { permission: { endDate: '2027-01-11' } }, 'has ended'],
   ['in the minute of a withdrawal', { permission: { withdrawnAt: '2027-01-12T12:00:30.000Z' } }, 'withdrawn'],
   ['in the future', { givenAt: '2027-01-12T12:05:00.000Z' }, 'hasn’t happened yet'],
@@ -67,6 +72,10 @@ test.each<[string, Scenario, string]>([
 test.each<[string, Scenario]>([
   ['exactly at the minimum interval', { doses: [buildOtherDose('2027-01-12T08:00:00.000Z')] }],
   ['soon after a different medicine', { doses: [buildOtherDose('2027-01-12T11:00:00.000Z', 'Paracetamol')] }],
+  [
+    'from the last day of a permission that has ended',
+    { permission: { endDate: '2027-01-11' }, givenAt: '2027-01-11T23:55:00.000Z' },
+  ],
   ['given before a withdrawal', { permission: { withdrawnAt: NOON }, givenAt: '2027-01-12T11:30:00.000Z' }],
 ])('accepts a dose %s', async (_description, scenario) => {
   expect(await giveDose(scenario)).toMatchObject({ isEarly: false });

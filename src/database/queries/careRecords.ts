@@ -4,8 +4,8 @@ import type { Accident, Id, LocalDate, RecordCatalog, SignableEntity } from '@/t
 import type { RecordFilter, RecordReader } from '../RecordReader';
 import { UNREPORTED_ACCIDENT } from '../schema/careIndexes';
 
-/** How long an unsigned accident or dose is brought up at check-out and on the home screens. */
-const SIGNATURE_REMINDER_DAY_COUNT = 30;
+/** How long an unsigned accident or dose is brought up at check-out and on the home screens. It outlasts a summer holiday. */
+const SIGNATURE_REMINDER_DAY_COUNT = 90;
 
 type EventFilter = Pick<RecordFilter, 'childId' | 'fromDate' | 'toDate'>;
 

@@ -49,6 +49,10 @@ function listAllDetails({ entity, record }: CareRecord): CareDetail[] {
     case 'medicineDose':
       return [
         { label: 'When', value: formatDateTime(record.givenAt) },
+        {
+          label: 'Written down',
+          value: toLocalDate(record.savedAt) > record.date ? formatDateTime(record.savedAt) : '',
+        },
         { label: 'Note', value: record.note },
       ];
     case 'medicinePermission':

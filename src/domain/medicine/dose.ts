@@ -2,7 +2,7 @@ import type { PermissionRecord } from '@/domain/care/careRecord';
 import { formatDate } from '@/domain/time/formatDate';
 import { MINUTES_PER_HOUR, toLocalDate, truncateToMinute } from '@/domain/time/londonTime';
 import type { MedicineDose, MedicinePermission, Timestamp } from '@/types/api';
-import { getPermissionStatus } from './permission';
+import { getPermissionStatus, isSameMedicine } from './permission';
 
 const MILLISECONDS_PER_HOUR = MINUTES_PER_HOUR * 60_000;
 
@@ -11,9 +11,12 @@ export function getDoseRefusal(permission: PermissionRecord, givenAt: Timestamp)
   const { medicineName, startDate, withdrawnAt } = permission.record;
   const isBeforeWithdrawal = withdrawnAt !== null && givenAt < truncateToMinute(withdrawnAt);
   const record = isBeforeWithdrawal ? { ...permission.record, withdrawnAt: null } : permission.record;
-  switch (getPermissionStatus({ ...permission, record }, toLocalDate(givenAt))) {
+  const date = toLocalDate(givenAt);
+  switch (getPermissionStatus({ ...permission, record }, date)) {
     case 'active':
-      return null;
+      return permission.signatures.some((signature) => signature.date <= date)
+        ? null
+        : `Permission for ${medicineName} hadn’t been signed by that day.`;
     case 'unsigned':
     case 'declined':
       return `No parent has given permission for ${medicineName}.`;
@@ -27,8 +30,8 @@ export function getDoseRefusal(permission: PermissionRecord, givenAt: Timestamp)
 }
 
 /** Matches by name, so that a new permission for the same medicine does not reset its interval. */
-export function listDosesOfMedicine(doses: readonly MedicineDose[], { medicineName }: MedicinePermission) {
-  return doses.filter((dose) => dose.medicineName.toLowerCase() === medicineName.toLowerCase());
+export function listDosesOfMedicine(doses: readonly MedicineDose[], permission: MedicinePermission) {
+  return doses.filter((dose) => isSameMedicine(dose, permission));
 }
 
 export function getNextDoseTime(dose: MedicineDose, { minIntervalHours }: MedicinePermission): Timestamp {

@@ -20,6 +20,21 @@ export function getPermissionStatus(permission: PermissionRecord, date: LocalDat
   return date < startDate ? 'upcoming' : 'active';
 }
 
+export function isSameMedicine(first: { medicineName: string }, second: { medicineName: string }): boolean {
+  return first.medicineName.toLowerCase() === second.medicineName.toLowerCase();
+}
+
+/** Returns true if permission was withdrawn and permissions has a newer one for the same child and medicine. */
+export function isReplaced({ record }: PermissionRecord, permissions: readonly PermissionRecord[]): boolean {
+  return (
+    record.withdrawnAt !== null &&
+    permissions.some(
+      ({ record: other }) =>
+        other.childId === record.childId && other.savedAt > record.savedAt && isSameMedicine(other, record),
+    )
+  );
+}
+
 export function canWithdraw(status: PermissionStatus): boolean {
   return status === 'unsigned' || status === 'upcoming' || status === 'active';
 }

@@ -11,6 +11,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToday } from '@/hooks/useNow';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { UnsignedAccidentButtons } from '@/screens/accidents/UnsignedAccidentButtons';
+import { DoseDialog } from '@/screens/medicines/DoseDialog';
 import { WithdrawButton } from '@/screens/medicines/WithdrawButton';
 import type { Child } from '@/types/api';
 
@@ -40,7 +41,7 @@ function ConfirmButton({ careRecord }: { careRecord: CareRecord }) {
 export function CareRecordActions({ child, careRecord }: { child: Child; careRecord: CareRecord }) {
   const isParent = useWorkspace().membership.role === 'parent';
   const today = useToday();
-  const [openDialog, setOpenDialog] = useState<'signature' | 'correction'>();
+  const [openDialog, setOpenDialog] = useState<'signature' | 'correction' | 'dose'>();
   const isPermission = careRecord.entity === 'medicinePermission';
   const canSign = isPermission ? getPermissionStatus(careRecord, today) === 'unsigned' : !isSigned(careRecord);
   const isEditable = careRecord.entity === 'accident' && canSign;
@@ -52,6 +53,9 @@ export function CareRecordActions({ child, careRecord }: { child: Child; careRec
       {canSign && !isParent && (
         <Button label="Sign on this tablet" icon="create" size="large" onPress={() => setOpenDialog('signature')} />
       )}
+      {!isParent && isPermission && isSigned(careRecord) && (
+        <Button label="Record a dose" icon="medkit" variant="outline" onPress={() => setOpenDialog('dose')} />
+      )}
       {isPermission && <WithdrawButton permission={careRecord} />}
       {!isParent && isEditable && <UnsignedAccidentButtons accident={careRecord.record} />}
       {!isParent && !isEditable && !isPermission && (
@@ -59,6 +63,14 @@ export function CareRecordActions({ child, careRecord }: { child: Child; careRec
       )}
       {openDialog === 'signature' && <SignatureDialog child={child} careRecords={[careRecord]} onClose={closeDialog} />}
       {openDialog === 'correction' && <CorrectionDialog careRecord={careRecord} onClose={closeDialog} />}
+      {openDialog === 'dose' && isPermission && (
+        <DoseDialog
+          child={child}
+          permission={careRecord}
+          onRequestSignature={() => setOpenDialog('signature')}
+          onClose={closeDialog}
+        />
+      )}
     </Column>
   );
 }

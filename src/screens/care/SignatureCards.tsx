@@ -22,11 +22,11 @@ export function SignaturesCard({ signatures }: { signatures: readonly Signature[
           leading={<IconTile icon="create" tone="yellow" />}
         />
       )}
-      {signatures.map(({ id, signerName, drawing, signedAt }) => (
+      {signatures.map(({ id, signerName, drawing, isDrawingWithheld, signedAt }) => (
         <View key={id}>
           <ListRow
             title={signerName}
-            subtitle={`${drawing === '' ? 'Confirmed in the app' : 'Signed on the tablet'}\n${formatDateTime(signedAt)}`}
+            subtitle={`${drawing !== '' || isDrawingWithheld ? 'Signed on the tablet' : 'Confirmed in the app'}\n${formatDateTime(signedAt)}`}
             leading={<IconTile icon="checkmark-circle" tone="teal" />}
             trailing={<SyncMark recordId={id} />}
           />

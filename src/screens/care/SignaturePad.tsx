@@ -1,4 +1,4 @@
-import { useState, type Dispatch, type SetStateAction } from 'react';
+import { useRef, useState, type Dispatch, type SetStateAction } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 
@@ -42,6 +42,12 @@ export function SignatureDrawing({ drawing, hasBaseline = false }: { drawing: st
   );
 }
 
+interface Stroke {
+  touchId: GestureResponderEvent['nativeEvent']['identifier'];
+  padLeft: number;
+  padTop: number;
+}
+
 interface SignaturePadProps {
   drawing: string;
   onChange: Dispatch<SetStateAction<string>>;
@@ -51,10 +57,24 @@ interface SignaturePadProps {
 /** Keep it outside a ScrollView, which would take over vertical strokes. */
 export function SignaturePad({ drawing, onChange, errorMessage }: SignaturePadProps) {
   const [padWidth, setPadWidth] = useState(WIDTH);
+  const strokeRef = useRef<Stroke>(null);
 
-  function drawPoint(command: 'M' | 'L', { nativeEvent: { locationX, locationY } }: GestureResponderEvent) {
-    const scale = WIDTH / padWidth;
-    onChange((current) => addPoint(current, command, locationX * scale, locationY * scale));
+  function drawPoint(command: 'M' | 'L', { nativeEvent: { identifier, pageX, pageY } }: GestureResponderEvent) {
+    const stroke = strokeRef.current;
+    // The responder also receives the moves of other touches, such as a thumb that holds the tablet.
+    if (stroke && stroke.touchId === identifier) {
+      const scale = WIDTH / padWidth;
+      onChange((current) =>
+        addPoint(current, command, (pageX - stroke.padLeft) * scale, (pageY - stroke.padTop) * scale),
+      );
+    }
+  }
+
+  // On Android, the location of a move is relative to whichever view is under the finger, so only the first is used.
+  function startStroke(event: GestureResponderEvent) {
+    const { identifier, locationX, locationY, pageX, pageY } = event.nativeEvent;
+    strokeRef.current = { touchId: identifier, padLeft: pageX - locationX, padTop: pageY - locationY };
+    drawPoint('M', event);
   }
 
   return (
@@ -68,7 +88,7 @@ export function SignaturePad({ drawing, onChange, errorMessage }: SignaturePadPr
           onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setPadWidth(nativeEvent.layout.width)}
           onStartShouldSetResponder={() => true}
           onResponderTerminationRequest={() => false}
-          onResponderGrant={(event) => drawPoint('M', event)}
+          onResponderGrant={startStroke}
           onResponderMove={(event) => drawPoint('L', event)}
         >
           <SignatureDrawing drawing={drawing} hasBaseline />

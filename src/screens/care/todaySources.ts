@@ -6,11 +6,15 @@ import { formatNotificationDuty } from '@/domain/accident/regulator';
 import type { CareEvent, CareRecord, PermissionRecord } from '@/domain/care/careRecord';
 import { describeEvent, getCareTitle } from '@/domain/care/describeCareRecord';
 import { getShortChildName } from '@/domain/child/childName';
-import { getPermissionStatus } from '@/domain/medicine/permission';
+import { getPermissionStatus, isReplaced } from '@/domain/medicine/permission';
 import { formatRelativeDate } from '@/domain/time/formatDate';
+import { addDays } from '@/domain/time/localDate';
 import type { ActionItem, ActionItemContext } from '@/screens/today/actionItem';
 import type { TimelineEvent } from '@/screens/today/timelineSources';
 import type { Child, Id, LocalDate } from '@/types/api';
+
+/** A parent may refuse a medicine on a Friday evening, so Today shows a refusal for this many days after its date. */
+const REFUSAL_REMINDER_DAY_COUNT = 4;
 
 type Reminder = Pick<CareRecord, 'entity' | 'record'> &
   Pick<ActionItem, 'title' | 'icon' | 'tone'> & { detail: string };
@@ -44,6 +48,9 @@ function getEventReminders(event: CareEvent, today: LocalDate): Reminder[] {
   if (event.record.flag) {
     return [{ ...event, title: 'Dose given without permission', detail, icon: 'alert-circle', tone: 'red' }];
   }
+  if (event.record.isEarly) {
+    return [{ ...event, title: 'Doses too close together', detail, icon: 'alert-circle', tone: 'red' }];
+  }
   // Today's doses are signed at check-out as a matter of course.
   return event.record.date < today
     ? [{ ...event, title: 'Dose to be signed', detail, icon: 'medkit', tone: 'lime' }]
@@ -51,7 +58,7 @@ function getEventReminders(event: CareEvent, today: LocalDate): Reminder[] {
 }
 
 function getPermissionReminders(permission: PermissionRecord, today: LocalDate): Reminder[] {
-  const { medicineName } = permission.record;
+  const { medicineName, isRequestedInApp } = permission.record;
   switch (getPermissionStatus(permission, today)) {
     case 'unsigned':
       return [{ ...permission, title: 'Waiting for permission', detail: medicineName, icon: 'medkit', tone: 'yellow' }];
@@ -59,16 +66,23 @@ function getPermissionReminders(permission: PermissionRecord, today: LocalDate):
       return [
         { ...permission, title: 'Permission withdrawn', detail: medicineName, icon: 'close-circle', tone: 'red' },
       ];
+    case 'declined':
+      return isRequestedInApp
+        ? [{ ...permission, title: 'Permission not given', detail: medicineName, icon: 'close-circle', tone: 'red' }]
+        : [];
     default:
       return [];
   }
 }
 
 export async function listCareItems(reader: RecordReader, { today }: ActionItemContext): Promise<ActionItem[]> {
+  const permissions = await listCurrentPermissions(reader, addDays(today, -REFUSAL_REMINDER_DAY_COUNT), null);
   const reminders = [
     ...(await listRegulatorReminders(reader, today)),
     ...(await listUnsignedEvents(reader, today, null)).flatMap((event) => getEventReminders(event, today)),
-    ...(await listCurrentPermissions(reader, today, null)).flatMap((item) => getPermissionReminders(item, today)),
+    ...permissions
+      .filter((item) => !isReplaced(item, permissions))
+      .flatMap((item) => getPermissionReminders(item, today)),
   ];
   const children = await loadChildren(reader, reminders);
   return reminders.map(({ entity, record, title, detail, icon, tone }) => {

@@ -3,28 +3,31 @@ import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Input } from '@/components/form/Input';
 import { ToggleRow } from '@/components/form/ToggleField';
-import { Row } from '@/components/layout/Stack';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { Dialog } from '@/components/overlay/Dialog';
 import { DialogActions } from '@/components/overlay/DialogActions';
 import { showToast } from '@/components/overlay/toast';
+import { Text } from '@/components/Text';
 import { recordDose } from '@/database/commands/medicines';
-import type { PermissionRecord } from '@/domain/care/careRecord';
+import { listRecentDoses } from '@/database/queries/medicines';
+import { isSigned, type PermissionRecord } from '@/domain/care/careRecord';
 import { formatRelativeDateTime, getCareTitle } from '@/domain/care/describeCareRecord';
-import { hasAllergies } from '@/domain/child/allergies';
+import { formatAllergies, hasAllergies } from '@/domain/child/allergies';
 import { getChildName } from '@/domain/child/childName';
 import { findConflictingDose, getDoseRefusal } from '@/domain/medicine/dose';
 import { formatInterval, getPermissionStatus } from '@/domain/medicine/permission';
+import { toLocalTime, toTimestamp } from '@/domain/time/londonTime';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
 import { confirmDiscard } from '@/hooks/useUnsavedChangesGuard';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { TimeStepper } from '@/screens/attendance/TimeStepper';
 import { useTimeSelection } from '@/screens/attendance/useTimeSelection';
-import { AllergyChip } from '@/screens/children/AllergyChip';
 import { ChildAvatar } from '@/screens/children/ChildAvatar';
-import type { Child, MedicineDose, Timestamp } from '@/types/api';
+import { DayNavigator } from '@/screens/diary/DayNavigator';
+import type { Child, Id, Timestamp } from '@/types/api';
 import { SCHEMA_LIMITS } from '@/types/schemaLimits';
 
 import { WithdrawalNotice } from './WithdrawalNotice';
@@ -32,29 +35,34 @@ import { WithdrawalNotice } from './WithdrawalNotice';
 interface DoseDialogProps {
   child: Child;
   permission: PermissionRecord;
-  recentDoses: readonly MedicineDose[];
   onRequestSignature: () => void;
   onClose: () => void;
 }
 
-export function DoseDialog({ child, permission, recentDoses, onRequestSignature, onClose }: DoseDialogProps) {
+export function DoseDialog({ child, permission, onRequestSignature, onClose }: DoseDialogProps) {
   const { database } = useWorkspace();
   const { clock } = useAdapters();
   const today = useToday();
   const time = useTimeSelection();
   const [note, setNote] = useState('');
-  const [isEarlyConfirmed, setIsEarlyConfirmed] = useState(false);
+  const [initialDate] = useState(today);
+  const [date, setDate] = useState(initialDate);
+  const [confirmedDoseId, setConfirmedDoseId] = useState<Id>();
+  const { latestData: recentDoses = [] } = useLiveQuery(listRecentDoses, child.id, date);
   const { record } = permission;
   const status = getPermissionStatus(permission, today);
-  const selectedTime = time.value ?? time.stepperProps.initialValue;
+  const applyDate = (value: Timestamp) => (date === initialDate ? value : toTimestamp(date, toLocalTime(value)));
+  const selectedTime = applyDate(time.value ?? time.stepperProps.initialValue);
   const refusal = getDoseRefusal(permission, selectedTime);
   const conflictingDose = refusal === null ? findConflictingDose(record, recentDoses, selectedTime) : undefined;
-  // A withdrawn permission keeps the time, so that a dose from before the withdrawal can be recorded.
-  const hasTime = status === 'active' || status === 'withdrawn';
+  // A confirmation covers the dose that was shown, not one that arrives from another device afterwards.
+  const isEarlyConfirmed = conflictingDose !== undefined && conflictingDose.id === confirmedDoseId;
+  // A permission that has ended or been withdrawn keeps the time, so that an earlier dose can be recorded.
+  const hasTime = isSigned(permission) && status !== 'upcoming';
 
   const save = useAsyncAction(
-    async (givenAt: Timestamp) => {
-      const details = { givenAt, note: note.trim(), isEarlyConfirmed };
+    async () => {
+      const details = { givenAt: selectedTime, note: note.trim(), isEarlyConfirmed };
       await database.write((writer) => recordDose(writer, record.id, details, clock.getNow()));
       onClose();
       showToast({ message: time.formatAction(`${record.medicineName} given`) });
@@ -72,7 +80,7 @@ export function DoseDialog({ child, permission, recentDoses, onRequestSignature,
     <Dialog
       eyebrow={getChildName(child)}
       title={getCareTitle(permission)}
-      subtitle={record.instructions || formatInterval(record.minIntervalHours)}
+      subtitle={formatInterval(record.minIntervalHours)}
       leading={<ChildAvatar child={child} size={64} />}
       onClose={requestClose}
       footer={
@@ -86,7 +94,7 @@ export function DoseDialog({ child, permission, recentDoses, onRequestSignature,
               confirmLabel={time.formatAction('Given')}
               isDisabled={refusal !== null || (conflictingDose !== undefined && !isEarlyConfirmed)}
               isLoading={save.isRunning}
-              onConfirm={() => time.submit(save.run)}
+              onConfirm={() => time.submit(() => save.run())}
               onCancel={requestClose}
             />
           ) : (
@@ -100,23 +108,23 @@ export function DoseDialog({ child, permission, recentDoses, onRequestSignature,
       )}
       <WithdrawalNotice permission={record} />
       {hasAllergies(child.allergies) && (
-        <Row>
-          <AllergyChip allergies={child.allergies} prefix="Allergy: " />
-        </Row>
+        <Notice variant="error" icon="warning" message={`Allergy: ${formatAllergies(child.allergies)}`} />
       )}
+      {record.instructions !== '' && <Text>{record.instructions}</Text>}
+      {hasTime && <DayNavigator date={date} today={today} onChange={setDate} />}
       {hasTime && <TimeStepper label="Time given" {...time.stepperProps} />}
       {conflictingDose && (
         <>
           <Notice
             variant="warning"
             title="Too soon for another dose"
-            message={`Last dose: ${formatRelativeDateTime(conflictingDose.givenAt, today)}, ${conflictingDose.dose}.\n${formatInterval(record.minIntervalHours)}.`}
+            message={`${conflictingDose.givenAt > selectedTime ? 'Next' : 'Last'} dose: ${formatRelativeDateTime(conflictingDose.givenAt, today)}, ${conflictingDose.dose}.`}
           />
           <ToggleRow
             role="checkbox"
             label="I’ve checked, and still need to record it"
             value={isEarlyConfirmed}
-            onChange={setIsEarlyConfirmed}
+            onChange={(isChecked) => setConfirmedDoseId(isChecked ? conflictingDose.id : undefined)}
           />
         </>
       )}

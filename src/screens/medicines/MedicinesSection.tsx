@@ -90,11 +90,10 @@ export function MedicinesSection({ child }: { child: Child }) {
       {dialog?.kind === 'signature' && dialogPermission && (
         <SignatureDialog child={child} careRecords={[dialogPermission]} onClose={closeDialog} />
       )}
-      {dialog?.kind === 'dose' && data && dialogPermission && (
+      {dialog?.kind === 'dose' && dialogPermission && (
         <DoseDialog
           child={child}
           permission={dialogPermission}
-          recentDoses={data.recentDoses}
           onRequestSignature={() => setDialog({ ...dialog, kind: 'signature' })}
           onClose={closeDialog}
         />
