@@ -1,10 +1,11 @@
 import { createFamily, createParent } from '../dev/api/accounts';
 import { buildAccident, buildDose, buildPermission, buildSignature } from '../dev/factories/careRecords';
-import { drawSignature, fillAccidentForm, pressExactButton } from './support/careActions';
+import { drawSignature, fillAccidentForm } from './support/careActions';
 import { VIEWPORTS } from './support/Device';
 import { expect, test } from './support/fixtures';
 import { openTab } from './support/openTab';
 import { checkInOrOut, getRegisterCard } from './support/registerActions';
+import { pressButton } from './support/settingsActions';
 
 const THEO = { firstName: 'Theo', lastName: 'Bell', allergies: 'Sesame' };
 const SAM = { name: 'Sam Bell', relationship: 'Dad', phone: '07700 900203' };
@@ -17,10 +18,10 @@ test('an accident is recorded offline, then confirmed by the parent', async ({ c
   await expect(getRegisterCard(page, 'Theo')).toBeVisible();
   await device.goOffline();
 
-  await pressExactButton(page, 'Accident');
+  await pressButton(page, 'Accident');
   await fillAccidentForm(page);
   await page.getByRole('switch', { name: 'Serious injury' }).click();
-  await pressExactButton(page, 'Save and tell the family');
+  await pressButton(page, 'Save and tell the family');
   await expect(page.getByText('Tell Ofsted by Tue 26 Jan').last()).toBeVisible();
   await device.goOnline();
 
@@ -28,7 +29,7 @@ test('an accident is recorded offline, then confirmed by the parent', async ({ c
   const { page: parentPage } = await openDevice({ account: parent, size: 'phone' });
   await parentPage.getByRole('button', { name: /^Theo had an accident/ }).click();
   await expect(parentPage.getByRole('img', { name: 'Body map: Left knee' })).toBeVisible();
-  await pressExactButton(parentPage, 'I have read this');
+  await pressButton(parentPage, 'I have read this');
 
   await expect(page.getByText(/Confirmed in the app/)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Edit', exact: true })).toBeHidden();
@@ -38,24 +39,24 @@ test('a dose is refused until the parent gives permission', async ({ childminder
   const { guardian } = await createFamily(childminder, THEO, SAM);
   const parent = await createParent(childminder, guardian, inbox);
   const { page } = await openDevice({ account: childminder });
-  await pressExactButton(page, 'Medicine');
-  await pressExactButton(page, 'Add a medicine');
+  await pressButton(page, 'Medicine');
+  await pressButton(page, 'Add a medicine');
   await page.getByRole('textbox', { name: 'Medicine', exact: true }).fill('Paracetamol');
   await page.getByRole('textbox', { name: 'Dose', exact: true }).fill('5 ml');
   await page.getByRole('radio', { name: 'In their app' }).click();
-  await pressExactButton(page, 'Ask the family');
+  await pressButton(page, 'Ask the family');
 
-  await pressExactButton(page, 'Give a dose of Paracetamol');
+  await pressButton(page, 'Give a dose of Paracetamol');
   await expect(page.getByText('No parent has given permission for Paracetamol.')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Given at/ })).toBeHidden();
 
   const { page: parentPage } = await openDevice({ account: parent, size: 'phone' });
   await parentPage.getByRole('button', { name: /^Can Theo have this medicine/ }).click();
-  await pressExactButton(parentPage, 'I give permission');
+  await pressButton(parentPage, 'I give permission');
   await page.getByRole('button', { name: /^Given at/ }).click();
   await inbox.waitForMail(guardian.email, /Theo was given medicine/);
 
-  await pressExactButton(page, 'Give a dose of Paracetamol');
+  await pressButton(page, 'Give a dose of Paracetamol');
   await expect(page.getByText(/^Last dose: Today at 09:0\d, 5 ml/)).toBeVisible();
   await expect(page.getByRole('button', { name: /^Given at/ })).toBeDisabled();
 });
@@ -70,25 +71,25 @@ test('a dose given offline after a withdrawal is stored and flagged', async ({
   const parent = await createParent(childminder, guardian, inbox);
   const device = await openDevice({ account: childminder });
   const { page } = device;
-  await pressExactButton(page, 'Medicine');
-  await pressExactButton(page, 'Add a medicine');
+  await pressButton(page, 'Medicine');
+  await pressButton(page, 'Add a medicine');
   await page.getByRole('textbox', { name: 'Medicine', exact: true }).fill('Paracetamol');
   await page.getByRole('textbox', { name: 'Dose', exact: true }).fill('5 ml');
-  await pressExactButton(page, 'Continue to sign');
+  await pressButton(page, 'Continue to sign');
   await page.getByRole('radio', { name: 'Sam (dad)' }).click();
   await drawSignature(page);
-  await pressExactButton(page, 'I give permission');
+  await pressButton(page, 'I give permission');
   await expect.poll(() => childminder.api.list('signature')).toHaveLength(1);
   await device.goOffline();
 
   const { page: parentPage } = await openDevice({ account: parent, size: 'phone' });
   await parentPage.getByRole('button', { name: /^Medicines and accidents/ }).click();
-  await pressExactButton(parentPage, 'Details of Paracetamol');
-  await pressExactButton(parentPage, 'Withdraw permission');
+  await pressButton(parentPage, 'Details of Paracetamol');
+  await pressButton(parentPage, 'Withdraw permission');
   await parentPage.getByRole('dialog').getByRole('button', { name: 'Withdraw permission' }).click();
   await expect(parentPage.getByText(/^Sam Bell stopped this medicine/)).toBeVisible();
   await clock.setTime('2027-01-12', '10:00');
-  await pressExactButton(page, 'Give a dose of Paracetamol');
+  await pressButton(page, 'Give a dose of Paracetamol');
   await page.getByRole('button', { name: /^Given at 10:0/ }).click();
   await device.goOnline();
 
@@ -106,19 +107,19 @@ test('an authorised collector signs at check-out', async ({ childminder, openDev
   await checkInOrOut(page, 'Theo', '08:00');
   await openTab(page, 'Children');
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await pressExactButton(page, 'Add a contact');
+  await pressButton(page, 'Add a contact');
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Jean Bell');
   await page.getByRole('textbox', { name: 'Phone' }).fill('07700 900771');
   await page.getByRole('switch', { name: 'Allowed to collect' }).click();
-  await pressExactButton(page, 'Save');
+  await pressButton(page, 'Save');
   await openTab(page, 'Today');
 
   await getRegisterCard(page, 'Theo').click();
   await expect(page.getByText('2 records to sign')).toBeVisible();
   await page.getByRole('radio', { name: 'Jean' }).click();
-  await pressExactButton(page, 'Read and sign');
+  await pressButton(page, 'Read and sign');
   await drawSignature(page);
-  await pressExactButton(page, 'I have read this');
+  await pressButton(page, 'I have read this');
   await expect(page.getByRole('button', { name: /^Check out at/ })).toBeVisible();
   await expect(page.getByText('2 records to sign')).toBeHidden();
   await page.getByRole('button', { name: /^Check out at/ }).click();
@@ -135,14 +136,14 @@ test('an offline edit that loses to a signature is kept as a correction', async 
   const { page } = device;
   await page.getByRole('button', { name: /^Injury record to be signed/ }).click();
   await device.goOffline();
-  await pressExactButton(page, 'Edit');
+  await pressButton(page, 'Edit');
   await page.getByRole('textbox', { name: 'Injury', exact: true }).fill('Cut');
-  await pressExactButton(page, 'Save changes');
+  await pressButton(page, 'Save changes');
   await childminder.api.create('signature', buildSignature('accident', accident));
 
   await device.goOnline();
   await page.getByRole('button', { name: /Review$/ }).click();
-  await pressExactButton(page, 'Add my changes as a correction');
+  await pressButton(page, 'Add my changes as a correction');
 
   await expect.poll(() => childminder.api.list('correction')).toMatchObject([{ text: 'Injury: Cut' }]);
   expect(await childminder.api.list('accident')).toMatchObject([{ injury: 'Graze' }]);
@@ -156,12 +157,12 @@ test('the emergency screen opens offline with one tap', async ({ childminder, op
   await device.goOffline();
   await openTab(page, 'Children');
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await pressExactButton(page, 'Change home, diet and doctor');
+  await pressButton(page, 'Change home, diet and doctor');
   await page.getByRole('textbox', { name: 'GP’s phone' }).fill('0117 496 0321');
-  await pressExactButton(page, 'Save');
+  await pressButton(page, 'Save');
   await openTab(page, 'Today');
 
-  await pressExactButton(page, 'Emergency');
+  await pressButton(page, 'Emergency');
 
   await expect(page.getByText('1 child checked in')).toBeVisible();
   await expect(page.getByRole('alert').getByText('Allergy: Sesame')).toBeVisible();
@@ -174,7 +175,7 @@ test('the signature dialog stays open when the tablet is rotated', async ({ chil
   await childminder.api.create('accident', buildAccident(child));
   const { page } = await openDevice({ account: childminder });
   await page.getByRole('button', { name: /^Injury record to be signed/ }).click();
-  await pressExactButton(page, 'Sign on this tablet');
+  await pressButton(page, 'Sign on this tablet');
   await page.getByRole('radio', { name: /^Sam/ }).click();
 
   await page.setViewportSize(VIEWPORTS.portrait);

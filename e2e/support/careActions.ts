@@ -1,9 +1,5 @@
 import type { Page } from '@playwright/test';
 
-export async function pressExactButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
 /** Draws a zigzag on the open signature pad. */
 export async function drawSignature(page: Page): Promise<void> {
   const pad = page.getByRole('img', { name: 'Signature box' });

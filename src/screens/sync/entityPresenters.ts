@@ -88,6 +88,8 @@ const ENTITY_PRESENTERS: { [Entity in EntityName]: EntityPresenter<RecordCatalog
   acknowledgement: { label: 'Acknowledgement' },
   childProfile: {
     label: 'Child’s record',
+    getDetail: ({ address, parentalResponsibility, dietaryNeeds, gpName, gpPhone }) =>
+      [address, parentalResponsibility, dietaryNeeds, gpName, gpPhone].filter(Boolean).join('\n'),
     openEditor: (navigation, { childId }) => navigation.navigate('ChildDetail', { childId, tab: 'Profile' }),
   },
   contact: {
