@@ -1,14 +1,21 @@
 import { getFundingTerm } from '@/domain/contract/funding';
-import { getMonthRange } from '@/domain/time/localDate';
+import { getMonthRange, getWeekRange } from '@/domain/time/localDate';
 import type { RecordCatalog } from '@/types/api';
 import { buildInvoice, buildManualLine } from '../../../dev/factories/invoices';
 import { buildChild, buildSetting } from '../../../dev/factories/records';
-import { buildAbsence, buildContract, buildFunding, buildSchedule } from '../../../dev/factories/schedule';
+import {
+  buildAbsence,
+  buildContract,
+  buildContractBookings,
+  buildFunding,
+  buildSchedule,
+} from '../../../dev/factories/schedule';
 import { billPeriod } from '../../../dev/testing/billPeriod';
 import { openTestDatabase } from '../../../dev/testing/openTestDatabase';
 import type { EntityName, RecordReader } from '../RecordReader';
 import type { RecordWriter } from '../RecordWriter';
 import { loadBillingRun } from './billingRun';
+import { findAdjustmentLimit } from './contracts';
 import { getFundingSummary, listReconfirmationsDue } from './funding';
 import { listUnrefundedInvoices } from './refunds';
 
@@ -82,4 +89,51 @@ test('lists a leaver’s invoice until its refund is recorded', async () => {
   expect(
     await queryWith({ invoice: buildInvoice(child, { ...fields, status: 'sent' }) }, listUnrefundedInvoices),
   ).toHaveLength(1);
+});
+
+test('a run warns of missing term dates when they leave nothing to bill', async () => {
+  const bookings = buildContractBookings('08:00', '17:30', [1], 'term');
+
+  const item = await findRunItem({ contract: { ...contract, bookings } });
+
+  expect(item).toMatchObject({ state: 'empty', warnings: [{ message: expect.stringContaining('Term dates') }] });
+});
+
+test('a run for a month asks for a review when a week’s draft has manual lines', async () => {
+  const schedule = buildSchedule({ contracts: [contract] });
+  const edits = { manualLines: [buildManualLine()], waivedLateFees: [] };
+  const fields = billPeriod({ childId: child.id, schedule, edits }, getWeekRange(TODAY));
+
+  const item = await findRunItem({ invoice: buildInvoice(child, fields) });
+
+  expect(item?.warnings).toContainEqual({ message: expect.stringContaining('Another draft'), needsReview: true });
+});
+
+describe('with February and September invoiced', () => {
+  const september = buildInvoice(child, {
+    ...billPeriod(
+      { childId: child.id, schedule: buildSchedule({ contracts: [contract] }) },
+      getMonthRange('2027-09-01'),
+    ),
+    status: 'sent',
+  });
+
+  test.each([
+    ['an invoiced date that is too old', child.id, '2027-02-10', '2027-03-30'],
+    ['the same date of any child', null, '2027-02-10', '2027-03-30'],
+    ['a date that the next invoice adjusts', child.id, '2027-09-06', null],
+    ['a date before the first invoice', child.id, '2027-01-11', null],
+  ])('finds the adjustment limit for %s', async (_, childId, date, expected) => {
+    const database = await openTestDatabase();
+    await database.write(async (writer: RecordWriter) => {
+      await writer.create('contract', contract);
+      await writer.createMany('invoice', [february, september]);
+    });
+
+    const limitDate = await database.read((reader: RecordReader) =>
+      findAdjustmentLimit(reader, childId, { start: date, end: date }),
+    );
+
+    expect(limitDate).toBe(expected);
+  });
 });

@@ -1,9 +1,10 @@
 import { buildContractAccount, type ContractAccount } from '@/domain/billing/contractBill';
 import { NO_CONTRACT_ACCOUNT } from '@/domain/billing/buildDraft';
-import { dependsOnTerms, lacksTermDates } from '@/domain/billing/contractEstimates';
-import { getLedgerRange } from '@/domain/billing/ledger';
+import { dependsOnTerms } from '@/domain/billing/contractEstimates';
+import { getAdjustmentLimit, getLedgerRange } from '@/domain/billing/ledger';
 import { getScheduleRange, type PricedVisit } from '@/domain/billing/priceDays';
-import { areOverlapping } from '@/domain/contract/contractDates';
+import { getTermSearchRange, lacksTermDates } from '@/domain/billing/termCoverage';
+import { findCoveredRange } from '@/domain/contract/contractDates';
 import type { DateRange } from '@/domain/time/localDate';
 import type { Contract, Id, Invoice, LocalDate } from '@/types/api';
 import type { ListOptions, RecordReader } from '../RecordReader';
@@ -63,16 +64,59 @@ export async function hasRefusedScheduleChange(reader: RecordReader, childId: Id
   return rows.length > 0;
 }
 
-/** Returns true if one of contracts is priced by term dates in period, and those have not been entered so far ahead. */
+/** Returns true if one of contracts is priced by term dates that are missing for some of its dates in period. */
 export async function needsTermDates(
   reader: RecordReader,
   contracts: readonly Contract[],
   period: DateRange,
 ): Promise<boolean> {
-  const periodDates = { startsOn: period.start, endsOn: period.end };
-  if (!contracts.some((contract) => dependsOnTerms(contract) && areOverlapping(contract, periodDates))) {
-    return false;
+  for (const contract of contracts.filter(dependsOnTerms)) {
+    const range = findCoveredRange(contract, period);
+    if (range && lacksTermDates(await loadSchedule(reader, getTermSearchRange(range), contract.childId), range)) {
+      return true;
+    }
   }
-  const lastTerms = await reader.list('term', { index: 'term_by_end', orderBy: `data ->> 'end' DESC`, limit: 1 });
-  return lacksTermDates(lastTerms, period.end);
+  return false;
+}
+
+async function findChildAdjustmentLimit(
+  reader: RecordReader,
+  childId: Id,
+  range: DateRange,
+): Promise<LocalDate | null> {
+  const latestInvoice = await findLatestContractInvoice(reader, childId);
+  const limitDate = latestInvoice && getAdjustmentLimit(await listContracts(reader, childId), latestInvoice);
+  if (limitDate === null || limitDate <= range.start) {
+    return null;
+  }
+  const firstInvoice = await reader.findFirst('invoice', {
+    ...getContractInvoiceOptions(childId, range.start),
+    orderBy: `data ->> 'periodEnd'`,
+  });
+  return firstInvoice && firstInvoice.periodStart <= range.end && firstInvoice.periodStart < limitDate
+    ? limitDate
+    : null;
+}
+
+/**
+ * Returns the first date that the next invoice adjusts, if range has an invoiced date before it, and otherwise null.
+ * With a null childId, it returns the latest such date of any child.
+ */
+export async function findAdjustmentLimit(
+  reader: RecordReader,
+  childId: Id | null,
+  range: DateRange | null,
+): Promise<LocalDate | null> {
+  if (range === null) {
+    return null;
+  }
+  const childIds = childId === null ? (await listContracts(reader)).map((contract) => contract.childId) : [childId];
+  const limitDates: LocalDate[] = [];
+  for (const id of new Set(childIds)) {
+    const limitDate = await findChildAdjustmentLimit(reader, id, range);
+    if (limitDate !== null) {
+      limitDates.push(limitDate);
+    }
+  }
+  return limitDates.sort().pop() ?? null;
 }

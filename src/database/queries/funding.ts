@@ -5,6 +5,7 @@ import type { DateRange } from '@/domain/time/localDate';
 import type { Child, Contract, CouncilPayment, Funding, LocalDate } from '@/types/api';
 import type { RecordReader } from '../RecordReader';
 import { listAllChildren } from './children';
+import { needsTermDates } from './contracts';
 import { loadSchedule } from './schedule';
 
 export interface ChildFunding extends FundingTotal {
@@ -16,7 +17,7 @@ export interface ChildFunding extends FundingTotal {
 export interface FundingSummary {
   children: ChildFunding[];
   payments: CouncilPayment[];
-  /** True if term-time funding has no school term to apply to. */
+  /** True if a funded contract depends on school terms that have not been entered. */
   lacksTermDates: boolean;
 }
 
@@ -42,7 +43,7 @@ export async function getFundingSummary(reader: RecordReader, term: DateRange): 
       parameters: [term.start],
       orderBy: 'date',
     }),
-    lacksTermDates: schedule.terms.length === 0 && contracts.some(({ funding }) => funding?.weeks === 'term'),
+    lacksTermDates: await needsTermDates(reader, contracts, term),
   };
 }
 

@@ -1,11 +1,11 @@
+import { runsOnOrAfter } from '@/domain/contract/contractDates';
+import { getDraftError } from '@/domain/invoice/draftValidation';
 import { formatCount } from '@/domain/text/formatText';
 import { addDays, getMonthRange, getWeekRange, type DateRange } from '@/domain/time/localDate';
 import type { Child, Contract, Guardian, Invoice, LocalDate } from '@/types/api';
 import { buildDraft, getDraftEdits, type DraftFields } from './buildDraft';
 import type { ContractAccount } from './contractBill';
-import { getDraftWarnings, type UnbilledRecords } from './draftWarnings';
-import { getDraftError } from '@/domain/invoice/draftValidation';
-import { runsOnOrAfter } from '@/domain/contract/contractDates';
+import { getDraftWarnings, type DraftWarnings, type UnbilledRecords } from './draftWarnings';
 
 /** From this day of a month, the run is for the next one. */
 const MONTH_END_DAY = 20;
@@ -64,22 +64,31 @@ export function suggestRunMonth(today: LocalDate, hasContracts: boolean): DateRa
 function listWarnings(
   { child, contract, records }: RunSource,
   fields: DraftFields,
-  openCount: number,
-  refusedCount: number,
+  draftWarnings: DraftWarnings,
 ): RunWarning[] {
+  const { openAttendance, refusedAttendance, overlappingDraft } = draftWarnings;
   const draftError = getDraftError(fields);
+  const hasLines = fields.lines.length > 0;
   const isArchivedUnderContract =
     child.archived && contract !== undefined && runsOnOrAfter(contract, addDays(fields.periodEnd, 1));
   const warnings: (RunWarning | false)[] = [
     draftError !== null && { message: draftError, needsReview: true },
-    (refusedCount > 0 || records.hasRefusedScheduleChange) && {
+    (refusedAttendance.length > 0 || records.hasRefusedScheduleChange) && {
       message: 'A change wasn’t saved, so this may be wrong',
       needsReview: true,
     },
     isArchivedUnderContract && { message: 'Archived, but the contract hasn’t ended', needsReview: true },
-    records.lacksTermDates && { message: 'No term dates yet, so this is priced as holidays', needsReview: true },
-    openCount > 0 && { message: `${formatCount(openCount, 'visit')} with no check-out yet`, needsReview: false },
-    records.recipients.length === 0 && { message: 'Nobody to email: share the PDF yourself', needsReview: false },
+    records.lacksTermDates && { message: 'Term dates are missing, so days are priced as holidays', needsReview: true },
+    overlappingDraft !== undefined && {
+      message: `Another draft has some of these days. Your changes to ${overlappingDraft.number ?? 'it'} aren’t included`,
+      needsReview: overlappingDraft.lines.some(({ source }) => source === 'manual'),
+    },
+    openAttendance.length > 0 && {
+      message: `${formatCount(openAttendance.length, 'visit')} with no check-out yet`,
+      needsReview: false,
+    },
+    hasLines &&
+      records.recipients.length === 0 && { message: 'Nobody to email: share the PDF yourself', needsReview: false },
   ];
   return warnings.filter((warning) => warning !== false);
 }
@@ -102,10 +111,7 @@ export function buildRunItem(source: RunSource): RunItem {
     contractAccount: records.contractAccount,
     edits: getDraftEdits(savedDraft?.lines ?? []),
   });
-  const { openAttendance, refusedAttendance, earlierAttendance } = getDraftWarnings(
-    { ...fields, id: savedDraft?.id ?? null },
-    records,
-  );
+  const draftWarnings = getDraftWarnings({ ...fields, id: savedDraft?.id ?? null }, records);
   const state = getState(source, fields);
   return {
     child,
@@ -113,7 +119,7 @@ export function buildRunItem(source: RunSource): RunItem {
     issuedInvoice,
     fields,
     state,
-    warnings: state === 'ready' ? listWarnings(source, fields, openAttendance.length, refusedAttendance.length) : [],
-    earliestUnbilledDate: [...earlierDates, ...earlierAttendance.map(({ date }) => date)].sort()[0],
+    warnings: state === 'billed' ? [] : listWarnings(source, fields, draftWarnings),
+    earliestUnbilledDate: [...earlierDates, ...draftWarnings.earlierAttendance.map(({ date }) => date)].sort()[0],
   };
 }

@@ -1,7 +1,7 @@
 import { sumBy } from '@/domain/money/pence';
 import type { Schedule } from '@/domain/schedule/scheduledDay';
-import { addDays, type DateRange } from '@/domain/time/localDate';
-import type { Contract, InvoiceLine, LocalDate, Pence } from '@/types/api';
+import type { DateRange } from '@/domain/time/localDate';
+import type { Contract, InvoiceLine, Pence } from '@/types/api';
 import { buildCareLines } from './careLines';
 import { getChargesPence } from './charges';
 import { getContractYear } from './equalPayments';
@@ -10,8 +10,6 @@ import { priceDays, type PricedDay } from './priceDays';
 
 /** A week without a bank holiday. */
 const TYPICAL_WEEK: DateRange = { start: '2027-02-01', end: '2027-02-07' };
-
-const LONGEST_HOLIDAY_DAY_COUNT = 42;
 
 export interface WeekEstimate {
   lines: InvoiceLine[];
@@ -29,12 +27,6 @@ function priceFullAttendance(contract: Contract, calendar: SettingCalendar, rang
 
 export function dependsOnTerms({ bookings, funding }: Pick<Contract, 'bookings' | 'funding'>): boolean {
   return funding?.weeks === 'term' || bookings.some(({ weeks }) => weeks !== 'all');
-}
-
-/** Returns true if the terms have probably run out before date: the last ends over a school holiday earlier. */
-export function lacksTermDates(terms: readonly DateRange[], date: LocalDate): boolean {
-  const earliestEnd = addDays(date, -LONGEST_HOLIDAY_DAY_COUNT);
-  return !terms.some(({ end }) => end >= earliestEnd);
 }
 
 export function estimateWeek(contract: Contract, weeks: 'term' | 'holiday'): WeekEstimate {

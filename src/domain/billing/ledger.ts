@@ -1,5 +1,5 @@
 import { groupBy } from '@/domain/groupBy';
-import { addMonths, isInRange, type DateRange } from '@/domain/time/localDate';
+import { addDays, addMonths, isInRange, type DateRange } from '@/domain/time/localDate';
 import type { Contract, Invoice, InvoiceDay, LocalDate } from '@/types/api';
 import { type Charge } from './charges';
 
@@ -48,4 +48,10 @@ export function getLedgerRange(
   const anchorDate = latestInvoice && latestInvoice.periodEnd < period.start ? latestInvoice.periodEnd : period.start;
   const monthCount = hasEqualPayments ? CONTRACT_YEAR_MONTH_COUNT : ADJUSTMENT_MONTH_COUNT;
   return { start: addMonths(anchorDate, -monthCount), end: period.end };
+}
+
+/** Returns the first date that the invoice after latestInvoice prices again. */
+export function getAdjustmentLimit(contracts: readonly Contract[], latestInvoice: IssuedInvoice): LocalDate {
+  const nextDate = addDays(latestInvoice.periodEnd, 1);
+  return getLedgerRange({ start: nextDate, end: nextDate }, contracts, latestInvoice).start;
 }

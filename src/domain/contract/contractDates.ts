@@ -12,6 +12,13 @@ export function areOverlapping(first: ContractDates, second: ContractDates): boo
   return runsOnOrAfter(first, second.startsOn) && runsOnOrAfter(second, first.startsOn);
 }
 
+/** Returns the dates of range that contract covers, or null if there are none. */
+export function findCoveredRange({ startsOn, endsOn }: ContractDates, range: DateRange): DateRange | null {
+  const start = startsOn > range.start ? startsOn : range.start;
+  const end = endsOn !== null && endsOn < range.end ? endsOn : range.end;
+  return start <= end ? { start, end } : null;
+}
+
 /** Returns the dates before, between and after contracts, which are earliest first. A missing bound is unlimited. */
 export function listUncoveredRanges(contracts: readonly ContractDates[]): Partial<DateRange>[] {
   const ranges: Partial<DateRange>[] = [];

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
@@ -16,6 +16,7 @@ import { formatDateRange } from '@/domain/time/formatDate';
 import { useToday } from '@/hooks/useNow';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { ChildAvatar } from '@/screens/children/ChildAvatar';
+import { AdjustmentLimitNotice } from '@/screens/contracts/AdjustmentLimitNotice';
 import { RemoveRecordButton } from '@/screens/planner/RemoveRecordButton';
 import type { Absence, LocalDate } from '@/types/api';
 
@@ -51,6 +52,7 @@ export function AbsenceDialog({ choices, date, absence, onClose }: AbsenceDialog
     },
   });
   const { control } = form;
+  const [childId, start, end] = useWatch({ control, name: ['childId', 'start', 'end'] });
   const newTitle = isParent ? 'Report an absence' : 'Mark as away';
   const actionTitle = absence ? 'Edit absence' : newTitle;
 
@@ -91,6 +93,7 @@ export function AbsenceDialog({ choices, date, absence, onClose }: AbsenceDialog
         hint={isParent ? undefined : 'Their family sees this too.'}
         multiline
       />
+      {!isParent && <AdjustmentLimitNotice childId={childId} dates={[absence?.start, absence?.end, start, end]} />}
       {absence && child && (
         <RemoveRecordButton
           entity="absence"

@@ -7,6 +7,7 @@ import { isMissingCheckOut } from '@/domain/attendance/attendanceStatus';
 import { formatList } from '@/domain/text/formatText';
 import { formatTimeRange } from '@/domain/time/formatDate';
 import { toLocalDate } from '@/domain/time/londonTime';
+import { AdjustmentLimitNotice } from '@/screens/contracts/AdjustmentLimitNotice';
 import type { Attendance, Child, LocalDate } from '@/types/api';
 
 import { CollectorPicker } from './CollectorPicker';
@@ -56,6 +57,10 @@ export function VisitFormDialog({ child, record, onClose }: VisitFormDialogProps
       {record && parsedVisit && toLocalDate(parsedVisit.checkIn) === record.date && (
         <LatenessNotice record={{ ...record, ...parsedVisit }} />
       )}
+      <AdjustmentLimitNotice
+        childId={child.id}
+        dates={[record?.date, parsedVisit && toLocalDate(parsedVisit.checkIn)]}
+      />
       <CollectorPicker
         childId={child.id}
         initialName={record?.collectedBy ?? ''}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
@@ -16,7 +17,6 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { ChildAvatar } from '@/screens/children/ChildAvatar';
 import { radii, spacing, tones } from '@/styles/tokens';
-import type { ReactNode } from 'react';
 import type { BillingRunState } from './useBillingRun';
 
 interface RunItemRowProps {
@@ -95,7 +95,7 @@ function SkippedRow({ item: { child, state, issuedInvoice, fields } }: Pick<RunI
 export function RunItemRow({ item, run }: RunItemRowProps) {
   const { child, state, warnings, earliestUnbilledDate } = item;
   return (
-    <View style={(state === 'ready' || earliestUnbilledDate !== undefined) && styles.draft}>
+    <View style={(state === 'ready' || warnings.length > 0 || earliestUnbilledDate !== undefined) && styles.draft}>
       {state === 'ready' ? <DraftRow item={item} run={run} /> : <SkippedRow item={item} />}
       {warnings.map((warning) => (
         <WarningRow key={warning.message} {...warning} />
@@ -122,7 +122,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   warning: {
     borderRadius: radii.field,
-
     minHeight: 32,
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { ErrorState } from '@/components/ErrorState';
 import { Screen } from '@/components/layout/Screen';
@@ -9,13 +10,14 @@ import { SkeletonList } from '@/components/Skeleton';
 import { getChild } from '@/database/queries/children';
 import { getSetting } from '@/database/queries/setting';
 import type { RecordReader } from '@/database/RecordReader';
-import { ADJUSTMENT_MONTH_COUNT } from '@/domain/billing/ledger';
 import { getChildName } from '@/domain/child/childName';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useToday } from '@/hooks/useNow';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Id } from '@/types/api';
+import { AdjustmentLimitNotice } from './AdjustmentLimitNotice';
 import { ContractFields } from './ContractFields';
 import { ContractPreview, WeekTotalRow } from './ContractPreview';
 import { useContractForm, type ContractFormData } from './useContractForm';
@@ -43,6 +45,8 @@ function ContractEditor(props: ContractFormData) {
   const { form, isSaving, submit, remove } = useContractForm(data);
   const { child, contract, isChange } = data;
   const correctedContract = isChange ? null : contract;
+  const today = useToday();
+  const [startsOn, endsOn] = useWatch({ control: form.control, name: ['startsOn', 'endsOn'] });
 
   return (
     <Screen
@@ -58,9 +62,10 @@ function ContractEditor(props: ContractFormData) {
       {correctedContract && (
         <Notice
           variant="info"
-          message={`A correction applies from the first day. Days invoiced in the last ${ADJUSTMENT_MONTH_COUNT} months are adjusted on the next invoice.`}
+          message="A correction applies from the first day. Days that you’ve invoiced are adjusted on the next invoice."
         />
       )}
+      <AdjustmentLimitNotice childId={child.id} dates={[correctedContract?.startsOn, startsOn, endsOn || today]} />
       <ContractFields form={form} isChange={isChange} />
       {correctedContract && (
         <Button

@@ -4,11 +4,13 @@ import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { loadSchedule } from '@/database/queries/schedule';
 import type { RecordReader } from '@/database/RecordReader';
-import { dependsOnTerms, estimateAnnualPence, estimateWeek, lacksTermDates } from '@/domain/billing/contractEstimates';
+import { dependsOnTerms, estimateAnnualPence, estimateWeek } from '@/domain/billing/contractEstimates';
 import { getContractYear } from '@/domain/billing/equalPayments';
+import { getTermSearchRange, lacksTermDates } from '@/domain/billing/termCoverage';
 import { parsePreviewTerms, type ContractFormValues } from '@/domain/contract/contractForm';
 import { toContract } from '@/domain/contract/contractTerms';
 import { formatPence } from '@/domain/money/pence';
+import { addMonths } from '@/domain/time/localDate';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
 import { colors } from '@/styles/tokens';
@@ -23,7 +25,7 @@ interface ContractPreviewProps {
 }
 
 function loadYearSchedule(reader: RecordReader, childId: Id, startsOn: LocalDate) {
-  return loadSchedule(reader, getContractYear({ startsOn }, startsOn), childId);
+  return loadSchedule(reader, getTermSearchRange(getContractYear({ startsOn }, startsOn)), childId);
 }
 
 function usePreviewTerms({ control }: ContractForm) {
@@ -48,11 +50,13 @@ export function ContractPreview({ form, childId }: ContractPreviewProps) {
   }
   const contract = toContract(terms, childId, '');
   const annualPence = terms.hasEqualPayments && schedule ? estimateAnnualPence(contract, schedule) : null;
-  const lastPricedDate = terms.hasEqualPayments ? getContractYear(terms, terms.startsOn).end : terms.startsOn;
+  const pricedRange = terms.hasEqualPayments
+    ? getContractYear(terms, terms.startsOn)
+    : { start: terms.startsOn, end: addMonths(terms.startsOn, 1) };
   return (
     <>
       <TypicalWeekCard contract={{ ...contract, equalPaymentsAnnualPence: annualPence }} />
-      {schedule && dependsOnTerms(terms) && lacksTermDates(schedule.terms, lastPricedDate) && (
+      {schedule && dependsOnTerms(terms) && lacksTermDates(schedule, pricedRange) && (
         <TermDatesNotice
           message={`Your term dates don’t cover ${terms.hasEqualPayments ? 'the whole year' : 'this contract'} yet. Days outside them are priced as holidays.`}
         />

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { DateField } from '@/components/form/DateField';
 import { FormDialog } from '@/components/form/FormDialog';
@@ -10,6 +10,7 @@ import { formatDate } from '@/domain/time/formatDate';
 import { dateSchema } from '@/domain/validation/fieldSchemas';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { Child, Contract, LocalDate } from '@/types/api';
+import { AdjustmentLimitNotice } from './AdjustmentLimitNotice';
 
 const endSchema = z.object({ endsOn: dateSchema });
 
@@ -22,6 +23,7 @@ interface EndContractDialogProps {
 export function EndContractDialog({ child, contract, onClose }: EndContractDialogProps) {
   const { database } = useWorkspace();
   const form = useForm({ resolver: zodResolver(endSchema), defaultValues: { endsOn: contract.endsOn ?? '' } });
+  const typedDate = useWatch({ control: form.control, name: 'endsOn' });
 
   async function saveEnd({ endsOn }: { endsOn: LocalDate }) {
     await database.write((writer: RecordWriter) => endContract(writer, contract.id, endsOn));
@@ -38,7 +40,14 @@ export function EndContractDialog({ child, contract, onClose }: EndContractDialo
       onSubmit={saveEnd}
       onClose={onClose}
     >
-      <DateField control={form.control} name="endsOn" label="Last day" minDate={contract.startsOn} />
+      <DateField
+        control={form.control}
+        name="endsOn"
+        label="Last day"
+        hint="Nothing is booked after this day. Any later visit is billed from the register, with no late fee."
+        minDate={contract.startsOn}
+      />
+      <AdjustmentLimitNotice childId={child.id} dates={[contract.endsOn, typedDate]} />
     </FormDialog>
   );
 }

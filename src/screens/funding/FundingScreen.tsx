@@ -76,7 +76,9 @@ function FundingLists({
 }) {
   return (
     <>
-      {summary.lacksTermDates && <TermDatesNotice message="Term-time funding needs your school term dates." />}
+      {summary.lacksTermDates && (
+        <TermDatesNotice message="Some term dates are missing, so these funded hours may be too low." />
+      )}
       <Card variant="list" title="Funded children">
         {summary.children.length === 0 && (
           <EmptyState

@@ -43,7 +43,7 @@ export function DraftNotices({ state, draft, records, invoiceId }: DraftNoticesP
         />
       )}
       {records.lacksTermDates && (
-        <TermDatesNotice message="Your term dates don’t reach this far, so these days are priced as holidays." />
+        <TermDatesNotice message="Your term dates don’t cover all these days, so the rest are priced as holidays." />
       )}
       {refusedAttendance.length > 0 && (
         <Notice

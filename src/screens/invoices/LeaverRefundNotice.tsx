@@ -40,7 +40,7 @@ function RefundState({ invoice }: { invoice: Invoice }) {
     <Notice
       variant="warning"
       title={`${amount} refund due`}
-      message="The contract has ended with the family in credit. Pay them back, then mark it here."
+      message="The contract has ended with the family in credit. Once their earlier invoices are paid, pay this back and mark it here."
       action={
         <Button
           label="Mark refunded"

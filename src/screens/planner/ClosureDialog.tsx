@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldRow';
@@ -18,6 +18,7 @@ import { buildRangeValues, closureSchema, formatClosureAnnouncement } from '@/do
 import { formatDateRange } from '@/domain/time/formatDate';
 import { useToday } from '@/hooks/useNow';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { AdjustmentLimitNotice } from '@/screens/contracts/AdjustmentLimitNotice';
 import { BroadcastDialog } from '@/screens/messages/BroadcastDialog';
 import { colors } from '@/styles/tokens';
 import type { Closure, LocalDate } from '@/types/api';
@@ -68,6 +69,7 @@ export function ClosureDialog({ date, closure, onClose }: ClosureDialogProps) {
     defaultValues: { reason: closure?.reason ?? '', ...buildRangeValues(closure ?? { start: date, end: date }) },
   });
   const { control } = form;
+  const [start, end] = useWatch({ control, name: ['start', 'end'] });
 
   async function save(fields: NewRecord<Closure>) {
     const record = await database.write((writer: RecordWriter) => saveClosure(writer, fields, closure?.id));
@@ -102,6 +104,7 @@ export function ClosureDialog({ date, closure, onClose }: ClosureDialogProps) {
         placeholder="First aid training"
         hint="All your families see this."
       />
+      <AdjustmentLimitNotice childId={null} dates={[closure?.start, closure?.end, start, end]} />
       {closure && (
         <RemoveRecordButton
           entity="closure"

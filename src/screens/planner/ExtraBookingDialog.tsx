@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldRow';
@@ -15,6 +15,7 @@ import { extraBookingSchema } from '@/domain/planner/scheduleForms';
 import { formatDate, formatTimeRange } from '@/domain/time/formatDate';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { ChildSelectField, findOnlyChoice, type ChildChoice } from '@/screens/absence/ChildSelectField';
+import { AdjustmentLimitNotice } from '@/screens/contracts/AdjustmentLimitNotice';
 import type { ExtraBooking, LocalDate } from '@/types/api';
 
 import { RemoveRecordButton } from './RemoveRecordButton';
@@ -35,6 +36,7 @@ export function ExtraBookingDialog({ choices, date, booking, onClose }: ExtraBoo
     defaultValues: { childId: child?.id ?? '', date, start: booking?.start ?? '', end: booking?.end ?? '' },
   });
   const { control } = form;
+  const [childId, typedDate] = useWatch({ control, name: ['childId', 'date'] });
 
   async function save(fields: NewRecord<ExtraBooking>) {
     const { clashes } = await database.write(async (writer: RecordWriter) => {
@@ -63,6 +65,7 @@ export function ExtraBookingDialog({ choices, date, booking, onClose }: ExtraBoo
         <TimeField control={control} name="start" label="From" />
         <TimeField control={control} name="end" label="Until" />
       </FieldRow>
+      <AdjustmentLimitNotice childId={childId} dates={[booking?.date, typedDate]} />
       {booking && (
         <RemoveRecordButton
           entity="extraBooking"

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldRow';
@@ -11,6 +11,7 @@ import type { NewRecord, RecordWriter } from '@/database/RecordWriter';
 import { termSchema } from '@/domain/planner/scheduleForms';
 import { formatDateRange } from '@/domain/time/formatDate';
 import { useWorkspace } from '@/hooks/useWorkspace';
+import { AdjustmentLimitNotice } from '@/screens/contracts/AdjustmentLimitNotice';
 import type { Term } from '@/types/api';
 
 import { RemoveRecordButton } from './RemoveRecordButton';
@@ -22,6 +23,7 @@ export function TermDialog({ term, onClose }: { term?: Term; onClose: () => void
     defaultValues: { name: term?.name ?? '', start: term?.start ?? '', end: term?.end ?? '' },
   });
   const { control } = form;
+  const [start, end] = useWatch({ control, name: ['start', 'end'] });
 
   async function save(fields: NewRecord<Term>) {
     await database.write((writer: RecordWriter) => saveTerm(writer, fields, term?.id));
@@ -43,6 +45,7 @@ export function TermDialog({ term, onClose }: { term?: Term; onClose: () => void
         <DateField control={control} name="start" label="First day" />
         <DateField control={control} name="end" label="Last day" />
       </FieldRow>
+      <AdjustmentLimitNotice childId={null} dates={[term?.start, term?.end, start, end]} />
       {term && (
         <RemoveRecordButton
           entity="term"
