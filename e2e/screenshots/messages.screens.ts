@@ -1,6 +1,8 @@
+import type { ChangedRecords } from '@/types/api';
 import { createFamily } from '../../dev/api/accounts';
 import { buildMessage } from '../../dev/factories/messages';
-import { openThread, sendMessage } from '../support/messageActions';
+import { DEFAULT_NOW } from '../../dev/testTime';
+import { getComposer, openThread, sendMessage } from '../support/messageActions';
 import { openTab } from '../support/openTab';
 import { test } from '../support/screenFixtures';
 import { openSettingsSection, pressButton } from '../support/settingsActions';
@@ -13,6 +15,7 @@ test('inbox and thread', async ({ demo, openDevice, capture }) => {
   await capture(page, 'messages-inbox');
 
   await openThread(page, 'Amara Okafor');
+  await getComposer(page).waitFor();
   await capture(page, 'messages-split-view', ['landscape']);
 
   await pressButton(page, 'Message all families');
@@ -21,10 +24,12 @@ test('inbox and thread', async ({ demo, openDevice, capture }) => {
   await pressButton(page, 'Cancel');
 
   await openThread(page, 'Zara Hussain');
+  await getComposer(page).waitFor();
   await capture(page, 'messages-not-joined', ['landscape']);
 
   await openTab(page, 'Children');
   await page.getByRole('tab', { name: 'Messages', exact: true }).click();
+  await getComposer(page).waitFor();
   await capture(page, 'child-messages', ['landscape']);
 });
 
@@ -33,6 +38,7 @@ test('child messages on one pane', async ({ demo, openDevice, capture }) => {
   await openTab(page, 'Children');
   await page.getByRole('button', { name: /^Amara Okafor/ }).click();
   await page.getByRole('tab', { name: 'Messages', exact: true }).click();
+  await getComposer(page).waitFor();
   await capture(page, 'child-messages', ['portrait', 'phone']);
 });
 
@@ -91,4 +97,24 @@ test('invitations', async ({ demo, openDevice, capture }) => {
   await page.getByRole('tab', { name: 'Profile' }).click();
   await pressButton(page, 'Invitations');
   await capture(page, 'invitations-family');
+});
+
+test('undelivered invitation', async ({ childminder, openDevice, capture }) => {
+  await createFamily(childminder);
+  const { page } = await openDevice({ account: childminder, size: 'phone' });
+  // The development SMTP server accepts every address, so the failure is added to the response.
+  await page.route('**/auth/invite', async (route) => {
+    const response = await route.fetch();
+    const { records } = (await response.json()) as ChangedRecords;
+    const failedRecords = records.map((record) => ({
+      ...record,
+      revision: record.revision + 1,
+      fields: { ...record.fields, inviteFailedAt: DEFAULT_NOW },
+    }));
+    await route.fulfill({ response, json: { records: failedRecords } });
+  });
+  await openSettingsSection(page, 'Parents and carers');
+  await pressButton(page, 'Invite Ngozi Okafor');
+  await page.getByText('Not delivered').waitFor();
+  await capture(page, 'invitations-undelivered');
 });

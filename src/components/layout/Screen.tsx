@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,6 +36,7 @@ export function Screen({
   const { backgroundColor, gutter } = usePane();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const measureFooter = (event: LayoutChangeEvent) => setFooterHeight(event.nativeEvent.layout.height);
 
   const hasSideColumn = useHeldTwoPanes() && Boolean(sidePanel);
   const isHeaderInMainColumn = hasSideColumn && isSidePanelFullHeight;
@@ -66,7 +67,7 @@ export function Screen({
           {hasMainFooter && (
             <KeyboardStickyView offset={{ opened: insets.bottom }} style={{ backgroundColor }}>
               <View
-                onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+                onLayout={measureFooter}
                 style={[footerStyle, { paddingHorizontal: gutter }, variant === 'form' && styles.form]}
               >
                 {footer}
@@ -77,6 +78,7 @@ export function Screen({
         {hasSideColumn && (
           <View style={hasTwoPanes ? { width: sizes.sidePanel + gutter } : styles.hidden}>
             <ScrollArea
+              footerHeight={footer ? footerHeight : 0}
               contentStyle={{
                 paddingBottom: gutter,
                 paddingRight: gutter,
@@ -87,7 +89,9 @@ export function Screen({
             </ScrollArea>
             {footer ? (
               <KeyboardStickyView offset={{ opened: insets.bottom }} style={{ backgroundColor }}>
-                <View style={[footerStyle, { paddingRight: gutter }]}>{footer}</View>
+                <View onLayout={measureFooter} style={[footerStyle, { paddingRight: gutter }]}>
+                  {footer}
+                </View>
               </KeyboardStickyView>
             ) : null}
           </View>

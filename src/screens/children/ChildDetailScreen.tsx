@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
@@ -26,6 +26,9 @@ import { ChildProfileHeader } from './ChildProfileHeader';
 import { CHILD_TABS, type ChildTab, type ChildTabName } from './childTabs';
 import { useRestoreChild } from './useRestoreChild';
 
+/** The keyboard leaves less than this on a phone, and on a tablet in landscape. */
+const MIN_HEIGHT_FOR_HEADER_AND_THREAD = 640;
+
 async function findChildWithStatus(reader: RecordReader, childId: Id, today: LocalDate) {
   const child = await findChild(reader, childId);
   if (!child) {
@@ -47,8 +50,10 @@ export function ChildDetailPane({ childId, initialTab = 'Attendance', onBack }: 
   const { latestData: detail, error, retry } = useLiveQuery(findChildWithStatus, childId, useToday());
   const [tabName, setTabName] = useState(initialTab);
   const { isPhone } = useLayout();
-  // Beside the keyboard, a small screen cannot hold both the header and the composer.
-  const isHeaderHidden = useKeyboardState((state) => state.isVisible) && isPhone && tabName === 'Messages';
+  const window = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const isHeaderHidden =
+    tabName === 'Messages' && keyboardHeight > 0 && window.height - keyboardHeight < MIN_HEIGHT_FOR_HEADER_AND_THREAD;
   const restore = useRestoreChild();
 
   if (!detail) {
