@@ -5,11 +5,9 @@ import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { getInvoiceTotals, type InvoiceStatusFilter, type InvoiceTotals } from '@/database/queries/invoices';
+import type { InvoiceStatusFilter, InvoiceTotals } from '@/database/queries/invoices';
 import { formatPence } from '@/domain/money/pence';
 import { useLayout } from '@/hooks/useLayout';
-import { useLiveQuery } from '@/hooks/useLiveQuery';
-import { useToday } from '@/hooks/useNow';
 import { useSyncState } from '@/hooks/useSyncState';
 import { colors, radii, spacing, type Tone } from '@/styles/tokens';
 
@@ -29,11 +27,15 @@ const TOTAL_TILES: TotalTile[] = [
   { field: 'receivedThisMonthPence', label: 'Received this month', icon: 'wallet', tone: 'teal', status: 'paid' },
 ];
 
-export function InvoiceTotalsRow({ onSelect }: { onSelect: (status: InvoiceStatusFilter) => void }) {
+interface InvoiceTotalsRowProps {
+  totals: InvoiceTotals | undefined;
+  onSelect: (status: InvoiceStatusFilter) => void;
+}
+
+export function InvoiceTotalsRow({ totals, onSelect }: InvoiceTotalsRowProps) {
   const { isPhone } = useLayout();
   const { fontScale } = useWindowDimensions();
   const hasHistory = useSyncState((state) => state.hasHistory);
-  const { data: totals } = useLiveQuery(getInvoiceTotals, useToday());
 
   return (
     <Row gap={isPhone ? 'sm' : 'md'} align="stretch" isWrapping>

@@ -14,9 +14,15 @@ import { SplitView } from '@/components/layout/SplitView';
 import { Column } from '@/components/layout/Stack';
 import type { Option } from '@/components/option';
 import { SearchField } from '@/components/SearchField';
-import { listInvoices, type InvoiceStatusFilter, type NamedInvoice } from '@/database/queries/invoices';
+import {
+  getInvoiceTotals,
+  listInvoices,
+  type InvoiceStatusFilter,
+  type NamedInvoice,
+} from '@/database/queries/invoices';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { spacing } from '@/styles/tokens';
@@ -44,6 +50,7 @@ export function InvoicesScreen() {
   const [searchText, setSearchText] = useState('');
   const [pressedId, setPressedId] = useState<Id | null>(null);
   const { latestData: invoices, error, retry, loadMore } = usePagedQuery(listInvoices, { status, searchText, today });
+  const { data: totals } = useLiveQuery(getInvoiceTotals, today);
 
   const selectedId = (invoices?.find(({ id }) => id === pressedId) ?? invoices?.[0])?.id;
   const isFiltered = status !== 'all' || searchText.trim() !== '';
@@ -93,7 +100,7 @@ export function InvoicesScreen() {
 
   const filters = (
     <Column gap="sm">
-      {!hasTwoPanes && <InvoiceTotalsRow onSelect={setStatus} />}
+      {!hasTwoPanes && <InvoiceTotalsRow totals={totals} onSelect={setStatus} />}
       <SearchField
         label="Search invoices"
         placeholder="Name or number"
@@ -147,7 +154,7 @@ export function InvoicesScreen() {
       detail={
         <>
           <View style={[styles.totals, { marginTop: insets.top }]}>
-            <InvoiceTotalsRow onSelect={setStatus} />
+            <InvoiceTotalsRow totals={totals} onSelect={setStatus} />
           </View>
           <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
             {selectedId && <InvoicePane key={selectedId} invoiceId={selectedId} />}
