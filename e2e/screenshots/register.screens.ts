@@ -87,8 +87,7 @@ test('twelve children, long content and the capacity warning', async ({ api, ope
 });
 
 test('children', async ({ demo, openDevice, capture }) => {
-  const device = await openDevice({ account: demo.childminder });
-  const { page } = device;
+  const { page } = await openDevice({ account: demo.childminder });
   await openTab(page, 'Children');
   await page.getByRole('button', { name: 'Add attendance' }).waitFor();
   await capture(page, 'children');
@@ -96,14 +95,24 @@ test('children', async ({ demo, openDevice, capture }) => {
   await openTab(page, 'Today');
   await pressButton(page, 'More for Amara Okafor');
   await pressButton(page, 'View profile');
+  await page.getByText('Other contacts and collectors').waitFor();
   await capture(page, 'child-detail-profile');
   await page.getByRole('tab', { name: 'Attendance' }).click();
   await capture(page, 'child-detail-attendance', ['portrait', 'phone']);
 
   await pressButton(page, 'Edit');
+  await page.getByRole('textbox', { name: 'First name' }).waitFor();
   await capture(page, 'child-form');
   await page.getByRole('textbox', { name: 'Email' }).first().focus();
   await capture(page, 'child-form-family', ['landscape']);
+});
+
+test('a new rate for a child without a contract', async ({ demo, openDevice, capture }) => {
+  const device = await openDevice({ account: demo.childminder });
+  const { page } = device;
+  await pressButton(page, 'More for Theo Bell');
+  await pressButton(page, 'View profile');
+  await pressButton(page, 'Edit');
 
   await device.goOffline();
   await page.getByRole('textbox', { name: /hourly rate/ }).fill('7.50');

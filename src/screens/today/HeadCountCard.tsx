@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
@@ -12,6 +12,9 @@ import { useLayout } from '@/hooks/useLayout';
 import { useNow } from '@/hooks/useNow';
 import { RatioChip } from '@/screens/ratios/RatioChip';
 import { colors, spacing } from '@/styles/tokens';
+
+/** The width below which the text moves under the ring, at the default font scale. */
+const MIN_TEXT_WIDTH = 140;
 
 interface HeadCountCardProps {
   entries: readonly RegisterEntry[];
@@ -28,6 +31,7 @@ function formatHeadline(entries: readonly RegisterEntry[]): string {
 
 export function HeadCountCard({ entries, capacity }: HeadCountCardProps) {
   const { isPhone } = useLayout();
+  const { fontScale } = useWindowDimensions();
   const headCount = countChildrenIn(entries);
   const lateEntries = listLateArrivals(entries, useNow()).map(({ entry }) => entry);
   const expectedCount = entries.filter(
@@ -37,7 +41,7 @@ export function HeadCountCard({ entries, capacity }: HeadCountCardProps) {
 
   return (
     <Card variant="lead" style={[styles.card, isPhone && styles.phoneCard]}>
-      <Row gap="lg">
+      <Row gap="lg" isWrapping>
         <ProgressRing
           progress={headCount / capacity}
           text={`${headCount}/${capacity}`}
@@ -45,7 +49,7 @@ export function HeadCountCard({ entries, capacity }: HeadCountCardProps) {
           color={isOverCapacity ? colors.danger : colors.accent}
           size={isPhone ? 80 : 90}
         />
-        <Column gap="xs" style={styles.text}>
+        <Column gap="xs" style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text variant="eyebrow">Here now</Text>
           <Text variant="subheading">{formatHeadline(entries)}</Text>
           <Row isWrapping gap="xs">
@@ -63,5 +67,5 @@ export function HeadCountCard({ entries, capacity }: HeadCountCardProps) {
 const styles = StyleSheet.create({
   card: { justifyContent: 'center' },
   phoneCard: { paddingVertical: spacing.md },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActionTile } from '@/components/ActionTile';
+import { usePane } from '@/components/layout/SplitView';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useNow';
 import { useDiaryTiles } from '@/screens/diary/useDiaryTiles';
@@ -10,6 +11,7 @@ import { spacing } from '@/styles/tokens';
 /** The row of shortcuts. It scrolls where it does not fit, so that the register stays in view. */
 export function TodayActionTiles() {
   const navigation = useAppNavigation();
+  const { gutter } = usePane();
   const diary = useDiaryTiles(useToday());
   const tiles: ComponentProps<typeof ActionTile>[] = [
     ...diary.tiles,
@@ -27,8 +29,9 @@ export function TodayActionTiles() {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.content}
+      // Scrolled tiles leave at the edge of the pane instead of at its padding.
+      style={[styles.row, { marginHorizontal: -gutter }]}
+      contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
     >
       {tiles.map((tile) => (
         <View key={tile.label} style={styles.tile}>
