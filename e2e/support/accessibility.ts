@@ -21,7 +21,7 @@ export async function listAxeViolations(page: Page): Promise<string[]> {
  */
 export function scaleText(page: Page, scale: number): Promise<void> {
   return page.evaluate((textScale) => {
-    const sizedElements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')]
+    const sizedElements = Array.from(document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea'))
       // The app limits the scale of icons, avatars and the labels of the main tabs.
       .filter((element) => !element.closest('[aria-hidden="true"], [role="tablist"][aria-label="Main"]'))
       .map((element) => {
@@ -54,7 +54,7 @@ export function resetTextScale(page: Page): Promise<void> {
  */
 export function listOverflowingText(page: Page): Promise<string[]> {
   return page.evaluate(() =>
-    [...document.querySelectorAll<HTMLElement>('[data-scaled-text]')]
+    Array.from(document.querySelectorAll<HTMLElement>('[data-scaled-text]'))
       .filter((element) => {
         const { left, right, width } = element.getBoundingClientRect();
         const isOutside = (bounds: { left: number; right: number }) =>
