@@ -1,7 +1,7 @@
 import { Emitter } from '@/domain/Emitter';
 import { TaskQueue } from '@/domain/TaskQueue';
 import type { Id, RecordCatalog } from '@/types/api';
-import { migrate } from './migrations';
+import { migrateDatabase } from './migrations';
 import { RecordReader } from './RecordReader';
 import { RecordWriter } from './RecordWriter';
 import { runInTransaction, type SqlConnection } from './sqlConnection';
@@ -29,7 +29,7 @@ export class Database {
     try {
       await connection.execAsync('PRAGMA journal_mode = WAL');
       await connection.execAsync(`PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}`);
-      await migrate(connection);
+      await migrateDatabase(connection);
     } catch (error) {
       await connection.closeAsync();
       throw error;

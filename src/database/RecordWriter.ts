@@ -1,5 +1,5 @@
 import { UserFacingError } from '@/domain/UserFacingError';
-import type { Id, ParentRecordCatalog, RecordCatalog, RecordFields } from '@/types/api';
+import type { Id, RecordCatalog, RecordFields } from '@/types/api';
 import { enqueueChange, enqueueCreations } from './outbox/enqueueMutations';
 import type { EntityName } from './RecordReader';
 import { refreshLocalCopies } from './serverRecords';
@@ -73,5 +73,3 @@ export class RecordWriter<Catalog = RecordCatalog> extends Transaction<Catalog> 
     return this.execute([entity], 'UPDATE records SET data = ? WHERE entity = ? AND id = ?', [data, entity, id]);
   }
 }
-
-export type ParentRecordWriter = RecordWriter<ParentRecordCatalog>;

@@ -28,7 +28,7 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_CARE_INDEXES,
 ];
 
-export async function migrate(connection: SqlConnection, migrations = MIGRATIONS): Promise<void> {
+export async function migrateDatabase(connection: SqlConnection, migrations = MIGRATIONS): Promise<void> {
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const version = row?.user_version ?? 0;
   if (version > migrations.length) {

@@ -10,6 +10,7 @@ import { findFreePort, isPortOpen, LOOPBACK_HOST } from '../../stack/network';
 import { buildServer, defineMailSink, defineServer, type BackendOptions } from '../../stack/startBackend';
 import { startService, type Service } from '../../stack/startService';
 import { DEFAULT_NOW } from '../../testTime';
+import { waitUntil } from '../../waitUntil';
 import { createHeadlessAdapters, openWorkspace } from '../support/openWorkspace';
 import { PostgresCluster } from './PostgresCluster';
 import { buildProductionBinary, runProductionCommand } from './productionBinary';
@@ -99,10 +100,17 @@ export class FaultStack {
     await this.services.get(name)?.stop('SIGKILL');
   }
 
-  /** Does now what the server's timers would do within minutes: makes each waiting mail due, and sweeps. */
-  async sweepMail(): Promise<void> {
+  /** Ends the backoff of each waiting mail, which lasts at least a minute. */
+  async expireMailBackoff(): Promise<void> {
     await this.postgres.query('UPDATE mails SET next_attempt_at = now()');
-    await this.api.request('/dev/jobs/run', { method: 'POST' });
+  }
+
+  /** Sweeps due mail until isDone. One sweep is not enough, because the server only logs an enqueue that times out. */
+  async sweepMailUntil(description: string, isDone: () => Promise<boolean>): Promise<void> {
+    await waitUntil(description, async () => {
+      await this.api.request('/dev/jobs/run', { method: 'POST' });
+      return isDone();
+    });
   }
 
   /** Returns a function that restores the backup as docs/deployment.md describes. */

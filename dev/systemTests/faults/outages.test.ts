@@ -62,6 +62,11 @@ async function assertStoredOnce(childminder: Childminder, device: Workspace, dra
   assert.deepEqual(await readLocalRecords(device.database), serverRecords);
 }
 
+async function assertDeliveredOnce(recipient: string): Promise<void> {
+  await stack.sweepMailUntil(`mail to ${recipient}`, async () => (await stack.inbox.listMail(recipient)).length > 0);
+  assert.equal((await stack.inbox.listMail(recipient)).length, 1);
+}
+
 test('stores each mutation once when the server is killed in the middle of a batch', async () => {
   const childminder = await createChildminder(stack.api);
   const { device, drafts, lockHolder } = await startInterruptibleUpload(childminder);
@@ -93,11 +98,7 @@ test('delivers an invoice that was sent while Redis was down, after Redis return
 
   await stack.startRedis();
 
-  await waitUntil('the mail', async () => {
-    await stack.api.request('/dev/jobs/run', { method: 'POST' });
-    return (await stack.inbox.listMail(guardian.email)).length > 0;
-  });
-  assert.equal((await stack.inbox.listMail(guardian.email)).length, 1);
+  await assertDeliveredOnce(guardian.email);
 });
 
 test('answers requests while SMTP is stalled, and delivers the mail afterwards', async () => {
@@ -105,14 +106,13 @@ test('answers requests while SMTP is stalled, and delivers the mail afterwards',
   const { child, guardian } = await createFamily(childminder);
   stack.smtpProxy.stall();
   await createSentInvoice(childminder.api, child, 1000);
-  await waitUntil('a stalled SMTP connection', async () => stack.smtpProxy.hasStalledConnection());
+  await stack.sweepMailUntil('a stalled SMTP connection', async () => stack.smtpProxy.hasStalledConnection());
 
   await childminder.api.update('child', child.id, { allergies: 'Egg' });
   stack.smtpProxy.resume();
-  await stack.sweepMail();
+  await stack.expireMailBackoff();
 
-  await stack.inbox.waitForMail(guardian.email);
-  assert.equal((await stack.inbox.listMail(guardian.email)).length, 1);
+  await assertDeliveredOnce(guardian.email);
 });
 
 test('keeps a photo queued while the photo store is full, and uploads it afterwards', async () => {

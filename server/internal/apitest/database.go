@@ -28,7 +28,7 @@ const resetDatabaseSQL = `
 	DELETE FROM settings; DELETE FROM users;
 	DELETE FROM revoked_memberships; DELETE FROM failed_attempts; DELETE FROM pending_erasures`
 
-// databasePool lends each running test a database of its own, and reuses it for later tests.
+// databasePool assigns each running test a database of its own, and reuses it for later tests.
 type databasePool struct {
 	mutex       sync.Mutex
 	isActive    bool
@@ -62,8 +62,8 @@ func exitOnError(err error) {
 	}
 }
 
-// borrowDatabase returns the URL of a migrated database, which belongs to t until it ends.
-func borrowDatabase(t testing.TB) string {
+// acquireDatabase returns the URL of a migrated database, which belongs to t until it ends.
+func acquireDatabase(t testing.TB) string {
 	require.True(t, databases.isActive, "the package needs a TestMain that calls apitest.RunTests")
 	databaseURL, err := databases.acquireURL(t.Context())
 	require.NoError(t, err)

@@ -37,7 +37,7 @@ func NewServer(t testing.TB, configure ...func(cfg *config.Config)) *Server {
 	t.Helper()
 	sink := startMailSink(t)
 	variables := localenv.GetVariables()
-	variables["DATABASE_URL"] = borrowDatabase(t)
+	variables["DATABASE_URL"] = acquireDatabase(t)
 	variables["REDIS_NAMESPACE"] = generateName()
 	variables["SMTP_URL"] = "smtp://" + sink.address
 	variables["PHOTO_STORAGE_URL"] = (&url.URL{Scheme: "file", Path: t.TempDir()}).String()
