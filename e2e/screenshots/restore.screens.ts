@@ -22,7 +22,7 @@ function toLostRecord(entity: string, fields: { id: string }): SyncRecord {
   return { entity, id: fields.id, revision: BACKUP_REVISION + 1, fields };
 }
 
-async function reconnect(device: Device): Promise<void> {
+async function reconnectDevice(device: Device): Promise<void> {
   await device.goOffline();
   await device.goOnline();
 }
@@ -40,10 +40,10 @@ test('records to put back after a restore', async ({ childminder, openDevice, ca
     toLostRecord('invoice', buildInvoice(child, { status: 'sent', number: 'INV-0007', dueDate: '2027-01-19' })),
   ];
   await replaceNextPull(page, childminder, { records });
-  await reconnect(device);
+  await reconnectDevice(device);
   await expect(page.getByText('Amara-Rose O.')).toBeVisible();
   await replaceNextPull(page, childminder, { reset: 'databaseRestored', backupRevision: BACKUP_REVISION });
-  await reconnect(device);
+  await reconnectDevice(device);
 
   await page.getByText('5 records need uploading again').click();
   await expect(page.getByText('5 records to put back')).toBeVisible();

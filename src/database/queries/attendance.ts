@@ -20,7 +20,7 @@ const IS_UNDER_CONTRACT = `EXISTS (
 const OPEN_RECORDS: RecordFilter = { where: `data ->> 'checkOut' IS NULL`, index: 'open_attendance_by_date' };
 
 /** Loads the records that decide terms once, and returns a function that gives any child's terms for a date in range. */
-export async function loadCareTermsLookup(
+async function loadCareTermsLookup(
   reader: RecordReader,
   range: DateRange,
 ): Promise<(child: Child, date: LocalDate) => CareTerms> {

@@ -9,7 +9,7 @@ export interface ChildRecord {
   contacts: Contact[];
 }
 
-export function listContacts(reader: RecordReader, childId: Id): Promise<Contact[]> {
+function listContacts(reader: RecordReader, childId: Id): Promise<Contact[]> {
   return reader.list('contact', { childId, orderBy: `data ->> 'createdAt'` });
 }
 

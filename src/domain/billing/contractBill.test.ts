@@ -26,7 +26,11 @@ const child = buildChild();
 const contract = buildContract(child, { startsOn: '2027-02-01' });
 const fundedContract = { ...contract, funding: buildFunding(), foodPencePerDay: 400, consumablesPencePerDay: 100 };
 
-function bill(period: DateRange, schedule: Partial<Schedule>, scenario: Partial<BillingScenario> = {}): DraftFields {
+function billPeriod(
+  period: DateRange,
+  schedule: Partial<Schedule>,
+  scenario: Partial<BillingScenario> = {},
+): DraftFields {
   return billPeriod(
     { childId: child.id, schedule: buildSchedule({ contracts: [contract], ...schedule }), ...scenario },
     period,
@@ -41,14 +45,14 @@ function findLine({ lines }: DraftFields, category: InvoiceLine['category']): In
   return lines.find((line) => line.category === category);
 }
 
-const february = bill(FEBRUARY, {});
+const february = billPeriod(FEBRUARY, {});
 
 describe('adjustments', () => {
-  const fundedFebruary = bill(FEBRUARY, { contracts: [fundedContract] });
+  const fundedFebruary = billPeriod(FEBRUARY, { contracts: [fundedContract] });
   const sickSchedule = { contracts: [fundedContract], absences: [buildAbsence(child, SICK_DAYS)] };
 
   test('credits the extras of sick days on the next invoice, with the reason', () => {
-    const march = bill(MARCH, sickSchedule, { invoices: [fundedFebruary] });
+    const march = billPeriod(MARCH, sickSchedule, { invoices: [fundedFebruary] });
 
     expect(listAdjustments(march)).toMatchObject([
       { label: 'Food, taken off', detail: 'Off sick: 1 Feb, 2 Feb and 3 Feb', amountPence: -1200 },
@@ -57,20 +61,20 @@ describe('adjustments', () => {
   });
 
   test('credits a date only once', () => {
-    const march = bill(MARCH, sickSchedule, { invoices: [fundedFebruary] });
+    const march = billPeriod(MARCH, sickSchedule, { invoices: [fundedFebruary] });
 
-    expect(listAdjustments(bill(APRIL, sickSchedule, { invoices: [fundedFebruary, march] }))).toEqual([]);
+    expect(listAdjustments(billPeriod(APRIL, sickSchedule, { invoices: [fundedFebruary, march] }))).toEqual([]);
   });
 
   test('has no lines for a period that is already billed', () => {
-    expect(bill(FEBRUARY, {}, { invoices: [february] }).lines).toEqual([]);
+    expect(billPeriod(FEBRUARY, {}, { invoices: [february] }).lines).toEqual([]);
   });
 
   test('states the billed amount when only the price of a date changes', () => {
     const contracts = [{ ...contract, chargePercent: { ...contract.chargePercent, childSick: 50 } }];
     const absences = [buildAbsence(child, { start: '2027-02-01', end: '2027-02-01' })];
 
-    const { entries } = bill(MARCH, { contracts, absences }, { invoices: [february] });
+    const { entries } = billPeriod(MARCH, { contracts, absences }, { invoices: [february] });
 
     expect(entries.filter(({ date }) => date === '2027-02-01')).toMatchObject([
       { quantityHundredths: -950, unitPence: 650, billedQuantityHundredths: 950, billedPence: 6175 },
@@ -79,7 +83,11 @@ describe('adjustments', () => {
   });
 
   test('charges an extra day that was booked after its month was billed', () => {
-    const march = bill(MARCH, { extraBookings: [buildExtraBooking(child, '2027-02-05')] }, { invoices: [february] });
+    const march = billPeriod(
+      MARCH,
+      { extraBookings: [buildExtraBooking(child, '2027-02-05')] },
+      { invoices: [february] },
+    );
 
     expect(listAdjustments(march)).toMatchObject([{ detail: 'Extra day: 5 Feb', amountPence: 1950 }]);
   });
@@ -87,7 +95,7 @@ describe('adjustments', () => {
   test('charges in full for a day that is marked missed but was attended', () => {
     const attendance = [buildAttendance(child, { date: '2027-02-01', start: '08:00', end: '17:30' })];
 
-    const march = bill(MARCH, sickSchedule, { invoices: [fundedFebruary], attendance });
+    const march = billPeriod(MARCH, sickSchedule, { invoices: [fundedFebruary], attendance });
 
     expect(getTotalPence(listAdjustments(march))).toBe(-1000);
   });
@@ -95,30 +103,34 @@ describe('adjustments', () => {
 
 describe('credit', () => {
   const closures = [buildClosure({ start: '2027-02-22', end: '2027-03-31' })];
-  const march = bill(MARCH, { closures }, { invoices: [february] });
+  const march = billPeriod(MARCH, { closures }, { invoices: [february] });
 
   test('carries forward a credit that is larger than the invoice', () => {
     expect([march.totalPence, findLine(march, 'credit')?.amountPence]).toEqual([0, 18525]);
   });
 
   test('takes a carried credit off the next invoice', () => {
-    const april = bill(APRIL, { closures }, { invoices: [february, march] });
+    const april = billPeriod(APRIL, { closures }, { invoices: [february, march] });
 
     expect(april.totalPence).toBe(74100 - 18525);
   });
 
   test('makes no invoice from a carried credit alone', () => {
-    expect(bill(MARCH, { closures }, { invoices: [february, march] }).lines).toEqual([]);
+    expect(billPeriod(MARCH, { closures }, { invoices: [february, march] }).lines).toEqual([]);
   });
 
   test('keeps a carried credit for longer than dates are adjusted', () => {
-    const nextYear = bill(getMonthRange('2028-02-01'), { closures }, { invoices: [february, march] });
+    const nextYear = billPeriod(getMonthRange('2028-02-01'), { closures }, { invoices: [february, march] });
 
     expect(findLine(nextYear, 'credit')?.amountPence).toBe(-18525);
   });
 
   test('makes the last credit of a leaver a refund due', () => {
-    const finalInvoice = bill(MARCH, { contracts: [{ ...contract, endsOn: '2027-02-09' }] }, { invoices: [february] });
+    const finalInvoice = billPeriod(
+      MARCH,
+      { contracts: [{ ...contract, endsOn: '2027-02-09' }] },
+      { invoices: [february] },
+    );
 
     expect([finalInvoice.totalPence, getRefundPence(finalInvoice.lines)]).toEqual([0, 74100 - 30875]);
   });
@@ -126,7 +138,7 @@ describe('credit', () => {
 
 describe('visits under a contract', () => {
   function billVisit(start: string, end: string, scenario: Partial<BillingScenario> = {}, date = '2027-02-01') {
-    return bill(
+    return billPeriod(
       MARCH,
       {},
       { invoices: [february], attendance: [buildAttendance(child, { date, start, end })], ...scenario },
@@ -170,7 +182,7 @@ describe('equal payments', () => {
     const invoices: DraftFields[] = [];
     for (let monthIndex = 0; monthIndex < monthCount; monthIndex++) {
       const period = getMonthRange(addMonths(monthlyContract.startsOn, monthIndex));
-      invoices.push(bill(period, { contracts: [monthlyContract] }, { invoices }));
+      invoices.push(billPeriod(period, { contracts: [monthlyContract] }, { invoices }));
     }
     return invoices;
   }
@@ -188,7 +200,9 @@ describe('equal payments', () => {
 
   test('bills one payment a month, and the remainder in the twelfth', () => {
     const year = { start: '2027-02-01', end: '2028-01-31' };
-    const annualPence = bill(year, { contracts: [{ ...equalContract, equalPaymentsAnnualPence: null }] }).totalPence;
+    const annualPence = billPeriod(year, {
+      contracts: [{ ...equalContract, equalPaymentsAnnualPence: null }],
+    }).totalPence;
 
     const invoices = billMonths({ ...equalContract, equalPaymentsAnnualPence: annualPence }, 12);
 
@@ -202,6 +216,6 @@ describe('equal payments', () => {
     // With Good Friday, 14 weeks end on Thursday 13 May.
     const contracts = [{ ...equalContract, endsOn: '2027-05-13' }];
 
-    expect(bill(getMonthRange('2027-06-01'), { contracts }, { invoices }).totalPence).toBe(22532);
+    expect(billPeriod(getMonthRange('2027-06-01'), { contracts }, { invoices }).totalPence).toBe(22532);
   });
 });

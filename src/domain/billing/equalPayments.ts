@@ -7,7 +7,7 @@ import { getChargesPence, type ChargedLine } from './charges';
 import { isInvoiced, type Ledger } from './ledger';
 import type { PricedDay } from './priceDays';
 
-export const PAYMENT_COUNT = 12;
+const PAYMENT_COUNT = 12;
 
 /** Returns a twelfth of annualPence. The last payment, at paymentIndex 11, takes the remainder. */
 export function getEqualPaymentPence(annualPence: Pence, paymentIndex: number): Pence {

@@ -22,7 +22,7 @@ export function sortBookings<Item extends Booking>(bookings: readonly Item[]): I
 }
 
 /** Returns the times booked on weekday, earliest first. */
-export function listWeekdayTimes(bookings: readonly Booking[], weekday: Weekday): TimeRange[] {
+function listWeekdayTimes(bookings: readonly Booking[], weekday: Weekday): TimeRange[] {
   return sortBookings(bookings)
     .filter((booking) => booking.weekday === weekday)
     .map(({ start, end }) => ({ start, end }));

@@ -14,16 +14,19 @@ const PHONE = ['phone', 'mobile', 'phonenumber', 'mobilenumber', 'telephone', 't
 const RELATIONSHIP = ['relationship', 'relationshiptochild'];
 const CHILD = ['child', ''];
 
-function combine(prefixes: string[], suffixes: string[]): string[] {
+function combineAffixes(prefixes: string[], suffixes: string[]): string[] {
   return prefixes.flatMap((prefix) => suffixes.map((suffix) => prefix + suffix)).filter(Boolean);
 }
 
 /** Each label is also a known heading. Among columns with one heading, such as "Email", the first guardian's is first. */
 const FIELDS = {
-  firstName: { label: 'First name', aliases: combine(CHILD, ['firstname', 'forename', 'givenname', 'first']) },
-  lastName: { label: 'Last name', aliases: combine(CHILD, ['lastname', 'surname', 'familyname', 'last']) },
-  fullName: { label: 'Child’s full name', aliases: [...combine(CHILD, NAME), 'nameofchild'] },
-  dob: { label: 'Date of birth', aliases: combine(CHILD, ['dateofbirth', 'dob', 'birthdate', 'birthday', 'born']) },
+  firstName: { label: 'First name', aliases: combineAffixes(CHILD, ['firstname', 'forename', 'givenname', 'first']) },
+  lastName: { label: 'Last name', aliases: combineAffixes(CHILD, ['lastname', 'surname', 'familyname', 'last']) },
+  fullName: { label: 'Child’s full name', aliases: [...combineAffixes(CHILD, NAME), 'nameofchild'] },
+  dob: {
+    label: 'Date of birth',
+    aliases: combineAffixes(CHILD, ['dateofbirth', 'dob', 'birthdate', 'birthday', 'born']),
+  },
   days: { label: 'Days', aliases: ['bookeddays', 'daysbooked', 'daysattending', 'regulardays', 'sessions'] },
   start: { label: 'Start time', aliases: ['start', 'from', 'dropoff', 'dropofftime', 'arrives', 'timein'] },
   end: {
@@ -31,22 +34,25 @@ const FIELDS = {
     aliases: ['end', 'to', 'until', 'finish', 'finishtime', 'pickup', 'pickuptime', 'timeout'],
   },
   times: { label: 'Start and end times', aliases: ['times', 'hours', 'bookedtimes', 'bookedhours'] },
-  guardianName: { label: 'Parent name', aliases: combine(FIRST_GUARDIAN, NAME) },
-  guardianEmail: { label: 'Parent email', aliases: combine([...FIRST_GUARDIAN, ''], EMAIL) },
-  guardianPhone: { label: 'Parent phone', aliases: [...combine(FIRST_GUARDIAN, PHONE), ...PHONE.slice(0, -1)] },
-  guardianRelationship: { label: 'Parent relationship', aliases: combine([...FIRST_GUARDIAN, ''], RELATIONSHIP) },
-  secondGuardianName: { label: 'Second parent name', aliases: combine(SECOND_GUARDIAN, NAME) },
+  guardianName: { label: 'Parent name', aliases: combineAffixes(FIRST_GUARDIAN, NAME) },
+  guardianEmail: { label: 'Parent email', aliases: combineAffixes([...FIRST_GUARDIAN, ''], EMAIL) },
+  guardianPhone: { label: 'Parent phone', aliases: [...combineAffixes(FIRST_GUARDIAN, PHONE), ...PHONE.slice(0, -1)] },
+  guardianRelationship: {
+    label: 'Parent relationship',
+    aliases: combineAffixes([...FIRST_GUARDIAN, ''], RELATIONSHIP),
+  },
+  secondGuardianName: { label: 'Second parent name', aliases: combineAffixes(SECOND_GUARDIAN, NAME) },
   secondGuardianEmail: {
     label: 'Second parent email',
-    aliases: [...combine(SECOND_GUARDIAN, EMAIL), 'email2', 'email'],
+    aliases: [...combineAffixes(SECOND_GUARDIAN, EMAIL), 'email2', 'email'],
   },
   secondGuardianPhone: {
     label: 'Second parent phone',
-    aliases: [...combine(SECOND_GUARDIAN, PHONE), 'phone2', 'phone'],
+    aliases: [...combineAffixes(SECOND_GUARDIAN, PHONE), 'phone2', 'phone'],
   },
   secondGuardianRelationship: {
     label: 'Second parent relationship',
-    aliases: combine([...SECOND_GUARDIAN, ''], RELATIONSHIP),
+    aliases: combineAffixes([...SECOND_GUARDIAN, ''], RELATIONSHIP),
   },
   allergies: { label: 'Allergies', aliases: ['allergy', 'allergens', 'knownallergies', 'allergiesintolerances'] },
   medicalNotes: { label: 'Medical notes', aliases: ['medical', 'medicalconditions', 'medicalinformation', 'health'] },

@@ -1,4 +1,5 @@
 import type { DiaryEntry, DiaryKind, Id, LocalDate, Timestamp } from '@/types/api';
+import { sumBy } from '../money/pence';
 import { formatCount, formatList } from '../text/formatText';
 import { formatDuration } from '../time/formatDate';
 import { toLocalTime } from '../time/londonTime';
@@ -39,16 +40,12 @@ export function describeEntry(entry: DiaryEntry, today: LocalDate): string {
   }
 }
 
-function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
 /** Summarises one child's entries of one date, which are oldest first. A main meal takes precedence over a snack. */
 export function listHighlights(entries: readonly DiaryEntry[], today: LocalDate): DiaryHighlight[] {
   const meals = entries.filter(({ kind }) => kind === 'meal').reverse();
   const meal = meals.find(({ mealType }) => mealType !== 'snack') ?? meals[0];
   const bottleVolumes = entries.flatMap(({ millilitres }) => millilitres ?? []);
-  const sleepMinutes = sum(entries.map((entry) => (entry.endedAt ? getNapMinutes(entry, entry.endedAt) : 0)));
+  const sleepMinutes = sumBy(entries, (entry) => (entry.endedAt ? getNapMinutes(entry, entry.endedAt) : 0));
   const currentNap = entries.find((entry) => isOpenNap(entry) && entry.date === today);
   const nappyCount = entries.filter(({ kind, nappyType }) => kind === 'nappy' && nappyType !== 'potty').length;
 
@@ -59,7 +56,7 @@ export function listHighlights(entries: readonly DiaryEntry[], today: LocalDate)
   if (bottleVolumes.length > 0) {
     highlights.push({
       kind: 'bottle',
-      text: `${formatCount(bottleVolumes.length, 'bottle')}, ${sum(bottleVolumes)} ml`,
+      text: `${formatCount(bottleVolumes.length, 'bottle')}, ${sumBy(bottleVolumes, (volume) => volume)} ml`,
     });
   }
   if (sleepMinutes > 0) {

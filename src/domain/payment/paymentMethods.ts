@@ -10,5 +10,3 @@ export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
 
 /** The methods that a childminder records herself. Only the card provider's confirmation records a card payment. */
 export const MANUAL_PAYMENT_METHODS = ['transfer', 'cash', 'taxFreeChildcare', 'voucher'] as const;
-
-export type ManualPaymentMethod = (typeof MANUAL_PAYMENT_METHODS)[number];

@@ -3,11 +3,7 @@ import { isInAgeGroup, type AgeProfile } from './ageGroups';
 import type { AgeLimit } from './ratioLimits';
 
 /** Counts children, who are all present at once on date, against each of limits. */
-export function countRatios(
-  children: readonly AgeProfile[],
-  limits: readonly AgeLimit[],
-  date: LocalDate,
-): RatioCount[] {
+function countRatios(children: readonly AgeProfile[], limits: readonly AgeLimit[], date: LocalDate): RatioCount[] {
   return limits.map(({ ageGroup, maximum }) => ({
     ageGroup,
     maximum,

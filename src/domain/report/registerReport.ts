@@ -1,6 +1,7 @@
 import type { Attendance, Report, ReportColumn, ReportSection } from '@/types/api';
 import { getVisitMinutes } from '../attendance/attendanceStatus';
 import { getChildName } from '../child/childName';
+import { sumBy } from '../money/pence';
 import { formatDate, formatDuration } from '../time/formatDate';
 import { toLocalDate, toLocalTime } from '../time/londonTime';
 import { formatScope, listProviderFields, type ReportScope } from './reportScope';
@@ -35,7 +36,7 @@ function listSummaryRows({ children }: ReportScope, visits: readonly Attendance[
   return children.flatMap((child) => {
     const childVisits = visits.filter(({ childId }) => childId === child.id);
     const dayCount = new Set(childVisits.map(({ date }) => date)).size;
-    const totalMinutes = childVisits.reduce((total, visit) => total + getVisitMinutes(visit), 0);
+    const totalMinutes = sumBy(childVisits, getVisitMinutes);
     const row = [getChildName(child), formatDate(child.dob, 'year'), String(dayCount), formatDuration(totalMinutes)];
     return dayCount > 0 ? [row] : [];
   });

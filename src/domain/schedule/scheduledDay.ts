@@ -46,7 +46,7 @@ export interface ScheduledDay<ContractType extends ParentContract = Contract> {
   isTermTime: boolean;
 }
 
-export function coversDate({ startsOn, endsOn }: Pick<Contract, 'startsOn' | 'endsOn'>, date: LocalDate): boolean {
+function coversDate({ startsOn, endsOn }: Pick<Contract, 'startsOn' | 'endsOn'>, date: LocalDate): boolean {
   return startsOn <= date && (endsOn === null || date <= endsOn);
 }
 

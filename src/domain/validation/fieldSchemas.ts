@@ -20,7 +20,7 @@ function countUtf8Bytes(text: string): number {
 }
 
 /** Returns a schema that applies parse to the text and reports message if it returns null. */
-export function createParsedSchema<Value>(parse: (text: string) => Value | null, message: string) {
+function createParsedSchema<Value>(parse: (text: string) => Value | null, message: string) {
   return z.string().transform((text, context) => {
     const value = parse(text);
     if (value === null) {
