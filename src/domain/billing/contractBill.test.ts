@@ -26,7 +26,7 @@ const child = buildChild();
 const contract = buildContract(child, { startsOn: '2027-02-01' });
 const fundedContract = { ...contract, funding: buildFunding(), foodPencePerDay: 400, consumablesPencePerDay: 100 };
 
-function billPeriod(
+function billContract(
   period: DateRange,
   schedule: Partial<Schedule>,
   scenario: Partial<BillingScenario> = {},
@@ -45,14 +45,14 @@ function findLine({ lines }: DraftFields, category: InvoiceLine['category']): In
   return lines.find((line) => line.category === category);
 }
 
-const february = billPeriod(FEBRUARY, {});
+const february = billContract(FEBRUARY, {});
 
 describe('adjustments', () => {
-  const fundedFebruary = billPeriod(FEBRUARY, { contracts: [fundedContract] });
+  const fundedFebruary = billContract(FEBRUARY, { contracts: [fundedContract] });
   const sickSchedule = { contracts: [fundedContract], absences: [buildAbsence(child, SICK_DAYS)] };
 
   test('credits the extras of sick days on the next invoice, with the reason', () => {
-    const march = billPeriod(MARCH, sickSchedule, { invoices: [fundedFebruary] });
+    const march = billContract(MARCH, sickSchedule, { invoices: [fundedFebruary] });
 
     expect(listAdjustments(march)).toMatchObject([
       { label: 'Food, taken off', detail: 'Off sick: 1 Feb, 2 Feb and 3 Feb', amountPence: -1200 },
@@ -61,20 +61,20 @@ describe('adjustments', () => {
   });
 
   test('credits a date only once', () => {
-    const march = billPeriod(MARCH, sickSchedule, { invoices: [fundedFebruary] });
+    const march = billContract(MARCH, sickSchedule, { invoices: [fundedFebruary] });
 
-    expect(listAdjustments(billPeriod(APRIL, sickSchedule, { invoices: [fundedFebruary, march] }))).toEqual([]);
+    expect(listAdjustments(billContract(APRIL, sickSchedule, { invoices: [fundedFebruary, march] }))).toEqual([]);
   });
 
   test('has no lines for a period that is already billed', () => {
-    expect(billPeriod(FEBRUARY, {}, { invoices: [february] }).lines).toEqual([]);
+    expect(billContract(FEBRUARY, {}, { invoices: [february] }).lines).toEqual([]);
   });
 
   test('states the billed amount when only the price of a date changes', () => {
     const contracts = [{ ...contract, chargePercent: { ...contract.chargePercent, childSick: 50 } }];
     const absences = [buildAbsence(child, { start: '2027-02-01', end: '2027-02-01' })];
 
-    const { entries } = billPeriod(MARCH, { contracts, absences }, { invoices: [february] });
+    const { entries } = billContract(MARCH, { contracts, absences }, { invoices: [february] });
 
     expect(entries.filter(({ date }) => date === '2027-02-01')).toMatchObject([
       { quantityHundredths: -950, unitPence: 650, billedQuantityHundredths: 950, billedPence: 6175 },
@@ -83,7 +83,7 @@ describe('adjustments', () => {
   });
 
   test('charges an extra day that was booked after its month was billed', () => {
-    const march = billPeriod(
+    const march = billContract(
       MARCH,
       { extraBookings: [buildExtraBooking(child, '2027-02-05')] },
       { invoices: [february] },
@@ -95,7 +95,7 @@ describe('adjustments', () => {
   test('charges in full for a day that is marked missed but was attended', () => {
     const attendance = [buildAttendance(child, { date: '2027-02-01', start: '08:00', end: '17:30' })];
 
-    const march = billPeriod(MARCH, sickSchedule, { invoices: [fundedFebruary], attendance });
+    const march = billContract(MARCH, sickSchedule, { invoices: [fundedFebruary], attendance });
 
     expect(getTotalPence(listAdjustments(march))).toBe(-1000);
   });
@@ -103,30 +103,30 @@ describe('adjustments', () => {
 
 describe('credit', () => {
   const closures = [buildClosure({ start: '2027-02-22', end: '2027-03-31' })];
-  const march = billPeriod(MARCH, { closures }, { invoices: [february] });
+  const march = billContract(MARCH, { closures }, { invoices: [february] });
 
   test('carries forward a credit that is larger than the invoice', () => {
     expect([march.totalPence, findLine(march, 'credit')?.amountPence]).toEqual([0, 18525]);
   });
 
   test('takes a carried credit off the next invoice', () => {
-    const april = billPeriod(APRIL, { closures }, { invoices: [february, march] });
+    const april = billContract(APRIL, { closures }, { invoices: [february, march] });
 
     expect(april.totalPence).toBe(74100 - 18525);
   });
 
   test('makes no invoice from a carried credit alone', () => {
-    expect(billPeriod(MARCH, { closures }, { invoices: [february, march] }).lines).toEqual([]);
+    expect(billContract(MARCH, { closures }, { invoices: [february, march] }).lines).toEqual([]);
   });
 
   test('keeps a carried credit for longer than dates are adjusted', () => {
-    const nextYear = billPeriod(getMonthRange('2028-02-01'), { closures }, { invoices: [february, march] });
+    const nextYear = billContract(getMonthRange('2028-02-01'), { closures }, { invoices: [february, march] });
 
     expect(findLine(nextYear, 'credit')?.amountPence).toBe(-18525);
   });
 
   test('makes the last credit of a leaver a refund due', () => {
-    const finalInvoice = billPeriod(
+    const finalInvoice = billContract(
       MARCH,
       { contracts: [{ ...contract, endsOn: '2027-02-09' }] },
       { invoices: [february] },
@@ -138,7 +138,7 @@ describe('credit', () => {
 
 describe('visits under a contract', () => {
   function billVisit(start: string, end: string, scenario: Partial<BillingScenario> = {}, date = '2027-02-01') {
-    return billPeriod(
+    return billContract(
       MARCH,
       {},
       { invoices: [february], attendance: [buildAttendance(child, { date, start, end })], ...scenario },
@@ -182,7 +182,7 @@ describe('equal payments', () => {
     const invoices: DraftFields[] = [];
     for (let monthIndex = 0; monthIndex < monthCount; monthIndex++) {
       const period = getMonthRange(addMonths(monthlyContract.startsOn, monthIndex));
-      invoices.push(billPeriod(period, { contracts: [monthlyContract] }, { invoices }));
+      invoices.push(billContract(period, { contracts: [monthlyContract] }, { invoices }));
     }
     return invoices;
   }
@@ -200,7 +200,7 @@ describe('equal payments', () => {
 
   test('bills one payment a month, and the remainder in the twelfth', () => {
     const year = { start: '2027-02-01', end: '2028-01-31' };
-    const annualPence = billPeriod(year, {
+    const annualPence = billContract(year, {
       contracts: [{ ...equalContract, equalPaymentsAnnualPence: null }],
     }).totalPence;
 
@@ -216,6 +216,6 @@ describe('equal payments', () => {
     // With Good Friday, 14 weeks end on Thursday 13 May.
     const contracts = [{ ...equalContract, endsOn: '2027-05-13' }];
 
-    expect(billPeriod(getMonthRange('2027-06-01'), { contracts }, { invoices }).totalPence).toBe(22532);
+    expect(billContract(getMonthRange('2027-06-01'), { contracts }, { invoices }).totalPence).toBe(22532);
   });
 });
