@@ -97,6 +97,29 @@ test('a dose given offline after a withdrawal is stored and flagged', async ({
   await expect(page.getByText('This dose was given after permission had been withdrawn.')).toBeVisible();
 });
 
+test('a forgotten dose is recorded under a permission that has ended', async ({ childminder, openDevice }) => {
+  const { child } = await createFamily(childminder, THEO, SAM);
+  const permission = await childminder.api.create(
+    'medicinePermission',
+    buildPermission(child, { endDate: '2027-01-11' }),
+  );
+  await childminder.api.create('signature', buildSignature('medicinePermission', permission));
+  const { page } = await openDevice({ account: childminder });
+  await pressButton(page, 'Medicine');
+  await pressButton(page, 'Full history');
+  await page.getByRole('tab', { name: 'Past permissions' }).click();
+  await page.getByRole('button', { name: /^Amoxicillin, 5 ml/ }).click();
+
+  await pressButton(page, 'Record a dose');
+  await pressButton(page, 'Previous day');
+  await page.getByRole('textbox', { name: 'Time given' }).fill('15:30');
+  await pressButton(page, 'Given at 15:30');
+
+  await expect
+    .poll(() => childminder.api.list('medicineDose'))
+    .toMatchObject([{ givenAt: '2027-01-11T15:30:00.000Z' }]);
+});
+
 test('an authorised collector signs at check-out', async ({ childminder, openDevice }) => {
   const { child } = await createFamily(childminder, THEO, SAM);
   const permission = await childminder.api.create('medicinePermission', buildPermission(child));

@@ -48,6 +48,7 @@ test('Medicines', async ({ demo, openDevice, capture }) => {
   await expect(page.getByText('Last dose')).toBeVisible();
   await capture(page, 'medicines');
   await pressButton(page, 'Give a dose of Amoxicillin');
+  await expect(page.getByText('Too soon for another dose')).toBeVisible();
   await capture(page, 'dose-too-soon');
   await pressButton(page, 'Previous day');
   await expect(page.getByRole('button', { name: /^Given at/ })).toBeEnabled();

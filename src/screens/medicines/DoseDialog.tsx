@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
+import { ErrorState } from '@/components/ErrorState';
 import { Input } from '@/components/form/Input';
 import { ToggleRow } from '@/components/form/ToggleField';
 import { ErrorNotice, Notice } from '@/components/Notice';
@@ -48,13 +49,13 @@ export function DoseDialog({ child, permission, onRequestSignature, onClose }: D
   const [initialDate] = useState(today);
   const [date, setDate] = useState(initialDate);
   const [confirmedDoseId, setConfirmedDoseId] = useState<Id>();
-  const { latestData: recentDoses = [] } = useLiveQuery(listRecentDoses, child.id, date);
+  const { latestData: recentDoses, error, retry } = useLiveQuery(listRecentDoses, child.id, date);
   const { record } = permission;
   const status = getPermissionStatus(permission, today);
   const applyDate = (value: Timestamp) => (date === initialDate ? value : toTimestamp(date, toLocalTime(value)));
   const selectedTime = applyDate(time.value ?? time.stepperProps.initialValue);
   const refusal = getDoseRefusal(permission, selectedTime);
-  const conflictingDose = refusal === null ? findConflictingDose(record, recentDoses, selectedTime) : undefined;
+  const conflictingDose = refusal === null ? findConflictingDose(record, recentDoses ?? [], selectedTime) : undefined;
   // A confirmation covers the dose that was shown, not one that arrives from another device afterwards.
   const isEarlyConfirmed = conflictingDose !== undefined && conflictingDose.id === confirmedDoseId;
   // A permission that has ended or been withdrawn keeps the time, so that an earlier dose can be recorded.
@@ -74,6 +75,15 @@ export function DoseDialog({ child, permission, onRequestSignature, onClose }: D
     if (await confirmDiscard(note.trim() !== '')) {
       onClose();
     }
+  }
+
+  // Without recentDoses, the form would present a dose that is too soon as safe.
+  if (!recentDoses) {
+    return error ? (
+      <Dialog title={getCareTitle(permission)} onClose={onClose}>
+        <ErrorState onRetry={retry} />
+      </Dialog>
+    ) : null;
   }
 
   return (
