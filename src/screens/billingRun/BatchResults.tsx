@@ -67,7 +67,7 @@ export function BatchResults({ batch: { items, results }, onReview }: { batch: B
     >
       <Card variant="lead" eyebrow="Billed">
         <Text variant="display">{formatPence(sumTotals(sentItems))}</Text>
-        <ProgressBar label="Sending invoices" progress={results.length / items.length} />
+        <ProgressBar label="Sending invoices" progress={sentItems.length / items.length} />
         <Text variant="labelMedium" color={colors.textMuted} aria-live="polite">
           {isFinished ? outcome : `Sending ${results.length + 1} of ${items.length}…`}
         </Text>

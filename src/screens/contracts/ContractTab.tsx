@@ -126,7 +126,12 @@ export function ContractTab({ child }: { child: Child }) {
         </Card>
       )}
       {isEndDialogOpen && (
-        <EndContractDialog child={child} contract={contract} onClose={() => setIsEndDialogOpen(false)} />
+        <EndContractDialog
+          child={child}
+          contract={contract}
+          nextContract={contracts.find(({ startsOn }) => startsOn > contract.startsOn)}
+          onClose={() => setIsEndDialogOpen(false)}
+        />
       )}
     </ScrollView>
   );

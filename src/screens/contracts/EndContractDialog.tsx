@@ -3,6 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { DateField } from '@/components/form/DateField';
 import { FormDialog } from '@/components/form/FormDialog';
+import { Notice } from '@/components/Notice';
 import { showToast } from '@/components/overlay/toast';
 import { endContract } from '@/database/commands/contracts';
 import type { RecordWriter } from '@/database/RecordWriter';
@@ -17,10 +18,12 @@ const endSchema = z.object({ endsOn: dateSchema });
 interface EndContractDialogProps {
   child: Child;
   contract: Contract;
+  /** The first contract that starts after contract. */
+  nextContract: Contract | undefined;
   onClose: () => void;
 }
 
-export function EndContractDialog({ child, contract, onClose }: EndContractDialogProps) {
+export function EndContractDialog({ child, contract, nextContract, onClose }: EndContractDialogProps) {
   const { database } = useWorkspace();
   const form = useForm({ resolver: zodResolver(endSchema), defaultValues: { endsOn: contract.endsOn ?? '' } });
   const typedDate = useWatch({ control: form.control, name: 'endsOn' });
@@ -47,6 +50,12 @@ export function EndContractDialog({ child, contract, onClose }: EndContractDialo
         hint="Nothing is booked after this day. Any later visit is billed from the register, with no late fee."
         minDate={contract.startsOn}
       />
+      {nextContract && (
+        <Notice
+          variant="warning"
+          message={`Another contract starts on ${formatDate(nextContract.startsOn, 'year')} and will still be billed. If ${child.firstName} is leaving, delete that one too.`}
+        />
+      )}
       <AdjustmentLimitNotice childId={child.id} dates={[contract.endsOn, typedDate]} />
     </FormDialog>
   );

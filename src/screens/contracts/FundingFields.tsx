@@ -58,6 +58,7 @@ export function FundingFields({ form }: { form: ContractForm }) {
                 control={control}
                 name="stretchedWeekCount"
                 label="Weeks a year"
+                hint="Every week that you’re open is funded, so enter that number."
                 limits={STRETCHED_WEEK_LIMITS}
               />
             )}
