@@ -53,7 +53,8 @@ func init() {
 			},
 		},
 		entityRow{
-			entity: "auditEntry",
+			entity:  "auditEntry",
+			readers: noParents,
 			create: func(f fixture) uuid.UUID {
 				visit := f.childminder.CreateAttendance(f.child.ID, "2027-01-11T08:00:00Z", "")
 				f.childminder.Delete("attendance", visit.ID).RequireApplied()

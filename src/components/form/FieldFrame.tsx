@@ -77,5 +77,5 @@ export const fieldStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   frame: { gap: spacing.xs },
   error: { flexDirection: 'row', gap: spacing.xs, paddingTop: 2 },
-  errorText: { flex: 1 },
+  errorText: { flex: 1, minWidth: 0 },
 });

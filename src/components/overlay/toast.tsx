@@ -89,7 +89,8 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   container: {
-    alignItems: 'center',
+    flexDirection: 'row',
+    justifyContent: 'center',
     left: spacing.lg,
     pointerEvents: 'box-none',
     position: 'absolute',
@@ -101,12 +102,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     boxShadow: shadows.overlay,
     flexDirection: 'row',
+    flexShrink: 1,
     gap: spacing.md,
     maxWidth: 520,
     paddingHorizontal: spacing.lg,
   },
   errorToast: { backgroundColor: colors.danger },
   transparentToTouch: { pointerEvents: 'none' },
-  message: { flexShrink: 1, paddingVertical: spacing.lg },
+  message: { flexShrink: 1, minWidth: 0, paddingVertical: spacing.lg },
   action: { justifyContent: 'center', minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
 });

@@ -20,7 +20,7 @@ interface AuthLayoutProps {
 }
 
 export function AuthLayout({ title, subtitle, onBack, children }: AuthLayoutProps) {
-  const { hasTwoPanes } = useLayout();
+  const { isPhone, hasTwoPanes } = useLayout();
   const insets = useSafeAreaInsets();
 
   return (
@@ -39,7 +39,7 @@ export function AuthLayout({ title, subtitle, onBack, children }: AuthLayoutProp
           <Column gap="xs">
             <Row gap="md">
               {onBack && <IconButton icon="arrow-back" label="Back" variant="filled" onPress={onBack} />}
-              <Text variant="title" role="heading" style={styles.title}>
+              <Text variant={isPhone ? 'heading' : 'title'} role="heading" style={styles.title}>
                 {title}
               </Text>
             </Row>
@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   form: { alignSelf: 'center', maxWidth: 460, padding: spacing.xl, width: '100%' },
   centered: { flexGrow: 1, justifyContent: 'center' },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 });

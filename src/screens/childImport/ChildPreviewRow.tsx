@@ -50,8 +50,8 @@ export function ChildPreviewRow({ row }: { row: PreviewRow }) {
     >
       <Avatar id={name} name={name} size={40} color={row.status === 'ready' ? undefined : colors.border} />
       <Column gap="xs" style={styles.fill}>
-        <Row>
-          <Text variant="label" style={styles.fill}>
+        <Row isWrapping>
+          <Text variant="label" style={styles.name}>
             {name}
             <DetailText text={`  Row\u00A0${row.rowNumber}`} />
           </Text>
@@ -68,4 +68,5 @@ export function ChildPreviewRow({ row }: { row: PreviewRow }) {
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },
   fill: { flex: 1 },
+  name: { flexBasis: 140, flexGrow: 1, flexShrink: 1, minWidth: 0 },
 });

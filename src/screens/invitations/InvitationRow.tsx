@@ -38,7 +38,7 @@ function InvitationButtons({ guardian, state }: { guardian: Guardian; state: Inv
     return <Chip label={label} tone="yellow" icon="cloud-offline" />;
   }
   return (
-    <Row style={isPhone && styles.phoneButtons}>
+    <Row isWrapping style={isPhone && styles.phoneButtons}>
       {state !== 'none' && (
         <Button
           label={revokeLabel}

@@ -93,6 +93,7 @@ export function MonthGrid({ page, today, selectedDate, onSelectDate }: PlannerGr
               color={colors.textMuted}
               align="center"
               maxFontSizeMultiplier={GRID_FONT_SCALE}
+              numberOfLines={1}
               style={styles.weekday}
             >
               {getShortWeekdayName(weekday)}
@@ -134,7 +135,7 @@ const styles = StyleSheet.create({
   weeks: { gap: spacing.xs },
   week: { flexDirection: 'row' },
   spacedWeek: { gap: spacing.xs },
-  weekday: { flex: 1, paddingVertical: spacing.xs },
+  weekday: { flex: 1, minWidth: 0, paddingVertical: spacing.xs },
   day: { flex: 1, gap: 2, paddingVertical: 2 },
   monthDay: { backgroundColor: colors.background },
   closedDay: { backgroundColor: tones.grey.fill },
