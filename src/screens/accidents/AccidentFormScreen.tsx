@@ -1,10 +1,10 @@
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { ToggleField } from '@/components/form/ToggleField';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Skeleton } from '@/components/Skeleton';
 import type { RecordReader } from '@/database/RecordReader';
 import { getChildName } from '@/domain/child/childName';
@@ -83,8 +83,7 @@ export function AccidentFormScreen({ route: { params } }: ScreenProps<AccidentFo
   }
   return (
     <Screen header={<ScreenHeader title="Record an accident" onBack={navigation.goBack} />}>
-      {Boolean(error) && <ErrorState onRetry={retry} />}
-      {!error && !context && <Skeleton height={320} />}
+      {!context && <QueryFallback error={error} onRetry={retry} skeleton={<Skeleton height={320} />} />}
       {context && <EmptyState title="No children yet" message="Add a child before recording an accident." />}
     </Screen>
   );

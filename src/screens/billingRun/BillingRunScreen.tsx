@@ -4,14 +4,13 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Row } from '@/components/layout/Stack';
 import type { Option } from '@/components/option';
+import { QueryFallback } from '@/components/QueryFallback';
 import { PeriodNavigator } from '@/screens/invoices/PeriodNavigator';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { SkeletonList } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { getCycleRange, type BillingCycle } from '@/domain/billing/billingRun';
 import { formatPence } from '@/domain/money/pence';
@@ -65,7 +64,7 @@ function RunItemList({ run }: { run: BillingRunState }) {
   const navigation = useAppNavigation();
   const { data, error, retry } = run.query;
   if (!data) {
-    return error ? <ErrorState onRetry={retry} /> : <SkeletonList />;
+    return <QueryFallback error={error} onRetry={retry} />;
   }
   if (data.items.length === 0) {
     return (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ErrorState } from '@/components/ErrorState';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Skeleton } from '@/components/Skeleton';
 import { loadBooks } from '@/database/queries/books';
 import type { RecordReader } from '@/database/RecordReader';
@@ -35,5 +35,9 @@ export function BooksLoader({ taxYear, renderFallback, children }: BooksLoaderPr
       <Skeleton height={320} />
     </>
   );
-  return renderFallback(<HistoryGate>{error ? <ErrorState onRetry={retry} /> : skeleton}</HistoryGate>);
+  return renderFallback(
+    <HistoryGate>
+      <QueryFallback error={error} onRetry={retry} skeleton={skeleton} />
+    </HistoryGate>,
+  );
 }

@@ -2,11 +2,11 @@ import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Column } from '@/components/layout/Stack';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Skeleton } from '@/components/Skeleton';
 import { findExpense } from '@/database/queries/bookEntries';
 import { describeEntry } from '@/domain/bookkeeping/bookEntry';
@@ -93,7 +93,7 @@ export function ExpenseEditorScreen({ route }: ScreenProps<ExpenseEditorParams>)
   return (
     <Screen header={<ScreenHeader eyebrow="Accounts" title="Edit expense" onBack={navigation.goBack} />}>
       {expense === null && <EmptyState title="This expense has been deleted" />}
-      {expense === undefined && (error ? <ErrorState onRetry={retry} /> : <Skeleton height={420} />)}
+      {expense === undefined && <QueryFallback error={error} onRetry={retry} skeleton={<Skeleton height={420} />} />}
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
-import { ErrorState } from '@/components/ErrorState';
-import { SkeletonList } from '@/components/Skeleton';
+import { QueryFallback } from '@/components/QueryFallback';
 import { listBookEntries, type EntryFilter } from '@/database/queries/bookEntries';
 import { getTaxYearRange, type TaxYear } from '@/domain/tax/taxYear';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -21,7 +20,7 @@ export function LatestEntriesCard({ taxYear }: { taxYear: TaxYear }) {
 
   return (
     <Card variant="list" title="Latest" action={<Button label="See all" variant="text" onPress={openAllEntries} />}>
-      {!entries && (error ? <ErrorState onRetry={retry} /> : <SkeletonList />)}
+      {!entries && <QueryFallback error={error} onRetry={retry} />}
       <DividedList>
         {entries?.map((entry) => (
           <BookEntryRow key={getEntryKey(entry)} entry={entry} onPress={openEntry} />

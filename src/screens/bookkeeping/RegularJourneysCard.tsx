@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
-import { ErrorState } from '@/components/ErrorState';
 import { ListRow } from '@/components/ListRow';
 import { showToast } from '@/components/overlay/toast';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Skeleton } from '@/components/Skeleton';
 import { logRegularJourney } from '@/database/commands/bookkeeping';
 import { listRegularJourneys, type RegularJourneyStatus } from '@/database/queries/bookEntries';
@@ -39,7 +39,7 @@ export function RegularJourneysCard({ onEdit }: { onEdit: (journey?: RegularJour
 
   return (
     <Card variant="list" title="Regular journeys">
-      {!journeys && (error ? <ErrorState onRetry={retry} /> : <Skeleton height={sizes.touchTarget} />)}
+      {!journeys && <QueryFallback error={error} onRetry={retry} skeleton={<Skeleton height={sizes.touchTarget} />} />}
       <DividedList>
         {journeys?.map((journey) => (
           <ListRow

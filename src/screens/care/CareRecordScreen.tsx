@@ -4,12 +4,12 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/DividedList';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { IconTile } from '@/components/IconTile';
 import { FieldRow } from '@/components/form/FieldRow';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Column, Row } from '@/components/layout/Stack';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { findCareRecord } from '@/database/queries/careRecords';
@@ -75,8 +75,7 @@ export function CareRecordScreen({ route: { params } }: ScreenProps<{ entity: Si
   if (!data) {
     return (
       <Screen header={<ScreenHeader title="Record" onBack={navigation.goBack} />}>
-        {Boolean(error) && <ErrorState onRetry={retry} />}
-        {!error && data === undefined && <Skeleton height={320} />}
+        {data === undefined && <QueryFallback error={error} onRetry={retry} skeleton={<Skeleton height={320} />} />}
         {data === null && (
           <EmptyState title="This record isn’t available" message="It was deleted before anyone signed it.">
             <Button label="Go back" onPress={navigation.goBack} />

@@ -4,10 +4,10 @@ import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
-import { ErrorState } from '@/components/ErrorState';
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Skeleton } from '@/components/Skeleton';
 import { getChildRecord, type ChildRecord } from '@/database/queries/childRecords';
 import { BLANK_PROFILE, type ProfileDetails } from '@/domain/care/childRecordForms';
@@ -107,11 +107,8 @@ function ProfileCard({ child, profile }: { child: Child; profile: ProfileDetails
 /** The parts of a child's record that the child form leaves out, so that adding a child stays quick. */
 export function ChildRecordCards({ child }: { child: Child }) {
   const { data: record, error, retry } = useLiveQuery(getChildRecord, child.id);
-  if (error) {
-    return <ErrorState onRetry={retry} />;
-  }
   if (!record) {
-    return <Skeleton height={160} />;
+    return <QueryFallback error={error} onRetry={retry} skeleton={<Skeleton height={160} />} />;
   }
   return (
     <>

@@ -1,8 +1,7 @@
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { SkeletonList } from '@/components/Skeleton';
+import { QueryFallback } from '@/components/QueryFallback';
 import { findChild } from '@/database/queries/children';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
@@ -20,8 +19,7 @@ export function ParentCareScreen({ route: { params } }: ScreenProps<{ childId: I
       variant="form"
       header={<ScreenHeader eyebrow={child?.firstName} title="Medicines and accidents" onBack={navigation.goBack} />}
     >
-      {Boolean(error) && <ErrorState onRetry={retry} />}
-      {!error && child === undefined && <SkeletonList />}
+      {child === undefined && <QueryFallback error={error} onRetry={retry} />}
       {child === null && <EmptyState title="This child’s records are no longer shared with you" />}
       {child && <MedicinesSection child={child} />}
       {child && <RecentEventsSection child={child} />}

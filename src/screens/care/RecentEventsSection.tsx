@@ -1,10 +1,10 @@
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
-import { ErrorState } from '@/components/ErrorState';
 import { IconTile } from '@/components/IconTile';
 import { Column } from '@/components/layout/Stack';
 import { ListRow } from '@/components/ListRow';
+import { QueryFallback } from '@/components/QueryFallback';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SkeletonList } from '@/components/Skeleton';
 import { listCareEvents } from '@/database/queries/careRecords';
@@ -37,8 +37,7 @@ export function RecentEventsSection({ child }: { child: Child }) {
           )
         }
       />
-      {Boolean(error) && <ErrorState onRetry={retry} />}
-      {!error && !events && <SkeletonList rowCount={2} />}
+      {!events && <QueryFallback error={error} onRetry={retry} skeleton={<SkeletonList rowCount={2} />} />}
       {events && (
         <Card variant="list">
           <DividedList>

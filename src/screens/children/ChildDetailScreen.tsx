@@ -4,12 +4,11 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Notice } from '@/components/Notice';
+import { QueryFallback } from '@/components/QueryFallback';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { SkeletonList } from '@/components/Skeleton';
 import { listDayAttendance, loadCareTerms } from '@/database/queries/attendance';
 import { findChild } from '@/database/queries/children';
 import type { RecordReader } from '@/database/RecordReader';
@@ -59,8 +58,7 @@ export function ChildDetailPane({ childId, initialTab = 'Attendance', onBack }: 
   if (!detail) {
     return (
       <Screen header={onBack && <ScreenHeader title="Child" onBack={onBack} />}>
-        {Boolean(error) && <ErrorState onRetry={retry} />}
-        {!error && detail === undefined && <SkeletonList />}
+        {detail === undefined && <QueryFallback error={error} onRetry={retry} />}
         {detail === null && <EmptyState title="This child has been deleted" />}
       </Screen>
     );

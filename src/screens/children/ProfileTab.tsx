@@ -3,12 +3,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
-import { ErrorState } from '@/components/ErrorState';
 import { IconButton } from '@/components/IconButton';
 import { Grid } from '@/components/layout/Grid';
 import { Column } from '@/components/layout/Stack';
 import { ListRow } from '@/components/ListRow';
-import { SkeletonList } from '@/components/Skeleton';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Text } from '@/components/Text';
 import { ValueRow } from '@/components/ValueRow';
 import { loadCareTerms } from '@/database/queries/attendance';
@@ -69,11 +68,8 @@ function FamilyMemberRow({ guardian, link }: FamilyMember) {
 
 export function ProfileTab({ child }: { child: Child }) {
   const { data, error, retry } = useLiveQuery(getProfile, child.id, useToday());
-  if (error) {
-    return <ErrorState onRetry={retry} />;
-  }
   if (!data) {
-    return <SkeletonList />;
+    return <QueryFallback error={error} onRetry={retry} />;
   }
   const weekdays = listBookedWeekdays(data.bookings);
 

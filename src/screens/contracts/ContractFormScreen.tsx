@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button';
-import { ErrorState } from '@/components/ErrorState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Column } from '@/components/layout/Stack';
 import { Notice } from '@/components/Notice';
-import { SkeletonList } from '@/components/Skeleton';
+import { QueryFallback } from '@/components/QueryFallback';
 import { getChild } from '@/database/queries/children';
 import { getSetting } from '@/database/queries/setting';
 import type { RecordReader } from '@/database/RecordReader';
@@ -89,7 +88,7 @@ export function ContractFormScreen({ route }: ScreenProps<{ childId: Id; contrac
   }
   return (
     <Screen header={<ScreenHeader title="Contract" onBack={navigation.goBack} />}>
-      {error ? <ErrorState onRetry={retry} /> : <SkeletonList />}
+      <QueryFallback error={error} onRetry={retry} />
     </Screen>
   );
 }

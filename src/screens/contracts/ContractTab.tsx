@@ -5,11 +5,10 @@ import { Card } from '@/components/Card';
 import { Chip, type ChipProps } from '@/components/Chip';
 import { DividedList } from '@/components/DividedList';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { Row } from '@/components/layout/Stack';
 import { ListRow } from '@/components/ListRow';
 import { showActionMenu } from '@/components/overlay/actionMenu';
-import { SkeletonList } from '@/components/Skeleton';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Text } from '@/components/Text';
 import { listContracts } from '@/database/queries/contracts';
 import type { RecordReader } from '@/database/RecordReader';
@@ -46,7 +45,7 @@ export function ContractTab({ child }: { child: Child }) {
   const [isEndDialogOpen, setIsEndDialogOpen] = useState(false);
 
   if (!contracts) {
-    return error ? <ErrorState onRetry={retry} /> : <SkeletonList />;
+    return <QueryFallback error={error} onRetry={retry} />;
   }
   const contract =
     contracts.find(({ id }) => id === selectedId) ??

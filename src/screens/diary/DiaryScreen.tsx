@@ -3,11 +3,10 @@ import { useState } from 'react';
 import { ActionTile } from '@/components/ActionTile';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { Grid } from '@/components/layout/Grid';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { SkeletonList } from '@/components/Skeleton';
+import { QueryFallback } from '@/components/QueryFallback';
 import { findDiaryDay } from '@/database/queries/diary';
 import { formatDate } from '@/domain/time/formatDate';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -37,11 +36,8 @@ export function DiaryScreen({ route: { params } }: ScreenProps<{ childId: Id; da
   const [editedEntry, setEditedEntry] = useState<DiaryEntry>();
 
   function renderDay() {
-    if (error) {
-      return <ErrorState onRetry={retry} />;
-    }
     if (day === undefined) {
-      return <SkeletonList />;
+      return <QueryFallback error={error} onRetry={retry} />;
     }
     if (day === null) {
       return <EmptyState isCompact title="This diary is no longer available" />;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
-import { ErrorState } from '@/components/ErrorState';
 import { Grid } from '@/components/layout/Grid';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Notice } from '@/components/Notice';
+import { QueryFallback } from '@/components/QueryFallback';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Skeleton } from '@/components/Skeleton';
 import { getChildRecord, partitionChildrenByPresence } from '@/database/queries/childRecords';
@@ -68,8 +68,7 @@ export function EmergencyScreen() {
         />
       }
     >
-      {Boolean(error) && <ErrorState onRetry={retry} />}
-      {!error && !list && <Skeleton height={320} />}
+      {!list && <QueryFallback error={error} onRetry={retry} skeleton={<Skeleton height={320} />} />}
       {list && list.address !== '' && (
         <Notice variant="info" icon="location" message={`Your address: ${formatAddress(list.address)}`} />
       )}

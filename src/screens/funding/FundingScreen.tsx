@@ -3,14 +3,13 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { IconTile } from '@/components/IconTile';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ListRow } from '@/components/ListRow';
 import { PeriodNavigator } from '@/screens/invoices/PeriodNavigator';
 import { ProgressBar } from '@/components/ProgressBar';
-import { SkeletonList } from '@/components/Skeleton';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Text } from '@/components/Text';
 import { ValueRow } from '@/components/ValueRow';
 import { getFundingSummary, type ChildFunding, type FundingSummary } from '@/database/queries/funding';
@@ -139,7 +138,7 @@ export function FundingScreen({ route }: ScreenProps<{ date?: LocalDate }>) {
       </Card>
       <HistoryGate>
         {summary && <FundingLists summary={summary} onEditPayment={(payment) => setEditor({ payment })} />}
-        {!summary && (error ? <ErrorState onRetry={retry} /> : <SkeletonList />)}
+        {!summary && <QueryFallback error={error} onRetry={retry} />}
       </HistoryGate>
       {editor && <CouncilPaymentDialog term={term} payment={editor.payment} onClose={() => setEditor(null)} />}
     </Screen>

@@ -2,8 +2,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
-import { SkeletonList } from '@/components/Skeleton';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Text } from '@/components/Text';
 import { listGuardianAccess } from '@/database/queries/invitations';
 import { formatList } from '@/domain/text/formatText';
@@ -17,11 +16,8 @@ export function InvitationsSection() {
   const navigation = useAppNavigation();
   const { data: entries, error, retry } = useLiveQuery(listGuardianAccess);
 
-  if (error) {
-    return <ErrorState onRetry={retry} />;
-  }
   if (!entries) {
-    return <SkeletonList />;
+    return <QueryFallback error={error} onRetry={retry} />;
   }
   if (entries.length === 0) {
     return (

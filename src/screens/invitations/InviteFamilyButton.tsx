@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { DividedList } from '@/components/DividedList';
-import { ErrorState } from '@/components/ErrorState';
 import { Dialog } from '@/components/overlay/Dialog';
+import { QueryFallback } from '@/components/QueryFallback';
 import { SkeletonList } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { listFamilyMembers } from '@/database/queries/children';
@@ -25,7 +25,7 @@ function FamilyInvitationDialog({ child, onClose }: { child: InvitedChild; onClo
       onClose={onClose}
       footer={<Button label="Done" variant="soft" onPress={onClose} />}
     >
-      {error ? <ErrorState onRetry={retry} /> : !members && <SkeletonList rowCount={2} />}
+      {!members && <QueryFallback error={error} onRetry={retry} skeleton={<SkeletonList rowCount={2} />} />}
       {members?.length === 0 && (
         <Text color={colors.textMuted}>Add a parent or carer to {child.firstName}’s details first.</Text>
       )}

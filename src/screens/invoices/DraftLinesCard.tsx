@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/layout/Stack';
-import { SkeletonList } from '@/components/Skeleton';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Text } from '@/components/Text';
 import { toManualLineValues, type ManualLineValues } from '@/domain/invoice/manualLine';
 import { formatPenceAsDecimal } from '@/domain/money/pence';
@@ -69,7 +68,7 @@ function DraftLines({ state, hasContract, onEdit }: DraftLinesProps & { onEdit: 
     return <EmptyState isCompact title="Check the dates" message="The lines come back once both dates are right." />;
   }
   if (!draft) {
-    return recordsQuery.error ? <ErrorState onRetry={recordsQuery.retry} /> : <SkeletonList />;
+    return <QueryFallback error={recordsQuery.error} onRetry={recordsQuery.retry} />;
   }
   const { lines } = draft.fields;
   if (lines.length === 0) {

@@ -1,7 +1,6 @@
-import { ErrorState } from '@/components/ErrorState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { SkeletonList } from '@/components/Skeleton';
+import { QueryFallback } from '@/components/QueryFallback';
 import { listBillableChildren } from '@/database/queries/billing';
 import { findInvoice } from '@/database/queries/invoices';
 import { getSetting } from '@/database/queries/setting';
@@ -40,7 +39,9 @@ export function InvoiceBuilderScreen({ route }: ScreenProps<{ invoiceId?: Id; ch
         <ScreenHeader eyebrow="Invoices" title={invoiceId ? 'Edit draft' : 'New invoice'} onBack={navigation.goBack} />
       }
     >
-      <HistoryGate>{error ? <ErrorState onRetry={retry} /> : <SkeletonList />}</HistoryGate>
+      <HistoryGate>
+        <QueryFallback error={error} onRetry={retry} />
+      </HistoryGate>
     </Screen>
   );
 }

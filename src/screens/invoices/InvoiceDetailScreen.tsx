@@ -1,10 +1,9 @@
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Notice } from '@/components/Notice';
-import { SkeletonList } from '@/components/Skeleton';
+import { QueryFallback } from '@/components/QueryFallback';
 import { findInvoice } from '@/database/queries/invoices';
 import { formatRecipientNames, listUndeliveredNames } from '@/domain/invoice/invoiceEvents';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -31,7 +30,7 @@ export function InvoicePane({ invoiceId, onBack }: { invoiceId: Id; onBack?: () 
     return (
       <Screen header={<ScreenHeader title="Invoice" onBack={onBack} />}>
         {invoice === null && <EmptyState title="This draft was deleted" />}
-        {invoice === undefined && (error ? <ErrorState onRetry={retry} /> : <SkeletonList />)}
+        {invoice === undefined && <QueryFallback error={error} onRetry={retry} />}
       </Screen>
     );
   }

@@ -2,10 +2,9 @@ import { useState } from 'react';
 
 import { ChoiceChips } from '@/components/ChoiceChips';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { SkeletonList } from '@/components/Skeleton';
+import { QueryFallback } from '@/components/QueryFallback';
 import { listCurrentPermissions } from '@/database/queries/medicines';
 import type { RecordReader } from '@/database/RecordReader';
 import { getChildName } from '@/domain/child/childName';
@@ -49,8 +48,7 @@ export function MedicinesScreen() {
   }
   return (
     <Screen header={<ScreenHeader title="Medicine" onBack={navigation.goBack} />}>
-      {Boolean(error) && <ErrorState onRetry={retry} />}
-      {!error && !data && <SkeletonList />}
+      {!data && <QueryFallback error={error} onRetry={retry} />}
       {data && <EmptyState title="No children yet" message="Add a child before recording a medicine." />}
     </Screen>
   );

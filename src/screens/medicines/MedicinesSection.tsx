@@ -2,12 +2,12 @@ import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { ErrorState } from '@/components/ErrorState';
 import { IconTile } from '@/components/IconTile';
 import { Grid } from '@/components/layout/Grid';
 import { Column } from '@/components/layout/Stack';
 import { ListRow } from '@/components/ListRow';
 import { showToast } from '@/components/overlay/toast';
+import { QueryFallback } from '@/components/QueryFallback';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Skeleton } from '@/components/Skeleton';
 import { listCurrentPermissions, listRecentDoses } from '@/database/queries/medicines';
@@ -61,8 +61,7 @@ export function MedicinesSection({ child }: { child: Child }) {
           )
         }
       />
-      {Boolean(error) && <ErrorState onRetry={retry} />}
-      {!error && !data && <Skeleton height={88} />}
+      {!data && <QueryFallback error={error} onRetry={retry} skeleton={<Skeleton height={88} />} />}
       {data?.permissions.length === 0 && (
         <Card variant="list">
           <ListRow

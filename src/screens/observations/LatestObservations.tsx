@@ -1,9 +1,9 @@
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { Grid } from '@/components/layout/Grid';
 import { Column } from '@/components/layout/Stack';
+import { QueryFallback } from '@/components/QueryFallback';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Skeleton } from '@/components/Skeleton';
 import { listAllChildren } from '@/database/queries/children';
@@ -12,7 +12,6 @@ import { getParentSetting } from '@/database/queries/setting';
 import { getFirstName } from '@/domain/text/formatText';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
-import { getErrorMessage } from '@/services/api/errorMessages';
 import { ParentObservationCard } from './ParentObservationCard';
 
 const LATEST_COUNT = 4;
@@ -23,11 +22,8 @@ export function LatestObservations() {
   const { data: setting } = useLiveQuery(getParentSetting);
   const { data: children = [] } = useLiveQuery(listAllChildren);
   const { data: timeline, error, retry } = useLiveQuery(listTimeline, {}, LATEST_COUNT);
-  if (error) {
-    return <ErrorState message={getErrorMessage(error)} onRetry={retry} />;
-  }
   if (!setting || !timeline) {
-    return <Skeleton height={280} />;
+    return <QueryFallback error={error} onRetry={retry} skeleton={<Skeleton height={280} />} />;
   }
   const ownerName = getFirstName(setting.ownerName);
 

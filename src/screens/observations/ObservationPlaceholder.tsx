@@ -5,7 +5,6 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Skeleton } from '@/components/Skeleton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { getErrorMessage } from '@/services/api/errorMessages';
 
 interface ObservationPlaceholderProps {
   isMissing?: boolean;
@@ -19,7 +18,7 @@ export function ObservationPlaceholder({ isMissing, error, onRetry }: Observatio
 
   function renderContent() {
     if (error && onRetry) {
-      return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
+      return <ErrorState onRetry={onRetry} />;
     }
     if (isMissing) {
       return (

@@ -7,7 +7,6 @@ import { listTimeline, type ObservationDetails, type TimelineFilter } from '@/da
 import { formatDate } from '@/domain/time/formatDate';
 import { useToday } from '@/hooks/useNow';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { getErrorMessage } from '@/services/api/errorMessages';
 import type { LocalDate } from '@/types/api';
 
 function formatMonth(date: LocalDate, today: LocalDate): string {
@@ -27,7 +26,7 @@ export function TimelineList({ filter, header, emptyState, renderCard }: Timelin
   // The previous page stays on screen while a new filter loads, so that the header does not jump.
   const { latestData: timeline, error, retry, loadMore } = usePagedQuery(listTimeline, filter);
   if (error) {
-    return <ErrorState message={getErrorMessage(error)} onRetry={retry} />;
+    return <ErrorState onRetry={retry} />;
   }
 
   function renderItem(details: ObservationDetails, index: number) {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Column } from '@/components/layout/Stack';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Skeleton } from '@/components/Skeleton';
 import { listChildDays } from '@/database/queries/parentHome';
 import { getParentSetting } from '@/database/queries/setting';
@@ -32,11 +32,8 @@ function ParentHomeContent() {
   const unreadCounts = useUnreadCounts();
   const { data: days, error, retry } = useLiveQuery(listChildDays, today);
 
-  if (error) {
-    return <ErrorState onRetry={retry} />;
-  }
   if (!days) {
-    return <Skeleton height={148} />;
+    return <QueryFallback error={error} onRetry={retry} skeleton={<Skeleton height={148} />} />;
   }
   if (days.length === 0) {
     return (

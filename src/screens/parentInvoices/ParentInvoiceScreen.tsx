@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Skeleton, SkeletonList } from '@/components/Skeleton';
 import { findParentInvoiceDetails, type ParentInvoiceDetails } from '@/database/queries/parentInvoices';
 import { getBalancePence } from '@/domain/invoice/invoiceStatus';
@@ -88,6 +88,15 @@ function InvoiceContent({ details, onBack }: { details: ParentInvoiceDetails; on
   );
 }
 
+function InvoiceSkeleton() {
+  return (
+    <>
+      <Skeleton height={150} />
+      <SkeletonList />
+    </>
+  );
+}
+
 export function ParentInvoicePane({ invoiceId, onBack }: { invoiceId: Id; onBack?: () => void }) {
   const { data: details, error, retry } = useLiveQuery(findParentInvoiceDetails, invoiceId);
 
@@ -96,16 +105,10 @@ export function ParentInvoicePane({ invoiceId, onBack }: { invoiceId: Id; onBack
   }
   return (
     <Screen variant="form" header={<ScreenHeader title="Invoice" onBack={onBack} />}>
-      {error ? <ErrorState onRetry={retry} /> : null}
       {details === null && (
         <EmptyState title="This invoice isn’t available" message="Ask your childminder if you were expecting it." />
       )}
-      {details === undefined && !error && (
-        <>
-          <Skeleton height={150} />
-          <SkeletonList />
-        </>
-      )}
+      {details === undefined && <QueryFallback error={error} onRetry={retry} skeleton={<InvoiceSkeleton />} />}
     </Screen>
   );
 }

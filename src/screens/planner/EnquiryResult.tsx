@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { DividedList } from '@/components/DividedList';
-import { ErrorState } from '@/components/ErrorState';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { getEnquiryAnswer } from '@/database/queries/planner';
@@ -49,7 +49,7 @@ export function EnquiryResult({ enquiry, today }: { enquiry: EnquiryOutput; toda
   const { ratePence, ...request } = enquiry;
   const { data: answer, error, retry } = useLiveQuery(getEnquiryAnswer, request, today);
   if (!answer) {
-    return error ? <ErrorState onRetry={retry} /> : <Skeleton height={260} />;
+    return <QueryFallback error={error} onRetry={retry} skeleton={<Skeleton height={260} />} />;
   }
   const { tone, icon, eyebrow, title, detail } = describeAnswer(answer, today);
   const { text, fill } = tones[tone];

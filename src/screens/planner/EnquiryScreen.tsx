@@ -6,14 +6,13 @@ import { Keyboard } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldRow';
 import { MoneyField } from '@/components/form/TextField';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Dialog } from '@/components/overlay/Dialog';
-import { SkeletonList } from '@/components/Skeleton';
+import { QueryFallback } from '@/components/QueryFallback';
 import { getSetting } from '@/database/queries/setting';
 import { formatPenceAsDecimal } from '@/domain/money/pence';
 import { createEnquirySchema, type EnquiryValues } from '@/domain/planner/enquiryForm';
@@ -101,5 +100,9 @@ export function EnquiryScreen() {
   if (setting) {
     return <EnquiryForm defaultRatePence={setting.defaultRatePence} />;
   }
-  return <Screen header={<EnquiryHeader />}>{error ? <ErrorState onRetry={retry} /> : <SkeletonList />}</Screen>;
+  return (
+    <Screen header={<EnquiryHeader />}>
+      <QueryFallback error={error} onRetry={retry} />
+    </Screen>
+  );
 }

@@ -2,11 +2,11 @@ import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { ErrorState } from '@/components/ErrorState';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Dialog } from '@/components/overlay/Dialog';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Skeleton } from '@/components/Skeleton';
 import { getPlannerPage } from '@/database/queries/planner';
 import { getPeriod, type PlannerView } from '@/domain/planner/plannerPeriod';
@@ -87,8 +87,7 @@ export function PlannerScreen() {
         onChangeView={setView}
         onChangeDate={setChosenDate}
       />
-      {Boolean(error) && <ErrorState onRetry={retry} />}
-      {!error && !page && <Skeleton height={420} />}
+      {!page && <QueryFallback error={error} onRetry={retry} skeleton={<Skeleton height={420} />} />}
       {page?.view === 'week' && <WeekGrid page={page} {...gridProps} />}
       {page?.view === 'month' && <MonthGrid page={page} {...gridProps} />}
       {!isPhone && !hasTwoPanes && dayCard}

@@ -4,12 +4,11 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { DividedList } from '@/components/DividedList';
-import { ErrorState } from '@/components/ErrorState';
 import { IconTile } from '@/components/IconTile';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ListRow } from '@/components/ListRow';
-import { SkeletonList } from '@/components/Skeleton';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Text } from '@/components/Text';
 import { ValueRow } from '@/components/ValueRow';
 import { getSettingCalendar } from '@/database/queries/planner';
@@ -46,7 +45,11 @@ export function SettingCalendarScreen() {
   const header = <ScreenHeader title="Terms and closures" onBack={navigation.goBack} />;
 
   if (!calendar) {
-    return <Screen header={header}>{error ? <ErrorState onRetry={retry} /> : <SkeletonList />}</Screen>;
+    return (
+      <Screen header={header}>
+        <QueryFallback error={error} onRetry={retry} />
+      </Screen>
+    );
   }
   const { nation, terms, closures, bankHolidays } = calendar;
   return (

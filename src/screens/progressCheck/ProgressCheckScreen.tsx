@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { Screen } from '@/components/layout/Screen';
 import { Row } from '@/components/layout/Stack';
-import { SkeletonList } from '@/components/Skeleton';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Text } from '@/components/Text';
 import { findChildProgressCheck } from '@/database/queries/progressChecks';
 import { formatLongAge } from '@/domain/child/age';
@@ -60,8 +59,7 @@ export function ProgressCheckScreen({ route: { params } }: ScreenProps<{ childId
   if (!progressCheck?.check) {
     return (
       <Screen variant="form" header={<ProgressCheckHeader />}>
-        {Boolean(error) && <ErrorState onRetry={retry} />}
-        {!error && progressCheck === undefined && <SkeletonList />}
+        {progressCheck === undefined && <QueryFallback error={error} onRetry={retry} />}
         {progressCheck !== undefined && <EmptyState title="This progress check isn’t available just now" />}
       </Screen>
     );

@@ -4,8 +4,8 @@ import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
-import { ErrorState } from '@/components/ErrorState';
 import { ListRow } from '@/components/ListRow';
+import { QueryFallback } from '@/components/QueryFallback';
 import { SkeletonList } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { listOwnChildren } from '@/database/queries/ratios';
@@ -34,8 +34,7 @@ export function OwnChildrenCard() {
       <Text variant="bodySmall" color={colors.textMuted}>
         They count in your ratios while they’re with you, but don’t take up a place. Only you see them.
       </Text>
-      {Boolean(error) && <ErrorState onRetry={retry} />}
-      {!error && !ownChildren && <SkeletonList rowCount={1} />}
+      {!ownChildren && <QueryFallback error={error} onRetry={retry} skeleton={<SkeletonList rowCount={1} />} />}
       {Boolean(ownChildren?.length) && (
         <DividedList>
           {ownChildren?.map((ownChild) => (

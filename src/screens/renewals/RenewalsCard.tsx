@@ -3,11 +3,10 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
-import { ErrorState } from '@/components/ErrorState';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
-import { SkeletonList } from '@/components/Skeleton';
+import { QueryFallback } from '@/components/QueryFallback';
 import { formatRenewalDate, getRenewalState, SUGGESTED_RENEWAL_NAMES } from '@/domain/renewal/renewal';
 import type { LiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
@@ -26,7 +25,11 @@ export function RenewalsCard({ query, onOpen }: RenewalsCardProps) {
   const today = useToday();
   const { data: renewals, error, retry } = query;
   if (!renewals) {
-    return <Card title="Renewals">{error ? <ErrorState onRetry={retry} /> : <SkeletonList />}</Card>;
+    return (
+      <Card title="Renewals">
+        <QueryFallback error={error} onRetry={retry} />
+      </Card>
+    );
   }
   const suggestedNames = SUGGESTED_RENEWAL_NAMES.filter((name) => !renewals.some((renewal) => renewal.name === name));
 

@@ -14,7 +14,6 @@ import { formatRelativeDate } from '@/domain/time/formatDate';
 import { toLocalDate, toLocalTime } from '@/domain/time/londonTime';
 import { useToday } from '@/hooks/useNow';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { getErrorMessage } from '@/services/api/errorMessages';
 import type { Tone } from '@/styles/tokens';
 import type { AuditAction, AuditEntry, LocalDate } from '@/types/api';
 
@@ -57,7 +56,7 @@ export function AuditLogSection() {
   const { data: entries, error, retry, loadMore } = usePagedQuery(listAuditEntries, ACTIONS_BY_FILTER[filterName]);
 
   if (error) {
-    return <ErrorState message={getErrorMessage(error)} onRetry={retry} />;
+    return <ErrorState onRetry={retry} />;
   }
   return (
     <>

@@ -2,10 +2,9 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { ChoiceChips } from '@/components/ChoiceChips';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
-import { SkeletonList } from '@/components/Skeleton';
+import { QueryFallback } from '@/components/QueryFallback';
 import type { Match, MatchStatus } from '@/domain/statement/matchCredits';
 import type { Statement } from '@/domain/statement/readStatement';
 import { formatCount } from '@/domain/text/formatText';
@@ -38,7 +37,9 @@ export function StatementReview({ header, statement }: { header: ReactNode; stat
   if (!hasHistory || !matchesByStatus) {
     return (
       <Screen header={header}>
-        <HistoryGate>{review.error ? <ErrorState onRetry={review.retry} /> : <SkeletonList />}</HistoryGate>
+        <HistoryGate>
+          <QueryFallback error={review.error} onRetry={review.retry} />
+        </HistoryGate>
       </Screen>
     );
   }

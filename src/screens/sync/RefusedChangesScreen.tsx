@@ -1,9 +1,8 @@
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { SkeletonList } from '@/components/Skeleton';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Text } from '@/components/Text';
 import { getRefusedChangeOverview } from '@/database/queries/refusedChanges';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -14,7 +13,7 @@ import { RefusedChangeCard } from './RefusedChangeCard';
 function RefusedChangeList({ onDone }: { onDone: () => void }) {
   const { data, error, retry } = useLiveQuery(getRefusedChangeOverview);
   if (!data) {
-    return error ? <ErrorState onRetry={retry} /> : <SkeletonList />;
+    return <QueryFallback error={error} onRetry={retry} />;
   }
   if (data.changes.length === 0) {
     return (

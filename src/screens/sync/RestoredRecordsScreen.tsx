@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Notice } from '@/components/Notice';
+import { QueryFallback } from '@/components/QueryFallback';
 import { SectionHeader } from '@/components/SectionHeader';
-import { SkeletonList } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { keepOfferedRecords } from '@/database/commands/restore';
 import { getRestoreOverview } from '@/database/queries/restore';
@@ -29,7 +28,7 @@ function RestoredRecordList({ onDone }: { onDone: () => void }) {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const finish = useAsyncAction(() => database.write(keepOfferedRecords).then(onDone));
   if (!data) {
-    return error ? <ErrorState onRetry={retry} /> : <SkeletonList />;
+    return <QueryFallback error={error} onRetry={retry} />;
   }
   const { uploadableChanges, keptChanges, childNamesById } = data;
   if (uploadableChanges.length > 0) {

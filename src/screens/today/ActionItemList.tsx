@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
-import { ErrorState } from '@/components/ErrorState';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import { QueryFallback } from '@/components/QueryFallback';
 import { SkeletonList } from '@/components/Skeleton';
 import type { RecordReader } from '@/database/RecordReader';
 import { toLocalDate } from '@/domain/time/londonTime';
@@ -33,8 +33,7 @@ export function ActionItemList() {
 
   return (
     <Card variant="list" title="Needs you">
-      {Boolean(error) && <ErrorState onRetry={retry} />}
-      {!error && !items && <SkeletonList rowCount={1} />}
+      {!items && <QueryFallback error={error} onRetry={retry} skeleton={<SkeletonList rowCount={1} />} />}
       {items?.length === 0 && (
         <ListRow
           title="All caught up"

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
-import { ErrorState } from '@/components/ErrorState';
 import { Row } from '@/components/layout/Stack';
+import { QueryFallback } from '@/components/QueryFallback';
 import { SkeletonList } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { toLocalTime } from '@/domain/time/londonTime';
@@ -17,8 +17,7 @@ export function TimelineCard({ date }: { date: LocalDate }) {
   const { data: events, error, retry } = useLiveQuery(listTimelineEvents, date);
   return (
     <Card variant="list" title="So far today" style={styles.card}>
-      {Boolean(error) && <ErrorState onRetry={retry} />}
-      {!error && !events && <SkeletonList rowCount={2} />}
+      {!events && <QueryFallback error={error} onRetry={retry} skeleton={<SkeletonList rowCount={2} />} />}
       {events?.length === 0 && (
         <Text variant="bodySmall" color={colors.textMuted} style={styles.row}>
           A quiet start. Arrivals and pick-ups will appear here as they happen.

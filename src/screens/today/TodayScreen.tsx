@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { Grid } from '@/components/layout/Grid';
 import { Screen } from '@/components/layout/Screen';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Skeleton } from '@/components/Skeleton';
 import { listRegisterEntries } from '@/database/queries/attendance';
 import { getSetting } from '@/database/queries/setting';
@@ -81,7 +81,7 @@ export function TodayScreen() {
   if (!register) {
     return (
       <Screen header={<TodayHeader ownerName={membership.displayName} isFirstUse={false} />}>
-        {error ? <ErrorState onRetry={retry} /> : <RegisterSkeleton />}
+        <QueryFallback error={error} onRetry={retry} skeleton={<RegisterSkeleton />} />
       </Screen>
     );
   }

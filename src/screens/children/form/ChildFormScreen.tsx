@@ -2,7 +2,6 @@ import { useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { ErrorState } from '@/components/ErrorState';
 import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldRow';
 import { MoneyField, TextField } from '@/components/form/TextField';
@@ -10,7 +9,7 @@ import { ToggleField } from '@/components/form/ToggleField';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Notice } from '@/components/Notice';
-import { SkeletonList } from '@/components/Skeleton';
+import { QueryFallback } from '@/components/QueryFallback';
 import { getEarliestDob } from '@/domain/child/childForm';
 import { formatPence } from '@/domain/money/pence';
 import { isOldEnoughForSchool } from '@/domain/ratio/schoolStartDate';
@@ -140,7 +139,7 @@ export function ChildFormScreen({ route: { params } }: ScreenProps<{ childId?: I
       variant="form"
       header={<ScreenHeader title={params.childId ? 'Edit' : 'Add a child'} onBack={navigation.goBack} />}
     >
-      {error ? <ErrorState onRetry={retry} /> : <SkeletonList />}
+      <QueryFallback error={error} onRetry={retry} />
     </Screen>
   );
 }
