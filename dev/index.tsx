@@ -6,6 +6,7 @@ import { createDeviceAdapters } from '@/services/device/createDeviceAdapters';
 import { registerBackgroundSync } from '@/stores/backgroundSync';
 import { App } from '../App';
 import { DEV_PORTS } from './ports';
+import { allowNestedTouchScrolling } from './standIns/allowNestedTouchScrolling';
 import { createBrowserAdapters } from './standIns/createBrowserAdapters';
 
 /** A phone reaches the development server on the machine that serves its bundle. */
@@ -18,6 +19,10 @@ const adapters = Platform.OS === 'web' ? createBrowserAdapters() : createDeviceA
 
 // This is the default on a phone. It makes the preview hide inactive tabs too.
 enableScreens();
+
+if (Platform.OS === 'web') {
+  allowNestedTouchScrolling();
+}
 
 registerBackgroundSync(adapters);
 registerRootComponent(() => <App adapters={adapters} />);

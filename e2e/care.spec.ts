@@ -202,7 +202,9 @@ test('the signature dialog stays open when the tablet is rotated', async ({ chil
   await page.getByRole('radio', { name: /^Sam/ }).click();
 
   await page.setViewportSize(VIEWPORTS.portrait);
-  await expect(page.getByText('Sign on this tablet')).toBeHidden();
+  await expect
+    .poll(async () => (await page.getByText('Sign on this tablet').boundingBox())?.x)
+    .toBeLessThan(VIEWPORTS.portrait.width / 2);
 
   await expect(page.getByRole('radio', { name: /^Sam/ })).toBeChecked();
 });

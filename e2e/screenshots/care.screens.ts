@@ -1,5 +1,5 @@
 import { drawSignature, fillAccidentForm } from '../support/careActions';
-import { openTab } from '../support/openTab';
+import { openChildTab, PANE_LAYOUTS } from '../support/paneLayouts';
 import { getRegisterCard } from '../support/registerActions';
 import { expect, test } from '../support/screenFixtures';
 import { pressButton } from '../support/settingsActions';
@@ -25,21 +25,21 @@ test('Emergency, signing at check-out and the accident form', async ({ demo, ope
   await pressButton(page, 'Accident');
   await pressButton(page, 'Save and tell the family');
   await expect(page.getByText('Choose who was hurt.')).toBeVisible();
-  await capture(page, 'accident-form-invalid', ['landscape']);
+  await capture(page, 'accident-form-invalid');
   await page.getByRole('radio', { name: 'Theo B.' }).click();
   await fillAccidentForm(page);
   await page.getByRole('switch', { name: 'Serious injury' }).click();
   await capture(page, 'accident-form');
   await pressButton(page, 'Choose from a list');
   await page.getByRole('checkbox', { name: 'Forehead' }).click();
-  await capture(page, 'body-area-list', ['landscape', 'phone']);
+  await capture(page, 'body-area-list');
   await pressButton(page, 'Done');
   await pressButton(page, 'Save and tell the family');
   await expect(page.getByRole('button', { name: 'I’ve told them' })).toBeVisible();
   await capture(page, 'accident-serious');
   await pressButton(page, 'I’ve told them');
   await expect(page.getByText(/^You told Ofsted/)).toBeVisible();
-  await capture(page, 'accident-reported', ['landscape']);
+  await capture(page, 'accident-reported');
 });
 
 test('Medicines', async ({ demo, openDevice, capture }) => {
@@ -52,7 +52,7 @@ test('Medicines', async ({ demo, openDevice, capture }) => {
   await capture(page, 'dose-too-soon');
   await pressButton(page, 'Previous day');
   await expect(page.getByRole('button', { name: /^Given at/ })).toBeEnabled();
-  await capture(page, 'dose-earlier-day', ['phone']);
+  await capture(page, 'dose-earlier-day');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Give a dose of Emollient cream');
   await capture(page, 'dose-refused');
@@ -69,30 +69,37 @@ test('Medicines', async ({ demo, openDevice, capture }) => {
   await capture(page, 'accident-signed');
   await pressButton(page, 'Add a correction');
   await page.getByRole('textbox', { name: 'Correction' }).fill('It was the dining table, not the play table.');
-  await capture(page, 'correction-form', ['landscape', 'phone']);
+  await capture(page, 'correction-form');
 });
 
-test('The Care tab and the child record', async ({ demo, openDevice, capture }) => {
-  const { page } = await openDevice({ account: demo.childminder });
-  await openTab(page, 'Children');
-  await page.getByRole('tab', { name: 'Care' }).click();
-  await expect(page.getByText('Last dose')).toBeVisible();
-  await capture(page, 'care-tab', ['landscape']);
-  await page.getByText('Progress check at age two', { exact: true }).scrollIntoViewIfNeeded();
-  await capture(page, 'care-tab-end', ['landscape']);
-  await page.getByRole('button', { name: /^Isla Kaur/ }).click();
-  await expect(page.getByText('No bumps, no doses')).toBeVisible();
-  await capture(page, 'care-tab-empty', ['landscape']);
+for (const { name, size, sizes } of PANE_LAYOUTS) {
+  test(`The Care tab, with ${name}`, async ({ demo, openDevice, capture }) => {
+    const { page } = await openDevice({ account: demo.childminder, size });
+    await openChildTab(page, 'Amara Okafor', 'Care');
+    await expect(page.getByText('Last dose')).toBeVisible();
+    await capture(page, 'care-tab', sizes);
+    await page.getByText('Progress check at age two', { exact: true }).scrollIntoViewIfNeeded();
+    await capture(page, 'care-tab-end', sizes);
+  });
+}
 
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByText('Vegetarian, dairy-free').scrollIntoViewIfNeeded();
-  await capture(page, 'child-record', ['landscape']);
-  await page.getByRole('button', { name: /^Harjit Kaur/ }).click();
-  await capture(page, 'contact-form', ['landscape']);
-  await pressButton(page, 'Remove contact');
-  await expect(page.getByText('Remove Harjit Kaur?')).toBeVisible();
-  await capture(page, 'contact-removal', ['landscape']);
-});
+for (const { name, size, sizes } of PANE_LAYOUTS) {
+  test(`An empty Care tab and the child record, with ${name}`, async ({ demo, openDevice, capture }) => {
+    const { page } = await openDevice({ account: demo.childminder, size });
+    await openChildTab(page, 'Isla Kaur', 'Care');
+    await expect(page.getByText('No bumps, no doses')).toBeVisible();
+    await capture(page, 'care-tab-empty', sizes);
+
+    await page.getByRole('tab', { name: 'Profile' }).click();
+    await page.getByText('Vegetarian, dairy-free').scrollIntoViewIfNeeded();
+    await capture(page, 'child-record', sizes);
+    await page.getByRole('button', { name: /^Harjit Kaur/ }).click();
+    await capture(page, 'contact-form', sizes);
+    await pressButton(page, 'Remove contact');
+    await expect(page.getByText('Remove Harjit Kaur?')).toBeVisible();
+    await capture(page, 'contact-removal', sizes);
+  });
+}
 
 test('Accidents and medicines, for a parent', async ({ demo, openDevice, capture }) => {
   const device = await openDevice({ account: demo.parents.ngozi, size: 'phone' });
@@ -113,11 +120,11 @@ test('Accidents and medicines, for a parent', async ({ demo, openDevice, capture
   await pressButton(page, 'Add a medicine');
   await page.getByRole('textbox', { name: 'Medicine', exact: true }).fill('Paracetamol');
   await page.getByRole('textbox', { name: 'Dose', exact: true }).fill('5 ml');
-  await capture(page, 'parent-permission-form', ['phone']);
+  await capture(page, 'parent-permission-form');
   await device.goOffline();
   await pressButton(page, 'I give permission');
   await expect(page.getByRole('button', { name: 'Details of Paracetamol' })).toBeVisible();
   await page.getByRole('button', { name: /^Small bump/ }).click();
   await expect(page.getByText(/^Signed on the tablet/)).toBeVisible();
-  await capture(page, 'parent-accident-signed', ['landscape']);
+  await capture(page, 'parent-accident-signed');
 });

@@ -6,14 +6,21 @@ import { billPeriod } from '../../dev/testing/billPeriod';
 import { fillFields, openBillingRun, openContractTab } from '../support/contractActions';
 import { getLine } from '../support/invoiceActions';
 import { openTab } from '../support/openTab';
+import { openChildTab, PANE_LAYOUTS } from '../support/paneLayouts';
 import { test } from '../support/screenFixtures';
 
-test('contract', async ({ demo, openDevice, capture }) => {
+for (const { name, size, sizes } of PANE_LAYOUTS) {
+  test(`contract, with ${name}`, async ({ demo, openDevice, capture }) => {
+    const { page } = await openDevice({ account: demo.childminder, size });
+    await openChildTab(page, 'Amara Okafor', 'Contract');
+    await page.getByText('A typical week').waitFor();
+    await capture(page, 'contract-tab', sizes);
+  });
+}
+
+test('contract form', async ({ demo, openDevice, capture }) => {
   const { page } = await openDevice({ account: demo.childminder });
   await openContractTab(page);
-  await page.getByText('A typical week').waitFor();
-  await capture(page, 'contract-tab', ['landscape']);
-
   await page.getByRole('button', { name: 'Change contract' }).click();
   await page.getByRole('button', { name: /^New terms from a date/ }).click();
   await capture(page, 'contract-form');
@@ -21,7 +28,7 @@ test('contract', async ({ demo, openDevice, capture }) => {
   await page.getByRole('switch', { name: 'Equal monthly payments' }).click();
   await fillFields(page, { '11-digit code (optional)': '5001' });
   await page.getByRole('button', { name: 'Save contract' }).click();
-  await capture(page, 'contract-form-invalid', ['landscape', 'phone']);
+  await capture(page, 'contract-form-invalid');
 });
 
 test('billing run and funding', async ({ demo, openDevice, capture }) => {
@@ -32,7 +39,7 @@ test('billing run and funding', async ({ demo, openDevice, capture }) => {
 
   await page.getByRole('button', { name: 'Adjust Isla Kaur’s invoice' }).click();
   await getLine(page, 'Monthly payment 1 of 12').waitFor();
-  await capture(page, 'invoice-builder-contract', ['landscape', 'portrait']);
+  await capture(page, 'invoice-builder-contract');
   await page.getByRole('button', { name: 'Back' }).last().click();
   await page.getByRole('button', { name: 'Back' }).last().click();
 
@@ -65,7 +72,7 @@ test('billing run results and an adjusted invoice', async ({ childminder, inbox,
   await page.getByRole('button', { name: 'Send 1 invoice' }).click();
   await page.getByRole('button', { name: 'Send now' }).click();
   await page.getByText('1 invoice sent').waitFor();
-  await capture(page, 'billing-run-results', ['landscape', 'phone']);
+  await capture(page, 'billing-run-results');
 
   const { page: parentPage } = await openDevice({ account: parent, size: 'phone' });
   await openTab(parentPage, 'Invoices');
@@ -74,5 +81,5 @@ test('billing run results and an adjusted invoice', async ({ childminder, inbox,
     .last()
     .click();
   await getLine(parentPage, 'Wed 27 Jan').scrollIntoViewIfNeeded();
-  await capture(parentPage, 'parent-invoice-calendar', ['phone', 'portrait']);
+  await capture(parentPage, 'parent-invoice-calendar');
 });

@@ -1,5 +1,6 @@
 import { addManualLine, getLine, startInvoice } from '../support/invoiceActions';
 import { openTab } from '../support/openTab';
+import { openChildTab, PANE_LAYOUTS } from '../support/paneLayouts';
 import { test } from '../support/screenFixtures';
 
 test('invoice list and detail', async ({ demo, openDevice, capture }) => {
@@ -11,12 +12,12 @@ test('invoice list and detail', async ({ demo, openDevice, capture }) => {
 
   await page.getByRole('radio', { name: 'Draft' }).click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
-  await capture(page, 'invoice-delete-draft', ['landscape']);
+  await capture(page, 'invoice-delete-draft');
   await page.getByRole('button', { name: 'Cancel' }).click();
 
   await page.getByRole('searchbox', { name: 'Search invoices' }).fill('Nobody');
   await page.getByText('No invoices match').waitFor();
-  await capture(page, 'invoices-no-match', ['landscape']);
+  await capture(page, 'invoices-no-match');
   await page.getByRole('button', { name: 'Show all' }).click();
 
   await page.setViewportSize({ width: 820, height: 1180 });
@@ -27,7 +28,7 @@ test('invoice list and detail', async ({ demo, openDevice, capture }) => {
     .click();
   await capture(page, 'invoice-overdue');
   await device.goOffline();
-  await capture(page, 'invoice-offline', ['phone']);
+  await capture(page, 'invoice-offline');
 });
 
 test('invoice builder', async ({ demo, openDevice, capture }) => {
@@ -39,7 +40,7 @@ test('invoice builder', async ({ demo, openDevice, capture }) => {
 
   await page.getByRole('button', { name: 'Add other' }).click();
   await page.getByRole('button', { name: 'Add line' }).click();
-  await capture(page, 'invoice-line-invalid', ['landscape', 'phone']);
+  await capture(page, 'invoice-line-invalid');
   await page.getByRole('button', { name: 'Cancel' }).click();
 
   await page.getByRole('button', { name: 'Child, Theo Bell' }).click();
@@ -49,12 +50,14 @@ test('invoice builder', async ({ demo, openDevice, capture }) => {
   await capture(page, 'invoice-builder-warnings');
 });
 
-test('invoices of a child', async ({ demo, openDevice, capture }) => {
-  const { page } = await openDevice({ account: demo.childminder });
-  await openTab(page, 'Children');
-  await page.getByRole('tablist', { name: 'Records' }).getByRole('tab', { name: 'Invoices' }).click();
-  await capture(page, 'child-invoices', ['landscape']);
-});
+for (const { name, size, sizes } of PANE_LAYOUTS) {
+  test(`invoices of a child, with ${name}`, async ({ demo, openDevice, capture }) => {
+    const { page } = await openDevice({ account: demo.childminder, size });
+    await openChildTab(page, 'Amara Okafor', 'Invoices');
+    await page.getByRole('button', { name: /INV-/ }).first().waitFor();
+    await capture(page, 'child-invoices', sizes);
+  });
+}
 
 test('no invoices', async ({ childminder, openDevice, capture }) => {
   const { page } = await openDevice({ account: childminder });

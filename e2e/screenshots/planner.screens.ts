@@ -3,6 +3,7 @@ import { buildAttendance, buildBookings, buildChild } from '../../dev/factories/
 import { buildAbsence } from '../../dev/factories/schedule';
 import { TODAY } from '../../dev/testTime';
 import { openTab } from '../support/openTab';
+import { PANE_LAYOUTS } from '../support/paneLayouts';
 import { enterEnquiry, openAddDialog } from '../support/plannerActions';
 import { checkInOrOut } from '../support/registerActions';
 import { test } from '../support/screenFixtures';
@@ -20,24 +21,29 @@ test('planner', async ({ demo, openDevice, capture }) => {
   await capture(page, 'planner-month');
 
   await openAddDialog(page, 'Closure');
-  await capture(page, 'planner-closure', ['landscape']);
+  await capture(page, 'planner-closure');
   await pressButton(page, 'Cancel');
 
   await openAddDialog(page, 'Extra day');
   await pressButton(page, 'Save');
-  await capture(page, 'planner-extra-day-invalid', ['phone']);
+  await capture(page, 'planner-extra-day-invalid');
   await pressButton(page, 'Cancel');
 
   await pressButton(page, 'Terms, closures and bank holidays');
   await page.getByText('Good Friday').waitFor();
-  await capture(page, 'planner-terms', ['landscape', 'phone']);
-
-  await openSettingsSection(page, 'Ratios');
-  await page.getByRole('button', { name: /^Ellie/ }).waitFor();
-  await capture(page, 'settings-ratios', ['landscape']);
-  await page.getByRole('button', { name: /^Ellie/ }).click();
-  await capture(page, 'settings-own-child', ['landscape']);
+  await capture(page, 'planner-terms');
 });
+
+for (const { name, size, sizes } of PANE_LAYOUTS) {
+  test(`ratio settings, with ${name}`, async ({ demo, openDevice, capture }) => {
+    const { page } = await openDevice({ account: demo.childminder, size });
+    await openSettingsSection(page, 'Ratios');
+    await page.getByRole('button', { name: /^Ellie/ }).waitFor();
+    await capture(page, 'settings-ratios', sizes);
+    await page.getByRole('button', { name: /^Ellie/ }).click();
+    await capture(page, 'settings-own-child', sizes);
+  });
+}
 
 test('planner day and enquiry on a phone', async ({ demo, openDevice, capture }) => {
   const { page } = await openDevice({ account: demo.childminder, size: 'phone' });
@@ -48,7 +54,7 @@ test('planner day and enquiry on a phone', async ({ demo, openDevice, capture })
   await pressButton(page, 'Done');
 
   await enterEnquiry(page, '20.11.2024', ['Mon', 'Tue']);
-  await capture(page, 'enquiry', ['phone']);
+  await capture(page, 'enquiry');
   await pressButton(page, 'Find a space');
   await page.getByText(/a week$/).waitFor();
   await capture(page, 'enquiry-answer');
@@ -58,7 +64,7 @@ test('planner without bookings', async ({ childminder, openDevice, capture }) =>
   const { page } = await openDevice({ account: childminder });
   await openTab(page, 'Planner');
   await page.getByText('Nobody’s booked this week').waitFor();
-  await capture(page, 'planner-empty', ['landscape', 'phone']);
+  await capture(page, 'planner-empty');
 });
 
 test('absence, late arrival and ratio warning', async ({ childminder, openDevice, capture }) => {
@@ -73,17 +79,17 @@ test('absence, late arrival and ratio warning', async ({ childminder, openDevice
   );
   const { page } = await openDevice({ account: childminder });
   await page.getByText('Amara hasn’t arrived').scrollIntoViewIfNeeded();
-  await capture(page, 'today-late-arrival', ['landscape', 'phone']);
+  await capture(page, 'today-late-arrival');
 
   await checkInOrOut(page, 'Amara');
   await page.getByRole('radio', { name: 'Siblings' }).click();
-  await capture(page, 'today-ratio-warning', ['landscape', 'phone']);
+  await capture(page, 'today-ratio-warning');
 });
 
 test('parent days off', async ({ demo, openDevice, capture }) => {
   const { page } = await openDevice({ account: demo.parents.ngozi, size: 'phone' });
   await page.getByRole('button', { name: 'Report an absence' }).scrollIntoViewIfNeeded();
-  await capture(page, 'parent-days-off', ['phone']);
+  await capture(page, 'parent-days-off');
   await pressButton(page, 'Report an absence');
-  await capture(page, 'parent-report-absence', ['phone']);
+  await capture(page, 'parent-report-absence');
 });

@@ -2,6 +2,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../dev/stack/paths';
 import { openTab } from '../support/openTab';
+import { PANE_LAYOUTS } from '../support/paneLayouts';
 import { createPdf, openReportDialog } from '../support/reportActions';
 import { expect, test } from '../support/screenFixtures';
 import { openSettingsSection } from '../support/settingsActions';
@@ -18,7 +19,7 @@ test('Reports and renewals', async ({ demo, openDevice, capture }) => {
 
   await openReportDialog(page, 'Register');
   await expect(page.getByText('Safeguarding training')).toBeVisible();
-  await capture(page, 'report-dialog', ['landscape', 'phone']);
+  await capture(page, 'report-dialog');
   await savePdf(page, 'report-register');
   await openReportDialog(page, 'Learning journal');
   await page.getByRole('button', { name: 'Child, Choose a child' }).click();
@@ -26,15 +27,17 @@ test('Reports and renewals', async ({ demo, openDevice, capture }) => {
   await savePdf(page, 'report-journal');
 
   await page.getByRole('button', { name: /^Insurance/ }).click();
-  await capture(page, 'renewal-dialog', ['landscape', 'phone']);
+  await capture(page, 'renewal-dialog');
 });
 
-test('Renewal dates in Settings', async ({ demo, openDevice, capture }) => {
-  const { page } = await openDevice({ account: demo.childminder });
-  await openSettingsSection(page, 'Renewal dates');
-  await expect(page.getByText('Safeguarding training')).toBeVisible();
-  await capture(page, 'settings-renewals', ['landscape']);
-});
+for (const { name, size, sizes } of PANE_LAYOUTS) {
+  test(`Renewal dates in Settings, with ${name}`, async ({ demo, openDevice, capture }) => {
+    const { page } = await openDevice({ account: demo.childminder, size });
+    await openSettingsSection(page, 'Renewal dates');
+    await expect(page.getByText('Safeguarding training')).toBeVisible();
+    await capture(page, 'settings-renewals', sizes);
+  });
+}
 
 test('Progress check', async ({ demo, openDevice, capture }) => {
   const device = await openDevice({ account: demo.childminder });
@@ -42,7 +45,7 @@ test('Progress check', async ({ demo, openDevice, capture }) => {
   await openTab(page, 'Reports');
   await page.getByRole('button', { name: /^Theo Bell, Shared/ }).click();
   await expect(page.getByText('Curious about how things work')).toBeVisible();
-  await capture(page, 'progress-check-shared', ['landscape', 'phone']);
+  await capture(page, 'progress-check-shared');
   await savePdf(page, 'report-progress-check');
 
   await page.getByRole('button', { name: 'Back' }).click();
@@ -53,5 +56,5 @@ test('Progress check', async ({ demo, openDevice, capture }) => {
   await capture(page, 'progress-check-editor');
   await page.getByRole('button', { name: 'Share with parents' }).click();
   await expect(page.getByText('Write a line or two').first()).toBeVisible();
-  await capture(page, 'progress-check-invalid', ['landscape']);
+  await capture(page, 'progress-check-invalid');
 });

@@ -1,14 +1,13 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/hooks/useLayout';
-import { sizes, spacing } from '@/styles/tokens';
+import { colors, sizes, spacing } from '@/styles/tokens';
 
 import { ScrollArea } from './ScrollArea';
 import { usePane } from './SplitView';
-import { useHeldTwoPanes } from './useHeldTwoPanes';
 
 interface ScreenProps {
   children: ReactNode;
@@ -16,7 +15,10 @@ interface ScreenProps {
   header?: ReactNode;
   /** The main actions, pinned to the bottom and above the keyboard; under the side panel with two panes. */
   footer?: ReactNode;
-  /** Beside the content with two panes, and after it otherwise. */
+  /**
+   * Beside the content with two panes, and after it in a scrolling variant otherwise. Pass `false` while it is empty,
+   * because a change from or to `undefined` remounts the content.
+   */
   sidePanel?: ReactNode;
   /** Starts the side panel beside the header instead of under it. */
   isSidePanelFullHeight?: boolean;
@@ -24,6 +26,7 @@ interface ScreenProps {
   variant?: 'scroll' | 'form' | 'fixed' | 'bare';
 }
 
+/** The content, the side panel and the footer keep their position in the tree at every width, and so their state. */
 export function Screen({
   children,
   header,
@@ -35,67 +38,92 @@ export function Screen({
   const { isPhone, hasTwoPanes } = useLayout();
   const { backgroundColor, gutter } = usePane();
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
-  const measureFooter = (event: LayoutChangeEvent) => setFooterHeight(event.nativeEvent.layout.height);
+  const scrollOffsetRef = useRef(0);
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const measureFooter = (event: LayoutChangeEvent) => setMeasuredFooterHeight(event.nativeEvent.layout.height);
 
-  const hasSideColumn = useHeldTwoPanes() && Boolean(sidePanel);
+  const isScrolling = variant === 'scroll' || variant === 'form';
+  const hasSideColumn = hasTwoPanes && Boolean(sidePanel);
+  const isStacked = isScrolling && !hasTwoPanes && Boolean(sidePanel);
   const isHeaderInMainColumn = hasSideColumn && isSidePanelFullHeight;
-  const hasMainFooter = Boolean(footer) && !hasSideColumn;
+  const footerHeight = footer ? measuredFooterHeight : 0;
+  const sideColumnWidth = sizes.sidePanel + gutter;
   const paddingTop = isPhone || !header ? gutter : spacing.xs;
-  const contentStyle = [styles.content, { paddingHorizontal: gutter, paddingTop }, variant === 'form' && styles.form];
-  const footerStyle = [styles.footer, { paddingBottom: isPhone ? spacing.md : spacing.xl }];
+  const formStyle = variant === 'form' && styles.form;
+  const contentStyle = [styles.content, { paddingHorizontal: gutter, paddingTop }, formStyle];
+  const sideContentStyle = hasSideColumn
+    ? { paddingRight: gutter, paddingTop: isHeaderInMainColumn ? gutter : paddingTop }
+    : { paddingHorizontal: gutter };
+
+  const panes = (
+    <View style={!isStacked && styles.columns}>
+      <View style={!isStacked && styles.fill}>
+        {isHeaderInMainColumn && header}
+        {isScrolling ? (
+          <ScrollArea
+            isEnabled={!isStacked}
+            offsetRef={scrollOffsetRef}
+            footerHeight={hasSideColumn ? 0 : footerHeight}
+            contentStyle={[contentStyle, { paddingBottom: isStacked ? spacing.lg : gutter }]}
+          >
+            {children}
+          </ScrollArea>
+        ) : (
+          <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.fill}>
+            <View style={[styles.fill, variant === 'fixed' && contentStyle]}>{children}</View>
+          </KeyboardAvoidingView>
+        )}
+      </View>
+      {(hasSideColumn || isStacked) && (
+        <View style={hasSideColumn && { marginBottom: footerHeight, width: sideColumnWidth }}>
+          <ScrollArea
+            isEnabled={hasSideColumn}
+            footerHeight={footerHeight}
+            contentStyle={[sideContentStyle, { paddingBottom: gutter }]}
+          >
+            {sidePanel}
+          </ScrollArea>
+        </View>
+      )}
+    </View>
+  );
 
   return (
     <View style={[styles.fill, { backgroundColor, paddingBottom: insets.bottom }]}>
-      {!isHeaderInMainColumn && <View style={variant === 'form' && styles.form}>{header}</View>}
-      <View style={styles.columns}>
-        <View style={styles.fill}>
-          {isHeaderInMainColumn && header}
-          {variant === 'scroll' || variant === 'form' ? (
-            <ScrollArea
-              footerHeight={hasMainFooter ? footerHeight : 0}
-              contentStyle={[contentStyle, { paddingBottom: gutter }]}
-            >
-              {children}
-              {!hasSideColumn && sidePanel}
-            </ScrollArea>
-          ) : (
-            <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.fill}>
-              <View style={[styles.fill, variant === 'fixed' && contentStyle]}>{children}</View>
-            </KeyboardAvoidingView>
-          )}
-          {hasMainFooter && (
-            <KeyboardStickyView offset={{ opened: insets.bottom }} style={{ backgroundColor }}>
-              <View
-                onLayout={measureFooter}
-                style={[footerStyle, { paddingHorizontal: gutter }, variant === 'form' && styles.form]}
-              >
-                {footer}
-              </View>
-            </KeyboardStickyView>
-          )}
-        </View>
-        {hasSideColumn && (
-          <View style={hasTwoPanes ? { width: sizes.sidePanel + gutter } : styles.hidden}>
-            <ScrollArea
-              footerHeight={footer ? footerHeight : 0}
-              contentStyle={{
-                paddingBottom: gutter,
-                paddingRight: gutter,
-                paddingTop: isHeaderInMainColumn ? gutter : paddingTop,
-              }}
-            >
-              {sidePanel}
-            </ScrollArea>
-            {footer ? (
-              <KeyboardStickyView offset={{ opened: insets.bottom }} style={{ backgroundColor }}>
-                <View onLayout={measureFooter} style={[footerStyle, { paddingRight: gutter }]}>
-                  {footer}
-                </View>
-              </KeyboardStickyView>
-            ) : null}
-          </View>
+      {!isHeaderInMainColumn && <View style={formStyle}>{header}</View>}
+      <View style={styles.fill}>
+        {isScrolling && sidePanel !== undefined ? (
+          <ScrollArea
+            isEnabled={isStacked}
+            isContentBounded={!isStacked}
+            offsetRef={scrollOffsetRef}
+            footerHeight={footerHeight}
+          >
+            {panes}
+          </ScrollArea>
+        ) : (
+          panes
         )}
+        {footer ? (
+          <KeyboardStickyView
+            offset={{ opened: insets.bottom }}
+            style={[
+              { backgroundColor },
+              hasSideColumn ? [styles.sideFooter, { width: sideColumnWidth }] : styles.mainFooter,
+            ]}
+          >
+            <View
+              onLayout={measureFooter}
+              style={[
+                styles.footer,
+                { paddingBottom: isPhone ? spacing.md : spacing.xl },
+                hasSideColumn ? { paddingRight: gutter } : [{ paddingHorizontal: gutter }, formStyle],
+              ]}
+            >
+              {footer}
+            </View>
+          </KeyboardStickyView>
+        ) : null}
       </View>
     </View>
   );
@@ -103,9 +131,10 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hidden: { display: 'none' },
   columns: { flex: 1, flexDirection: 'row' },
   content: { flexGrow: 1, gap: spacing.lg },
   form: { alignSelf: 'center', maxWidth: sizes.form + 2 * spacing.xl, width: '100%' },
   footer: { gap: spacing.md, paddingTop: spacing.md },
+  mainFooter: { borderTopColor: colors.border, borderTopWidth: 1 },
+  sideFooter: { bottom: 0, position: 'absolute', right: 0 },
 });

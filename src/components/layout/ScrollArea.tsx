@@ -7,8 +7,19 @@ import {
   useRef,
   type ReactNode,
   type Ref,
+  type RefObject,
 } from 'react';
-import { Keyboard, StyleSheet, TextInput, View, type HostInstance, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Keyboard,
+  StyleSheet,
+  TextInput,
+  View,
+  type HostInstance,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/styles/tokens';
@@ -37,11 +48,26 @@ interface ScrollAreaProps {
   footerHeight?: number;
   /** False when an ancestor already shrinks to avoid the keyboard. */
   isKeyboardAware?: boolean;
+  /** False when an enclosing or an enclosed ScrollArea scrolls instead. Changing it keeps `children` mounted. */
+  isEnabled?: boolean;
+  /** Limits the content to the height of the viewport, so that an enclosed ScrollArea can scroll. */
+  isContentBounded?: boolean;
+  /** Shared by ScrollAreas that are enabled in turn, so that each resumes at the offset of the previous one. */
+  offsetRef?: RefObject<number>;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
 /** A vertical scroll view that keeps the focused field visible. */
-export function ScrollArea({ children, footerHeight = 0, isKeyboardAware = true, contentStyle }: ScrollAreaProps) {
+export function ScrollArea({
+  children,
+  footerHeight = 0,
+  isKeyboardAware = true,
+  isEnabled = true,
+  isContentBounded = false,
+  offsetRef,
+  contentStyle,
+}: ScrollAreaProps) {
+  const scrollAncestorToView = useContext(ScrollToViewContext);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
 
@@ -65,22 +91,43 @@ export function ScrollArea({ children, footerHeight = 0, isKeyboardAware = true,
     return () => subscription.remove();
   }, [isKeyboardAware, scrollToView]);
 
+  // A disabled scroll view would keep its offset, which hides the top of its content.
+  useEffect(() => {
+    const offset = isEnabled ? offsetRef?.current : 0;
+    if (offset !== undefined) {
+      scrollRef.current?.scrollTo({ y: offset, animated: false });
+    }
+  }, [isEnabled, offsetRef]);
+
+  function recordOffset({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    if (isEnabled && offsetRef) {
+      offsetRef.current = nativeEvent.contentOffset.y;
+    }
+  }
+
+  const heightStyle = isContentBounded ? styles.bounded : styles.growing;
+
   return (
     <KeyboardAwareScrollView
       ref={scrollRef}
-      enabled={isKeyboardAware}
+      testID={isEnabled ? undefined : 'disabled-scroll-area'}
+      scrollEnabled={isEnabled}
+      onScroll={offsetRef && recordOffset}
+      scrollsToTop={isEnabled}
+      enabled={isEnabled && isKeyboardAware}
       bottomOffset={footerHeight + spacing.xxl}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.container}
+      contentContainerStyle={heightStyle}
     >
-      <View ref={contentRef} collapsable={false} style={[styles.content, contentStyle]}>
-        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+      <View ref={contentRef} collapsable={false} style={[styles.content, heightStyle, contentStyle]}>
+        <ScrollToViewContext value={isEnabled ? scrollToView : scrollAncestorToView}>{children}</ScrollToViewContext>
       </View>
     </KeyboardAwareScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1 },
-  content: { flexGrow: 1, gap: spacing.lg },
+  growing: { flexGrow: 1 },
+  bounded: { flex: 1 },
+  content: { gap: spacing.lg },
 });

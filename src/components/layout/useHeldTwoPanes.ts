@@ -5,8 +5,8 @@ import { useLayout } from '@/hooks/useLayout';
 import { useHasOpenDialog } from '../overlay/dialogStack';
 
 /**
- * Returns `hasTwoPanes`, which it holds at its last value while a dialog is open. Changing the pane count remounts the
- * second pane, which would close a dialog that it owns and lose the typed text.
+ * Returns `hasTwoPanes`, which it holds at its last value while a dialog is open. With one pane SplitView unmounts its
+ * detail, which would close a dialog that it owns and lose the typed text.
  */
 export function useHeldTwoPanes(): boolean {
   const { hasTwoPanes } = useLayout();

@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ListRow';
 import { PeriodNavigator } from '@/screens/invoices/PeriodNavigator';
 import { ProgressBar } from '@/components/ProgressBar';
 import { QueryFallback } from '@/components/QueryFallback';
+import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { ValueRow } from '@/components/ValueRow';
 import { getFundingSummary, type ChildFunding, type FundingSummary } from '@/database/queries/funding';
@@ -124,7 +125,7 @@ export function FundingScreen({ route }: ScreenProps<{ date?: LocalDate }>) {
   return (
     <Screen
       header={<ScreenHeader title="Funding" onBack={navigation.goBack} />}
-      sidePanel={summary && <TermTotalsCard summary={summary} />}
+      sidePanel={summary ? <TermTotalsCard summary={summary} /> : <Skeleton height={220} />}
       footer={<Button label="Record a payment" icon="add" size="large" onPress={() => setEditor({})} />}
     >
       <Card>

@@ -8,7 +8,6 @@ const commentSchema = z.object({ text: freeTextSchema });
 
 export type CommentFormState = ReturnType<typeof useCommentForm>;
 
-/** The screen holds this state, because rotating a tablet remounts the side panel that contains the field. */
 export function useCommentForm() {
   const { control, handleSubmit, reset } = useForm({
     defaultValues: { text: '' },

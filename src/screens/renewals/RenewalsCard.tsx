@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -7,23 +8,21 @@ import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { QueryFallback } from '@/components/QueryFallback';
+import { listRenewals } from '@/database/queries/renewals';
 import { formatRenewalDate, getRenewalState, SUGGESTED_RENEWAL_NAMES } from '@/domain/renewal/renewal';
-import type { LiveQuery } from '@/hooks/useLiveQuery';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
 import { SyncMark } from '@/screens/sync/SyncMark';
 import { colors, spacing } from '@/styles/tokens';
 import type { Renewal } from '@/types/api';
 
+import { RenewalDialog } from './RenewalDialog';
 import { RENEWAL_ICONS } from './renewalIcons';
 
-interface RenewalsCardProps {
-  query: LiveQuery<Renewal[]>;
-  onOpen: (renewal: Partial<Renewal>) => void;
-}
-
-export function RenewalsCard({ query, onOpen }: RenewalsCardProps) {
+export function RenewalsCard() {
   const today = useToday();
-  const { data: renewals, error, retry } = query;
+  const { data: renewals, error, retry } = useLiveQuery(listRenewals);
+  const [editedRenewal, setEditedRenewal] = useState<Partial<Renewal>>();
   if (!renewals) {
     return (
       <Card title="Renewals">
@@ -48,7 +47,7 @@ export function RenewalsCard({ query, onOpen }: RenewalsCardProps) {
                 <Icon name="chevron-forward" size={18} color={colors.textMuted} />
               </>
             }
-            onPress={() => onOpen(renewal)}
+            onPress={() => setEditedRenewal(renewal)}
           />
         ))}
         {suggestedNames.map((name) => (
@@ -57,11 +56,18 @@ export function RenewalsCard({ query, onOpen }: RenewalsCardProps) {
             title={name}
             subtitle="Add the date to get a reminder"
             leading={<IconTile icon="add" tone="grey" />}
-            onPress={() => onOpen({ name })}
+            onPress={() => setEditedRenewal({ name })}
           />
         ))}
       </DividedList>
-      <Button label="Add another" icon="add" variant="dashed" onPress={() => onOpen({})} style={styles.addButton} />
+      <Button
+        label="Add another"
+        icon="add"
+        variant="dashed"
+        onPress={() => setEditedRenewal({})}
+        style={styles.addButton}
+      />
+      {editedRenewal && <RenewalDialog renewal={editedRenewal} onClose={() => setEditedRenewal(undefined)} />}
     </Card>
   );
 }

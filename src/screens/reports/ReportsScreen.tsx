@@ -11,7 +11,6 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { ProgressChecksCard } from '@/screens/progressCheck/ProgressChecksCard';
 import { RenewalsCard } from '@/screens/renewals/RenewalsCard';
-import { useRenewals } from '@/screens/renewals/useRenewals';
 import { HistoryGate } from '@/screens/sync/syncGates';
 import { colors, spacing } from '@/styles/tokens';
 
@@ -39,11 +38,10 @@ function ReportCard({ kind, onPress }: { kind: ReportKind; onPress: () => void }
 
 export function ReportsScreen() {
   const [openKind, setOpenKind] = useState<ReportKind>();
-  const renewals = useRenewals();
   return (
     <Screen
       header={<ScreenHeader title="Reports" subtitle="PDFs for an inspection, or for a family" />}
-      sidePanel={<RenewalsCard {...renewals.cardProps} />}
+      sidePanel={<RenewalsCard />}
     >
       <HistoryGate>
         <Grid minColumnWidth={280} maxColumnCount={2}>
@@ -54,7 +52,6 @@ export function ReportsScreen() {
       </HistoryGate>
       <ProgressChecksCard />
       {openKind && <ReportDialog kind={openKind} onClose={() => setOpenKind(undefined)} />}
-      {renewals.dialog}
     </Screen>
   );
 }
