@@ -25,12 +25,7 @@ func NewDefinition(mailer *mail.Mailer) entity.Definition[oapi.Accident] {
 		ChildminderOperations: entity.AllOperations,
 		Publish:               publishAccident,
 		BeforeSave: func(tx *entity.Tx, stored, record *oapi.Accident) error {
-			if stored != nil {
-				return validateUpdate(tx, *stored, *record)
-			}
-			return signoff.MailFamily(tx, mailer, record.ChildID, func(childName string) mail.Message {
-				return newMail(childName, *record)
-			})
+			return prepareAccident(tx, mailer, stored, *record)
 		},
 		BeforeDelete: requireUnsigned,
 		Listeners:    []entity.Listener{entity.CascadeDelete(Table, signoff.CorrectionTable, "subject_id")},
@@ -60,10 +55,24 @@ func getSignedContent(record oapi.Accident) oapi.ParentAccident {
 	}
 }
 
-func validateUpdate(tx *entity.Tx, stored, record oapi.Accident) error {
-	if reflect.DeepEqual(getSignedContent(stored), getSignedContent(record)) {
-		return nil
+// prepareAccident mails the family each version of the content that they see.
+func prepareAccident(tx *entity.Tx, mailer *mail.Mailer, stored *oapi.Accident, record oapi.Accident) error {
+	buildMail := newMail
+	if stored != nil {
+		if reflect.DeepEqual(getSignedContent(*stored), getSignedContent(record)) {
+			return nil
+		}
+		if err := validateEdit(tx, *stored, record); err != nil {
+			return err
+		}
+		buildMail = newEditMail
 	}
+	return signoff.MailFamily(tx, mailer, record.ChildID, func(childName string) mail.Message {
+		return buildMail(childName, record)
+	})
+}
+
+func validateEdit(tx *entity.Tx, stored, record oapi.Accident) error {
 	if err := requireUnsigned(tx, stored); err != nil {
 		return err
 	}

@@ -61,6 +61,25 @@ func TestUpdate_ChangesUnsignedAccident(t *testing.T) {
 	assert.Equal(t, "Cut", apitest.GetRecord[oapi.ParentAccident](f.parent, "accident", f.accident.ID).Injury)
 }
 
+func TestUpdate_MailsChangedContent(t *testing.T) {
+	f := newFixture(t)
+
+	f.childminder.Update("accident", f.accident.ID, injuryEdit).RequireApplied()
+
+	mails := f.childminder.Server.DeliverMails()
+	require.Len(t, mails, 2)
+	assert.Equal(t, "Updated: An accident record for Amelia", mails[1].Subject)
+	assert.Contains(t, string(mails[1].Text), "Cut")
+}
+
+func TestUpdate_SendsNoMailForRegulatorFields(t *testing.T) {
+	f := newFixture(t)
+
+	f.childminder.Update("accident", f.accident.ID, apitest.Fields{"isSerious": true}).RequireApplied()
+
+	assert.Len(t, f.childminder.Server.DeliverMails(), 1, "only the create is mailed")
+}
+
 func TestUpdate_RequiresNewSavedAt(t *testing.T) {
 	f := newFixture(t)
 

@@ -1,6 +1,8 @@
 package accident
 
 import (
+	"slices"
+
 	"wellies/server/internal/api/oapi"
 	"wellies/server/internal/mail"
 	"wellies/server/internal/signoff"
@@ -24,4 +26,11 @@ func newMail(childName string, record oapi.Accident) mail.Message {
 		),
 		ClosingParagraphs: []string{"Please confirm that you have read this in the Wellies app, or sign for it at pick-up."},
 	}
+}
+
+func newEditMail(childName string, record oapi.Accident) mail.Message {
+	message := newMail(childName, record)
+	message.Subject = "Updated: " + message.Subject
+	message.Paragraphs = slices.Insert(message.Paragraphs, 0, "This record has been changed. These details replace the ones we sent earlier.")
+	return message
 }
