@@ -22,11 +22,7 @@ func getCaller(ctx context.Context) auth.Caller {
 
 // getMember returns the caller as a member of a setting, in either role.
 func getMember(ctx context.Context) (auth.Member, error) {
-	member := getCaller(ctx).Member
-	if member == nil {
-		return auth.Member{}, apperror.New(oapi.ErrorCodeMembershipRequired, "token is scoped to no setting")
-	}
-	return *member, nil
+	return getCaller(ctx).GetMember()
 }
 
 // getChildminder is like getMember, but returns forbidden for a parent.

@@ -15,7 +15,11 @@ import (
 	"wellies/server/internal/changelog"
 )
 
-const tokenLifetime = 7 * 24 * time.Hour
+const (
+	tokenLifetime = 7 * 24 * time.Hour
+	// renewalPeriod is how long after its expiry a token can be renewed. It outlasts a year of parental leave.
+	renewalPeriod = 400 * 24 * time.Hour
+)
 
 const selectCallerSQL = `
 	SELECT sessions.user_id, memberships.setting_id, coalesce(memberships.role, ''), memberships.guardian_id,
@@ -33,6 +37,14 @@ type Caller struct {
 	SessionID uuid.UUID
 	// Member is nil for a token that is scoped to no setting.
 	Member *Member
+}
+
+// GetMember returns the caller as a member of a setting, or membership_required.
+func (c Caller) GetMember() (Member, error) {
+	if c.Member == nil {
+		return Member{}, apperror.New(oapi.ErrorCodeMembershipRequired, "token is scoped to no setting")
+	}
+	return *c.Member, nil
 }
 
 // Member is a caller within one setting, with the sync state that authentication read.
@@ -61,6 +73,7 @@ func (s *Service) signToken(sessionID, membershipID uuid.UUID) (string, error) {
 }
 
 // Authenticate verifies token and checks in one query that its session and membership still exist.
+// acceptsExpired extends the token's validity by renewalPeriod.
 func (s *Service) Authenticate(ctx context.Context, token string, acceptsExpired bool) (Caller, error) {
 	var claims tokenClaims
 	_, err := jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.tokenSecret, nil },
@@ -69,6 +82,9 @@ func (s *Service) Authenticate(ctx context.Context, token string, acceptsExpired
 	isExpired := errors.Is(err, jwt.ErrTokenExpired)
 	if err != nil && !isExpired {
 		return Caller{}, apperror.New(oapi.ErrorCodeUnauthenticated, "bearer token is missing or invalid")
+	}
+	if isExpired && time.Since(claims.ExpiresAt.Time) > renewalPeriod {
+		return Caller{}, s.getRevocationError(ctx, claims.MembershipID)
 	}
 	if isExpired && !acceptsExpired {
 		return Caller{}, apperror.New(oapi.ErrorCodeTokenExpired, "bearer token has expired; call /auth/renew")
@@ -107,5 +123,5 @@ func (s *Service) getRevocationError(ctx context.Context, membershipID uuid.UUID
 	if revokedCount > 0 {
 		return apperror.New(oapi.ErrorCodeMembershipRevoked, "membership %s was revoked", membershipID)
 	}
-	return apperror.New(oapi.ErrorCodeUnauthenticated, "bearer token was revoked")
+	return apperror.New(oapi.ErrorCodeUnauthenticated, "bearer token was revoked or is too old to renew")
 }

@@ -112,10 +112,7 @@ func (h Handler) authenticateMember(ctx context.Context, token string, acceptsEx
 	if err != nil {
 		return auth.Member{}, err
 	}
-	if caller.Member == nil {
-		return auth.Member{}, apperror.New(oapi.ErrorCodeMembershipRequired, "token is scoped to no setting")
-	}
-	return *caller.Member, nil
+	return caller.GetMember()
 }
 
 func readToken(connection *websocket.Conn) (string, error) {
