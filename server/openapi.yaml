@@ -57,7 +57,7 @@ paths:
       operationId: renewSession
       x-accepts-expired-token: true
       tags: [auth]
-      summary: 'Returns a new token, optionally for another membership. Accepts an expired token that was not revoked.'
+      summary: 'Returns a new token, optionally for another membership. Accepts a token for 400 days after its expiry.'
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/RenewSessionRequest' } } }
@@ -192,7 +192,7 @@ paths:
     post:
       operationId: pushMutations
       tags: [sync]
-      summary: 'Applies ordered mutations and returns one result for each.'
+      summary: 'Applies ordered mutations and returns one result for each. Applied and rejected are final for a mutationId.'
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/PushRequest' } } }

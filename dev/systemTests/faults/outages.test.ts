@@ -40,7 +40,7 @@ async function startInterruptibleUpload(childminder: Childminder) {
 
   const lockHolder = await stack.postgres.connect();
   await lockHolder.query('BEGIN');
-  await lockHolder.query('INSERT INTO applied_mutations (setting_id, mutation_id) VALUES ($1, $2)', [
+  await lockHolder.query('INSERT INTO mutation_results (setting_id, mutation_id) VALUES ($1, $2)', [
     childminder.setting.id,
     entries[INTERRUPTED_INDEX]?.mutationId,
   ]);

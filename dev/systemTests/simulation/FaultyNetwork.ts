@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { ApiError, NetworkError } from '@/services/api/errors';
-import type { ChangedRecords, Mutation, PushRequest, PushResponse } from '@/types/api';
+import type { ChangedRecords, Id, Mutation, PushRequest, PushResponse } from '@/types/api';
 import type { Request } from './FaultyApiClient';
 import { assertVisibleToGuardian } from './invariants';
 import type { Random } from './Random';
@@ -23,6 +23,7 @@ export class FaultyNetwork {
   hasFaults = false;
   /** Requests whose sender has timed out, and that the server has yet to receive. */
   private readonly delayedRequests: { device: SimulatedDevice; request: Request }[] = [];
+  private readonly rejectedMutationIds = new Set<Id>();
 
   constructor(private readonly options: NetworkOptions) {}
 
@@ -87,7 +88,11 @@ export class FaultyNetwork {
     mutations.forEach(({ mutationId, operation, entity, recordId }, index) => {
       const { status, error } = results[index] ?? {};
       this.options.log(`  ${operation} ${entity} ${recordId}: ${status} ${error?.message ?? ''}`);
+      if (status === 'rejected') {
+        this.rejectedMutationIds.add(mutationId);
+      }
       if (status === 'applied') {
+        assert.ok(!this.rejectedMutationIds.has(mutationId), `mutation ${mutationId} was applied after its rejection`);
         device.appliedMutationIds.add(mutationId);
         assert.ok(this.options.server.hasStored(entity, recordId), `applied ${entity} ${recordId} was never stored`);
       }

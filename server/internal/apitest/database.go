@@ -80,16 +80,15 @@ func (p *databasePool) acquireURL(ctx context.Context) (string, error) {
 		return databaseURL, nil
 	}
 
-	databaseURL, err := url.Parse(localenv.GetVariables()["DATABASE_URL"])
+	databaseURL, err := GenerateDatabaseURL()
 	if err != nil {
-		return "", fmt.Errorf("parse DATABASE_URL: %w", err)
-	}
-	databaseURL.Path = "/" + generateName()
-	if err := localenv.CreateDatabase(ctx, databaseURL.String()); err != nil {
 		return "", err
 	}
-	p.createdURLs = append(p.createdURLs, databaseURL.String())
-	return databaseURL.String(), migrateDatabase(ctx, databaseURL.String())
+	if err := localenv.CreateDatabase(ctx, databaseURL); err != nil {
+		return "", err
+	}
+	p.createdURLs = append(p.createdURLs, databaseURL)
+	return databaseURL, migrateDatabase(ctx, databaseURL)
 }
 
 func (p *databasePool) releaseURL(databaseURL string) {
@@ -104,6 +103,16 @@ func migrateDatabase(ctx context.Context, databaseURL string) error {
 		return err
 	}
 	return errors.Join(database.Migrate(ctx, db), database.Close(db))
+}
+
+// GenerateDatabaseURL returns DATABASE_URL with an unused database name.
+func GenerateDatabaseURL() (string, error) {
+	databaseURL, err := url.Parse(localenv.GetVariables()["DATABASE_URL"])
+	if err != nil {
+		return "", fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	databaseURL.Path = "/" + generateName()
+	return databaseURL.String(), nil
 }
 
 func generateName() string {

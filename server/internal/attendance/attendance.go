@@ -26,6 +26,7 @@ var Definition = entity.Definition[oapi.Attendance]{
 	ChildminderOperations: entity.AllOperations,
 	Publish:               publishAttendance,
 	BeforeSave:            prepareAttendance,
+	ExplainOverlap:        explainOverlap,
 	BeforeDelete:          prepareRemoval,
 	Listeners:             []entity.Listener{entity.OnChange(child.Table, refuseArchiveWhileIn)},
 }
@@ -98,12 +99,11 @@ func validateTimes(tx *entity.Tx, record oapi.Attendance) error {
 	case record.CheckOut != nil && record.CheckOut.Before(record.CheckIn.Time):
 		return apperror.NewFieldError(oapi.ErrorCodeCheckOutBeforeCheckIn, "checkOut", "must not be before checkIn")
 	default:
-		return refuseOverlap(tx, record)
+		return nil
 	}
 }
 
-// refuseOverlap repeats the table's exclusion constraint in order to name the conflicting record.
-func refuseOverlap(tx *entity.Tx, record oapi.Attendance) error {
+func explainOverlap(tx *entity.Tx, record oapi.Attendance) error {
 	conflicts, err := Table.List(tx.DB, tx.SettingID,
 		"child_id = ? AND id <> ? AND get_attendance_period(date, check_in, check_out) && get_attendance_period(?, ?, ?)",
 		record.ChildID, record.ID, record.Date, record.CheckIn, record.CheckOut)

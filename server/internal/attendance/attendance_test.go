@@ -104,6 +104,16 @@ func TestCreateAttendance_AcceptsCheckInOverCapacity(t *testing.T) {
 	pushAttendance(childminder, childID, "2027-01-11T08:00:00Z", "").RequireApplied()
 }
 
+func TestUpdateAttendance_RejectsOverlap(t *testing.T) {
+	childminder, childID := createChildminderWithChild(t)
+	morning := childminder.CreateAttendance(childID, "2027-01-11T08:00:00Z", "2027-01-11T09:00:00Z")
+	afternoon := childminder.CreateAttendance(childID, "2027-01-11T15:00:00Z", "2027-01-11T17:00:00Z")
+
+	result := childminder.Update("attendance", morning.ID, apitest.Fields{"checkOut": "2027-01-11T15:01:00Z"})
+
+	assert.Equal(t, &afternoon.ID, result.RequireRejected(oapi.ErrorCodeAttendanceOverlap).ConflictingRecordID)
+}
+
 func TestUpdateAttendance_DoesNotAuditCheckOut(t *testing.T) {
 	childminder, childID := createChildminderWithChild(t)
 	record := childminder.CreateAttendance(childID, "2027-01-11T08:00:00Z", "")

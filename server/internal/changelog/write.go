@@ -4,12 +4,15 @@ package changelog
 
 import (
 	"context"
+	"database/sql"
+	"errors"
 	"fmt"
 	"slices"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"wellies/server/internal/api/oapi"
 	"wellies/server/internal/apperror"
@@ -74,23 +77,24 @@ type Change struct {
 
 // Write runs write in a transaction that has taken the next revision of the actor's setting.
 func (l *Log) Write(ctx context.Context, actor Actor, write func(tx *Tx) error) error {
-	return l.runTransaction(ctx, actor, lockSettingSQL, write)
+	return l.runTransaction(ctx, actor, gorm.Expr(lockSettingSQL, actor.SettingID), write)
 }
 
 // WriteNewSetting is like Write, but first inserts the setting's row if it is missing.
 func (l *Log) WriteNewSetting(ctx context.Context, actor Actor, write func(tx *Tx) error) error {
-	return l.runTransaction(ctx, actor, upsertSettingSQL, write)
+	return l.runTransaction(ctx, actor, gorm.Expr(upsertSettingSQL, actor.SettingID), write)
 }
 
-func (l *Log) runTransaction(ctx context.Context, actor Actor, lockSQL string, write func(tx *Tx) error) error {
+// runTransaction starts with lock, a statement that returns the setting's next revision.
+func (l *Log) runTransaction(ctx context.Context, actor Actor, lock clause.Expr, write func(tx *Tx) error) error {
 	tx := &Tx{SettingID: actor.SettingID, Actor: actor}
 	err := l.DB.WithContext(ctx).Transaction(func(db *gorm.DB) error {
-		lock := db.Raw(lockSQL, actor.SettingID).Scan(&tx.Revision)
-		if lock.Error != nil {
-			return fmt.Errorf("lock setting %s: %w", actor.SettingID, lock.Error)
-		}
-		if lock.RowsAffected == 0 {
+		err := db.Raw(lock.SQL, lock.Vars...).Row().Scan(&tx.Revision)
+		if errors.Is(err, sql.ErrNoRows) {
 			return apperror.NewNotFound("setting", actor.SettingID)
+		}
+		if err != nil {
+			return fmt.Errorf("lock setting %s: %w", actor.SettingID, err)
 		}
 		tx.DB = db
 		tx.Now = l.Clock(ctx)

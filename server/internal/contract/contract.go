@@ -22,6 +22,7 @@ var Definition = entity.Definition[oapi.Contract]{
 	ChildminderOperations: entity.AllOperations,
 	Publish:               publishContract,
 	BeforeSave:            validateContract,
+	ExplainOverlap:        explainOverlap,
 	Listeners:             []entity.Listener{entity.CascadeDelete(child.Table, Table, "child_id")},
 }
 
@@ -46,9 +47,6 @@ func validateContract(tx *entity.Tx, _, record *oapi.Contract) error {
 	if err := validateBookings(record.Bookings); err != nil {
 		return err
 	}
-	if err := refuseOverlap(tx, *record); err != nil {
-		return err
-	}
 	return refuseInvoicedAttendance(tx, *record)
 }
 
@@ -68,8 +66,7 @@ func validateBookings(bookings []oapi.ContractBooking) error {
 	return nil
 }
 
-// refuseOverlap repeats the table's exclusion constraint in order to name the conflicting record.
-func refuseOverlap(tx *entity.Tx, record oapi.Contract) error {
+func explainOverlap(tx *entity.Tx, record oapi.Contract) error {
 	conflicts, err := Table.List(tx.DB, tx.SettingID,
 		"child_id = ? AND id <> ? AND daterange(starts_on, ends_on, '[]') && daterange(?::date, ?::date, '[]')",
 		record.ChildID, record.ID, record.StartsOn, record.EndsOn)

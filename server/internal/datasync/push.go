@@ -9,6 +9,7 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"wellies/server/internal/api/oapi"
 	"wellies/server/internal/apperror"
@@ -44,58 +45,70 @@ func Push(ctx context.Context, store *entity.Store, actor changelog.Actor, mutat
 }
 
 func pushMutation(ctx context.Context, store *entity.Store, actor changelog.Actor, mutation oapi.Mutation) (oapi.MutationResult, error) {
-	var record oapi.SyncRecord
-	err := store.Write(ctx, actor, func(tx *entity.Tx) (err error) {
-		record, err = applyOnce(tx, mutation)
-		return err
-	})
-	if err == nil {
-		return oapi.MutationResult{MutationID: mutation.MutationID, Status: oapi.MutationStatusApplied, Record: &record}, nil
+	if refusal := validateRecordKey(mutation); refusal != nil {
+		return newRefusedResult(mutation, oapi.MutationStatusRejected, refusal), nil
 	}
-
-	refusal, isRefusal := errors.AsType[*apperror.Error](err)
-	if !isRefusal {
-		return oapi.MutationResult{}, err
+	result, err := decideMutation(ctx, store, actor, mutation)
+	if errors.Is(err, changelog.ErrReplay) {
+		return replayMutation(ctx, store, actor, mutation)
 	}
-	isBlocked := errors.Is(err, entity.ErrNotArrived)
-	if refusal.Body.Code == oapi.ErrorCodeMissingReference && !actor.IsParent() {
-		// A deleted record will never arrive, so waiting for it would block the mutation forever.
-		isDeleted, err := changelog.IsAnyDeleted(store.GetDB(ctx), actor.SettingID, listReferencedIDs(mutation))
-		if err != nil {
-			return oapi.MutationResult{}, err
-		}
-		isBlocked = !isDeleted
-	}
-	if isBlocked {
-		return newRefusedResult(mutation, oapi.MutationStatusBlocked, refusal), nil
-	}
-	return newRefusedResult(mutation, oapi.MutationStatusRejected, refusal), nil
+	return result, err
 }
 
-// applyOnce applies mutation unless its id is already stored, and returns the actor's view of its record.
-func applyOnce(tx *entity.Tx, mutation oapi.Mutation) (oapi.SyncRecord, error) {
-	if strings.ContainsRune(mutation.Entity, 0) {
-		return oapi.SyncRecord{}, apperror.NewInvalidField("entity", "must not contain the character U+0000")
+func validateRecordKey(mutation oapi.Mutation) *apperror.Error {
+	switch {
+	case strings.ContainsRune(mutation.Entity, 0):
+		return apperror.NewInvalidField("entity", "must not contain the character U+0000")
+	case mutation.RecordID == uuid.Nil:
+		return apperror.NewInvalidField("recordId", "must not be the nil UUID")
+	default:
+		return nil
 	}
-	if mutation.RecordID == uuid.Nil {
-		return oapi.SyncRecord{}, apperror.NewInvalidField("recordId", "must not be the nil UUID")
-	}
-	insert := tx.DB.Exec("INSERT INTO applied_mutations (setting_id, mutation_id) VALUES (?, ?) ON CONFLICT DO NOTHING",
-		tx.SettingID, mutation.MutationID)
-	if insert.Error != nil {
-		return oapi.SyncRecord{}, fmt.Errorf("store mutation id: %w", insert.Error)
-	}
-	if isReplay := insert.RowsAffected == 0; !isReplay {
-		if err := tx.ApplyMutation(mutation); err != nil {
-			return oapi.SyncRecord{}, err
-		}
-	}
+}
 
-	record, isVisible, err := tx.FindRecord(mutation.Entity, mutation.RecordID)
-	if err == nil && !isVisible {
-		record = oapi.SyncRecord{Entity: mutation.Entity, ID: mutation.RecordID, Revision: tx.Revision}
+// decideMutation stores a rejection, so that a late duplicate cannot apply a change that the user has since
+// discarded or corrected. It stores nothing for a blocked mutation, which the device sends again with the same id.
+func decideMutation(ctx context.Context, store *entity.Store, actor changelog.Actor, mutation oapi.Mutation) (oapi.MutationResult, error) {
+	record, applyErr := store.ApplyMutation(ctx, actor, mutation)
+	refusal, isRefusal := errors.AsType[*apperror.Error](applyErr)
+	if !isRefusal {
+		return newAppliedResult(mutation, record), applyErr
 	}
-	return record, err
+	isBlocked, err := isAwaitingRecord(store.GetDB(ctx), actor, mutation, applyErr)
+	if err != nil || isBlocked {
+		return newRefusedResult(mutation, oapi.MutationStatusBlocked, refusal), err
+	}
+	err = store.RejectMutation(ctx, actor, mutation.MutationID, refusal.Body)
+	return newRefusedResult(mutation, oapi.MutationStatusRejected, refusal), err
+}
+
+// replayMutation repeats the stored result of mutation. For an applied one, it returns the current record.
+func replayMutation(ctx context.Context, store *entity.Store, actor changelog.Actor, mutation oapi.Mutation) (oapi.MutationResult, error) {
+	var result oapi.MutationResult
+	err := store.Write(ctx, actor, func(tx *entity.Tx) error {
+		rejection, err := tx.FindRejection(mutation.MutationID)
+		if err != nil {
+			return err
+		}
+		if rejection != nil {
+			result = newRefusedResult(mutation, oapi.MutationStatusRejected, &apperror.Error{Body: *rejection})
+			return nil
+		}
+		record, err := tx.GetMutatedRecord(mutation)
+		result = newAppliedResult(mutation, record)
+		return err
+	})
+	return result, err
+}
+
+// isAwaitingRecord reports whether the cause of refusal is a record that may still arrive.
+func isAwaitingRecord(db *gorm.DB, actor changelog.Actor, mutation oapi.Mutation, refusal error) (bool, error) {
+	if !apperror.HasCode(refusal, oapi.ErrorCodeMissingReference) || actor.IsParent() {
+		return errors.Is(refusal, entity.ErrNotArrived), nil
+	}
+	// A deleted record will never arrive, so waiting for it would block the mutation forever.
+	isDeleted, err := changelog.IsAnyDeleted(db, actor.SettingID, listReferencedIDs(mutation))
+	return !isDeleted, err
 }
 
 // listReferencedIDs returns the UUIDs in the mutation's properties whose name ends in "Id".
@@ -112,6 +125,10 @@ func listReferencedIDs(mutation oapi.Mutation) []uuid.UUID {
 		}
 	}
 	return ids
+}
+
+func newAppliedResult(mutation oapi.Mutation, record oapi.SyncRecord) oapi.MutationResult {
+	return oapi.MutationResult{MutationID: mutation.MutationID, Status: oapi.MutationStatusApplied, Record: &record}
 }
 
 func newRefusedResult(mutation oapi.Mutation, status oapi.MutationStatus, cause *apperror.Error) oapi.MutationResult {

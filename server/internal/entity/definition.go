@@ -63,6 +63,9 @@ type Definition[T any] struct {
 	// BeforeSave checks a create or update mutation that matches the schema, and sets the server's
 	// fields on record. stored is nil for a create. Writes by server code do not call it.
 	BeforeSave func(tx *Tx, stored, record *T) error
+	// ExplainOverlap repeats the table's exclusion constraint in order to name the conflicting record.
+	// It follows BeforeSave, and only for a mutation whose first attempt was refused.
+	ExplainOverlap func(tx *Tx, record T) error
 	// BeforeDelete checks a delete mutation.
 	BeforeDelete func(tx *Tx, stored T) error
 	// InUseCode replaces record_in_use when a foreign key refuses a delete mutation.
@@ -77,7 +80,7 @@ type Registration interface {
 	getEntity() string
 	getTableName() string
 	getListeners() []Listener
-	applyMutation(tx *Tx, mutation oapi.Mutation) error
+	applyMutation(tx *Tx, mutation oapi.Mutation, check conflictCheck) error
 }
 
 func (d Definition[T]) getEntity() string {

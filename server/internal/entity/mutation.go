@@ -18,8 +18,8 @@ const childIDField = "childId"
 // ErrNotArrived marks a childminder's update or delete of a record that the server never had.
 var ErrNotArrived = errors.New("record has not arrived")
 
-func (d Definition[T]) applyMutation(tx *Tx, mutation oapi.Mutation) error {
-	stored, err := d.Table.Find(tx.DB, tx.SettingID, mutation.RecordID)
+func (d Definition[T]) applyMutation(tx *Tx, mutation oapi.Mutation, check conflictCheck) error {
+	stored, err := d.findStored(tx, mutation, check)
 	if err != nil {
 		return err
 	}
@@ -46,8 +46,16 @@ func (d Definition[T]) applyMutation(tx *Tx, mutation oapi.Mutation) error {
 	case isCreate && stored != nil && d.OnDuplicate == IgnoreDuplicate:
 		return nil
 	default:
-		return d.applySave(tx, stored, mutation)
+		return d.applySave(tx, stored, mutation, check)
 	}
+}
+
+// findStored needs no query for a create that the primary key would refuse if its record existed.
+func (d Definition[T]) findStored(tx *Tx, mutation oapi.Mutation, check conflictCheck) (*T, error) {
+	if check == checkByConstraint && mutation.Operation == oapi.MutationOperationCreate && d.OnDuplicate == RejectDuplicate {
+		return nil, nil
+	}
+	return d.Table.Find(tx.DB, tx.SettingID, mutation.RecordID)
 }
 
 func (d Definition[T]) authorizeOperation(actor changelog.Actor, operation oapi.MutationOperation) error {
@@ -91,7 +99,7 @@ func (d Definition[T]) applyDelete(tx *Tx, stored T) error {
 	return err
 }
 
-func (d Definition[T]) applySave(tx *Tx, stored *T, mutation oapi.Mutation) error {
+func (d Definition[T]) applySave(tx *Tx, stored *T, mutation oapi.Mutation, check conflictCheck) error {
 	changedFields, err := parseFields(d.Table.getSchema(), mutation)
 	if err != nil {
 		return err
@@ -113,6 +121,11 @@ func (d Definition[T]) applySave(tx *Tx, stored *T, mutation oapi.Mutation) erro
 	}
 	if d.BeforeSave != nil {
 		if err := d.BeforeSave(tx, stored, &record); err != nil {
+			return err
+		}
+	}
+	if check == checkByQuery && d.ExplainOverlap != nil {
+		if err := d.ExplainOverlap(tx, record); err != nil {
 			return err
 		}
 	}

@@ -9,7 +9,6 @@ import (
 	"gorm.io/gorm"
 
 	"wellies/server/internal/api/oapi"
-	"wellies/server/internal/apperror"
 	"wellies/server/internal/changelog"
 )
 
@@ -95,13 +94,4 @@ func (s *Store) adaptWrite(write func(tx *Tx) error) func(tx *changelog.Tx) erro
 	return func(tx *changelog.Tx) error {
 		return write(&Tx{Tx: tx, store: s})
 	}
-}
-
-// ApplyMutation authorizes, validates and stores one mutation from a device.
-func (tx *Tx) ApplyMutation(mutation oapi.Mutation) error {
-	definition, ok := tx.store.definitions[mutation.Entity]
-	if !ok {
-		return apperror.NewInvalidField("entity", "is not a known entity")
-	}
-	return definition.applyMutation(tx, mutation)
 }
