@@ -12,29 +12,31 @@ import (
 // stampAttendance sets invoiceId on each record that the lines bill. It returns invoice_outdated if one
 // of them is missing, already stamped, or has other times than were priced.
 func stampAttendance(tx *entity.Tx, record oapi.Invoice) error {
-	var ids []uuid.UUID
+	isStamped := map[oapi.BilledAttendance]bool{}
 	for _, line := range record.Lines {
-		if line.Attendance != nil {
-			ids = append(ids, line.Attendance.ID)
+		if line.Attendance == nil || isStamped[*line.Attendance] {
+			continue
 		}
-	}
-	visits, err := attendance.Table.List(tx.DB, tx.SettingID,
-		"id IN ? AND child_id = ? AND check_out IS NOT NULL AND invoice_id IS NULL", ids, record.ChildID)
-	if err != nil {
-		return err
-	}
-
-	isBillable := map[oapi.BilledAttendance]bool{}
-	for _, visit := range visits {
-		isBillable[oapi.BilledAttendance{ID: visit.ID, Date: visit.Date, CheckIn: visit.CheckIn, CheckOut: *visit.CheckOut}] = true
-	}
-	for _, line := range record.Lines {
-		if line.Attendance != nil && !isBillable[*line.Attendance] {
+		// One query for all the ids can get a cached plan that reads the child's whole history.
+		visit, err := attendance.Table.Find(tx.DB, tx.SettingID, line.Attendance.ID)
+		if err != nil {
+			return err
+		}
+		if visit == nil || !isBillable(*visit, record.ChildID, *line.Attendance) {
 			return apperror.New(oapi.ErrorCodeInvoiceOutdated, "attendance %s was changed, removed or billed", line.Attendance.ID).
 				WithConflictingRecord(line.Attendance.ID)
 		}
+		if err := setInvoiceID(tx, *visit, &record.ID); err != nil {
+			return err
+		}
+		isStamped[*line.Attendance] = true
 	}
-	return setInvoiceID(tx, visits, &record.ID)
+	return nil
+}
+
+func isBillable(visit oapi.Attendance, childID uuid.UUID, priced oapi.BilledAttendance) bool {
+	return visit.ChildID == childID && visit.InvoiceID == nil && visit.CheckOut != nil &&
+		priced == oapi.BilledAttendance{ID: visit.ID, Date: visit.Date, CheckIn: visit.CheckIn, CheckOut: *visit.CheckOut}
 }
 
 func releaseAttendance(tx *entity.Tx, invoiceID uuid.UUID) error {
@@ -42,15 +44,15 @@ func releaseAttendance(tx *entity.Tx, invoiceID uuid.UUID) error {
 	if err != nil {
 		return err
 	}
-	return setInvoiceID(tx, visits, nil)
-}
-
-func setInvoiceID(tx *entity.Tx, visits []oapi.Attendance, invoiceID *uuid.UUID) error {
 	for _, visit := range visits {
-		visit.InvoiceID = invoiceID
-		if err := attendance.Table.Update(tx, visit); err != nil {
+		if err := setInvoiceID(tx, visit, nil); err != nil {
 			return err
 		}
 	}
 	return nil
+}
+
+func setInvoiceID(tx *entity.Tx, visit oapi.Attendance, invoiceID *uuid.UUID) error {
+	visit.InvoiceID = invoiceID
+	return attendance.Table.Update(tx, visit)
 }
