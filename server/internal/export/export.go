@@ -28,18 +28,24 @@ type zipArchive struct {
 }
 
 // WriteArchive writes json/<entity>.json and csv/<entity>.csv for each entity, and then the invoice
-// PDFs and photos. It holds one page of records or one file in memory at a time.
+// PDFs and photos, all from one snapshot. It holds one record or one file in memory at a time.
 func (e *Exporter) WriteArchive(ctx context.Context, settingID uuid.UUID, writer io.Writer) error {
+	records, err := takeSnapshot(e.Store.GetDB(ctx), settingID)
+	if err != nil {
+		return err
+	}
+	defer records.file.Close()
+
 	archive := &zipArchive{writer: zip.NewWriter(writer), modifiedTime: e.Store.GetTime(ctx).In(datetime.London)}
 	for _, entityName := range e.Store.ListEntities() {
-		if err := addRecords(e.Store.GetDB(ctx), settingID, entityName, archive); err != nil {
+		if err := addRecords(records, entityName, archive); err != nil {
 			return fmt.Errorf("export %s: %w", entityName, err)
 		}
 	}
-	if err := e.addInvoices(ctx, settingID, archive); err != nil {
+	if err := addInvoices(records, archive); err != nil {
 		return err
 	}
-	if err := e.addPhotos(ctx, settingID, archive); err != nil {
+	if err := e.addPhotos(ctx, settingID, records, archive); err != nil {
 		return err
 	}
 	return archive.writer.Close()

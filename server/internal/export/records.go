@@ -9,10 +9,6 @@ import (
 	"slices"
 	"strings"
 
-	"github.com/google/uuid"
-	"gorm.io/gorm"
-
-	"wellies/server/internal/changelog"
 	"wellies/server/internal/schema"
 )
 
@@ -23,28 +19,28 @@ const (
 	formulaPrefixes = "=+-@\t\r"
 )
 
-func addRecords(db *gorm.DB, settingID uuid.UUID, entityName string, archive *zipArchive) error {
+func addRecords(records *snapshot, entityName string, archive *zipArchive) error {
 	jsonFile, err := archive.createFile("json/"+entityName+".json", zip.Deflate)
 	if err != nil {
 		return err
 	}
-	if err := writeJSON(db, settingID, entityName, jsonFile); err != nil {
+	if err := writeJSON(records, entityName, jsonFile); err != nil {
 		return err
 	}
 	csvFile, err := archive.createFile("csv/"+entityName+".csv", zip.Deflate)
 	if err != nil {
 		return err
 	}
-	return writeCSV(db, settingID, entityName, csvFile)
+	return writeCSV(records, entityName, csvFile)
 }
 
-func writeJSON(db *gorm.DB, settingID uuid.UUID, entityName string, file io.Writer) error {
+func writeJSON(records *snapshot, entityName string, file io.Writer) error {
 	if _, err := io.WriteString(file, "["); err != nil {
 		return err
 	}
 	separator := "\n"
-	err := changelog.ForEachRecord(db, settingID, entityName, func(fields string) error {
-		_, err := io.WriteString(file, separator+fields)
+	err := forEachRecord(records, entityName, func(fields json.RawMessage) error {
+		_, err := io.WriteString(file, separator+string(fields))
 		separator = ",\n"
 		return err
 	})
@@ -55,7 +51,7 @@ func writeJSON(db *gorm.DB, settingID uuid.UUID, entityName string, file io.Writ
 	return err
 }
 
-func writeCSV(db *gorm.DB, settingID uuid.UUID, entityName string, file io.Writer) error {
+func writeCSV(records *snapshot, entityName string, file io.Writer) error {
 	if _, err := io.WriteString(file, byteOrderMark); err != nil {
 		return err
 	}
@@ -65,11 +61,7 @@ func writeCSV(db *gorm.DB, settingID uuid.UUID, entityName string, file io.Write
 	if err := writer.Write(columns); err != nil {
 		return err
 	}
-	err := changelog.ForEachRecord(db, settingID, entityName, func(fields string) error {
-		var values map[string]json.RawMessage
-		if err := json.Unmarshal([]byte(fields), &values); err != nil {
-			return err
-		}
+	err := forEachRecord(records, entityName, func(values map[string]json.RawMessage) error {
 		cells := make([]string, len(columns))
 		for index, column := range columns {
 			cells[index] = formatCell(values[column])
