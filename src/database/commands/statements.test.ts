@@ -11,7 +11,7 @@ import { reversePayment } from './payments';
 import { recordMatches } from './statements';
 
 const SENT_AT = '2027-01-01T09:00:00.000Z';
-const ROW = '04/01/2027,INV 12,50.00';
+const ROW = '04/01/2027,OKAFOR INV 12,50.00';
 const child = buildChild();
 const invoice: Invoice = {
   ...buildInvoice(child),
@@ -53,9 +53,9 @@ test('records two identical payments', async () => {
 
 test('records only the new row of an overlapping statement', async () => {
   const database = await openDatabase();
-  await importRows(database, ['02/01/2027,INV 12,50.00', ROW]);
+  await importRows(database, ['02/01/2027,OKAFOR INV 12,50.00', ROW]);
 
-  await importRows(database, [ROW, '05/01/2027,INV 12,50.00']);
+  await importRows(database, [ROW, '05/01/2027,OKAFOR INV 12,50.00']);
 
   expect(await listPayments(database)).toHaveLength(3);
 });

@@ -35,6 +35,8 @@ export interface Payer {
   invoiceIds: Id[];
   /** True if the description also points to another family, or to an invoice that does not exist. */
   isAmbiguous: boolean;
+  /** True if the description has an invoice number, and no name or reference of any family. */
+  isNumberOnly: boolean;
 }
 
 interface Person {
@@ -73,7 +75,10 @@ function listChildIds(people: Person[]): Id[] {
 }
 
 function createPayer(evidence: Evidence, childIds: Id[], isAmbiguous = false): Payer | null {
-  return childIds.length > 0 ? { evidence, childIds: [...new Set(childIds)], invoiceIds: [], isAmbiguous } : null;
+  if (childIds.length === 0) {
+    return null;
+  }
+  return { evidence, childIds: [...new Set(childIds)], invoiceIds: [], isAmbiguous, isNumberOnly: false };
 }
 
 /** Identifies whose money a description refers to, in time that does not depend on the number of invoices. */
@@ -125,7 +130,7 @@ export class PayerIndex {
       [...childIds, ...siblingIds],
       isOtherFamily || invoices.length < sequences.length,
     );
-    return payer && { ...payer, invoiceIds: invoices.map(({ id }) => id) };
+    return payer && { ...payer, invoiceIds: invoices.map(({ id }) => id), isNumberOnly: otherPayer === null };
   }
 
   private findByReference({ references }: DescriptionTokens): Payer | null {

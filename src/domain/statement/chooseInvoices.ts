@@ -15,6 +15,7 @@ export type UncertaintyReason =
   | 'similarName'
   | 'severalInvoices'
   | 'differentAmount'
+  | 'unknownPayer'
   | 'overpayment'
   | 'beforeInvoice'
   | 'settledInvoice'
@@ -65,6 +66,10 @@ function chooseByAmount(identified: IdentifiedCredit, invoices: LedgerInvoice[])
   }
   if (payer.evidence === 'payerName' || payer.evidence === 'similarName') {
     return { invoices, uncertainty: 'differentAmount' };
+  }
+  // Any business numbers its invoices, so a number needs the amount or the family's name to confirm it.
+  if (payer.isNumberOnly) {
+    return { invoices, uncertainty: 'unknownPayer' };
   }
   return { invoices, uncertainty: invoices.length > 1 ? 'severalInvoices' : null };
 }

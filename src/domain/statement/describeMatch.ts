@@ -17,6 +17,7 @@ const UNCERTAINTY_DESCRIPTIONS: Record<Exclude<UncertaintyReason, 'possibleDupli
   similarName: EVIDENCE_DESCRIPTIONS.similarName,
   severalInvoices: 'More than one invoice could fit',
   differentAmount: 'The name matches, but the amount doesn’t',
+  unknownPayer: 'The invoice number matches, but the name and amount don’t',
   overpayment: 'This is more than is owed',
   beforeInvoice: 'This arrived before you sent the invoice',
   settledInvoice: 'The invoice it names has nothing left to pay',
