@@ -6,15 +6,26 @@ const FIRST_YEAR = 2020;
 const LAST_YEAR = 2040;
 const STATES_BY_NATION = { england: 'ENG', scotland: 'SCT', wales: 'WLS', northernIreland: 'NIR' };
 
+/** Proclaimed holidays that date-holidays lacks. */
+const ADDITIONAL_HOLIDAYS = [{ nation: 'scotland', date: '2026-06-15', name: 'World Cup bank holiday' }];
+
 const nationsByHoliday = new Map<string, string[]>();
+
+function addHoliday(nation: string, date: string, name: string): void {
+  const key = `'${date}', ${JSON.stringify(name)}`;
+  nationsByHoliday.set(key, [...(nationsByHoliday.get(key) ?? []), nation]);
+}
+
 for (const [nation, state] of Object.entries(STATES_BY_NATION)) {
   const calendar = new Holidays('GB', state, { types: ['public', 'bank'] });
   for (let year = FIRST_YEAR; year <= LAST_YEAR; year++) {
     for (const { date, name } of calendar.getHolidays(year, 'en')) {
-      const key = `'${date.slice(0, 10)}', ${JSON.stringify(name)}`;
-      nationsByHoliday.set(key, [...(nationsByHoliday.get(key) ?? []), nation]);
+      addHoliday(nation, date.slice(0, 10), name);
     }
   }
+}
+for (const { nation, date, name } of ADDITIONAL_HOLIDAYS) {
+  addHoliday(nation, date, name);
 }
 
 const rows = [...nationsByHoliday].map(([key, nations]) => `  [${key}, ${JSON.stringify(nations)}],\n`).sort();

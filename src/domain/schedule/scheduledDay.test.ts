@@ -59,6 +59,8 @@ test.each([
   ['scotland', '2027-08-02', true],
   ['scotland', '2027-08-30', false],
   ['scotland', '2025-12-01', true],
+  ['scotland', '2026-06-15', true],
+  ['england', '2026-06-15', false],
   ['northernIreland', '2027-03-17', true],
   ['northernIreland', '2026-07-13', true],
   ['wales', '2027-03-17', false],
