@@ -1,5 +1,6 @@
+import { buildDraft } from '@/domain/billing/buildDraft';
 import { createChildminder, createFamily, type Childminder } from '../dev/api/accounts';
-import { createSentInvoice } from '../dev/factories/invoices';
+import { buildInvoice, createSentInvoice, sendDraft } from '../dev/factories/invoices';
 import { buildAttendance, buildChild } from '../dev/factories/records';
 import { getEnvironment } from './support/environment';
 import { expect, test } from './support/fixtures';
@@ -114,6 +115,27 @@ test('an outdated draft refreshes its attendance lines and keeps its manual line
   await getSendButton(page).click();
 
   await expect(page.getByRole('button', { name: 'INV-0001, £28.00, Sent' })).toBeVisible();
+});
+
+test('a send that loses to another device leaves no draft', async ({ childminder, openDevice }) => {
+  const { child, visit } = await createFamilyWithVisit(childminder, '13:00');
+  const period = { start: visit.date, end: visit.date };
+  const { fields } = buildDraft({ childId: child.id, period, attendance: [visit] });
+  const { page } = await openDevice({ account: childminder });
+  await startInvoice(page);
+  await page.route(
+    (url) => url.origin === getEnvironment().apiUrl && url.pathname.endsWith('/send'),
+    async (route) => {
+      await sendDraft(childminder.api, buildInvoice(child, fields));
+      await route.fallback();
+    },
+    { times: 1 },
+  );
+
+  await getSendButton(page).click();
+
+  await expect(page.getByText('There’s nothing left to bill')).toBeVisible();
+  await expect.poll(() => childminder.api.list('invoice')).toMatchObject([{ status: 'sent', totalPence: 3000 }]);
 });
 
 test('a draft that was saved offline gets its number after reconnecting', async ({ childminder, openDevice }) => {

@@ -1,7 +1,8 @@
-import type { DraftFields } from '@/domain/billing/buildDraft';
+import { buildDraft, getDraftEdits, type DraftFields } from '@/domain/billing/buildDraft';
 import { getDraftError } from '@/domain/invoice/draftValidation';
 import { UserFacingError } from '@/domain/UserFacingError';
-import type { Id, Invoice } from '@/types/api';
+import type { Id, Invoice, LocalDate } from '@/types/api';
+import { getBillingRecords } from '../queries/billing';
 import type { RecordWriter } from '../RecordWriter';
 
 /** Returns null if there is no such invoice, and throws if it is no longer a draft. */
@@ -27,4 +28,26 @@ export async function deleteDraft(writer: RecordWriter, invoiceId: Id): Promise<
   if (await findDraft(writer, invoiceId)) {
     await writer.delete('invoice', invoiceId);
   }
+}
+
+/** Deletes the draft invoiceId if it has no lines when rebuilt from the current records. Returns true if it did. */
+export async function deleteDraftIfEmpty(writer: RecordWriter, invoiceId: Id, today: LocalDate): Promise<boolean> {
+  const draft = await findDraft(writer, invoiceId);
+  if (!draft) {
+    return false;
+  }
+  const period = { start: draft.periodStart, end: draft.periodEnd };
+  const { billableAttendance, contractAccount } = await getBillingRecords(writer, draft.childId, today, period);
+  const { fields } = buildDraft({
+    childId: draft.childId,
+    period,
+    attendance: billableAttendance,
+    contractAccount,
+    edits: getDraftEdits(draft.lines),
+  });
+  if (fields.lines.length > 0) {
+    return false;
+  }
+  await writer.delete('invoice', invoiceId);
+  return true;
 }
