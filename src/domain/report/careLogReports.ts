@@ -1,8 +1,8 @@
 import type { Report, ReportField, ReportSection, ReportSignature, Signature } from '@/types/api';
-import { getRegulatorName } from '../accident/regulator';
 import type { CareRecord } from '../care/careRecord';
 import { formatDateTime, getCareTitle, getKindLabel, listCareDetails } from '../care/describeCareRecord';
 import { getChildName } from '../child/childName';
+import { REGULATOR_NAMES } from '../setting/nations';
 import { formatDate } from '../time/formatDate';
 import { formatScope, listProviderFields, type ReportScope } from './reportScope';
 
@@ -15,7 +15,7 @@ const DOSE_FLAG_TEXTS = {
 function listInspectionFields({ entity, record }: CareRecord, { setting }: ReportScope): ReportField[] {
   switch (entity) {
     case 'accident': {
-      const regulator = getRegulatorName(setting.nation);
+      const regulator = REGULATOR_NAMES[setting.nation];
       const notification = record.regulatorNotifiedOn
         ? `Reported to ${regulator} on ${formatDate(record.regulatorNotifiedOn, 'year')}`
         : `Not yet reported to ${regulator}`;

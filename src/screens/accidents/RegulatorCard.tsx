@@ -4,7 +4,8 @@ import { ToggleRow } from '@/components/form/ToggleField';
 import { Notice } from '@/components/Notice';
 import { getSetting } from '@/database/queries/setting';
 import type { RecordWriter } from '@/database/RecordWriter';
-import { formatNotificationDuty, getRegulatorName } from '@/domain/accident/regulator';
+import { formatNotificationDuty } from '@/domain/accident/regulator';
+import { REGULATOR_NAMES } from '@/domain/setting/nations';
 import { formatDate } from '@/domain/time/formatDate';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
@@ -42,7 +43,7 @@ export function RegulatorCard({ accident }: { accident: Accident }) {
         <Notice
           variant="info"
           icon="checkmark-circle"
-          message={`You told ${getRegulatorName(nation)} on ${formatDate(regulatorNotifiedOn, 'year')}.`}
+          message={`You told ${REGULATOR_NAMES[nation]} on ${formatDate(regulatorNotifiedOn, 'year')}.`}
           action={<Button label="Undo" variant="surface" onPress={() => update.run({ regulatorNotifiedOn: null })} />}
         />
       )}

@@ -10,7 +10,7 @@ import {
   createRatioLimitsSchema,
   type RatioLimitsValues,
 } from '@/domain/ratio/ratioLimitsForm';
-import { NATION_NAMES } from '@/domain/setting/nations';
+import { NATION_NAMES, REGULATOR_NAMES } from '@/domain/setting/nations';
 import { formatDate } from '@/domain/time/formatDate';
 import { SettingCard } from '@/screens/settings/SettingCard';
 import { SettingLoader } from '@/screens/settings/SettingLoader';
@@ -30,7 +30,7 @@ function RatioLimitFields({ nation }: { nation: Nation }) {
   const { control } = useFormContext<RatioLimitsValues>();
   return (
     <FieldRow>
-      {RATIO_GUIDANCE[nation].limits.map(({ ageGroup, maximum }) => (
+      {RATIO_GUIDANCE[nation].map(({ ageGroup, maximum }) => (
         <StepperField
           key={ageGroup}
           control={control}
@@ -47,7 +47,7 @@ function RatioLimitFields({ nation }: { nation: Nation }) {
 function RatioLimitsCard({ setting }: { setting: Setting }) {
   const { nation } = setting;
   const limits = listAgeLimits(setting);
-  const guidanceText = `These start from the limits for one adult in ${NATION_NAMES[nation]}, as of ${formatDate(RATIO_GUIDANCE_DATE, 'monthYear')}. Check yours with ${RATIO_GUIDANCE[nation].regulator}.`;
+  const guidanceText = `These start from the limits for one adult in ${NATION_NAMES[nation]}, as of ${formatDate(RATIO_GUIDANCE_DATE, 'monthYear')}. Check yours with ${REGULATOR_NAMES[nation]}.`;
   return (
     <>
       <SettingCard
