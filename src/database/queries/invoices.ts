@@ -110,6 +110,11 @@ export async function listChildInvoices(reader: RecordReader, childId: Id, limit
   return applyLocalPayments(reader, await reader.list('invoice', options));
 }
 
+export async function sumChildBalancePence(reader: RecordReader, childId: Id): Promise<Pence> {
+  const invoices = (await listUnsettledInvoices(reader)).filter((invoice) => invoice.childId === childId);
+  return sumBy(invoices, getBalancePence);
+}
+
 export function findLatestIssuedInvoice(reader: RecordReader, childId: Id): Promise<Invoice | null> {
   const where = `data ->> 'status' IN ('sent', 'paid')`;
   return reader.findFirst('invoice', { childId, where, index: 'invoices_by_child', orderBy: NEWEST_FIRST });

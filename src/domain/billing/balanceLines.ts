@@ -52,7 +52,7 @@ export function buildCreditLine(creditPence: Pence, date: LocalDate, isLeaver: b
   return isLeaver
     ? buildAmountLine(
         'refund',
-        { label: 'Refund due', detail: 'To be paid back, now the contract has ended' },
+        { label: 'Refund due', detail: 'To be paid back, less anything owed on other invoices' },
         date,
         creditPence,
       )

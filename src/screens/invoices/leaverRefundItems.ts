@@ -1,14 +1,13 @@
-import { listUnrefundedInvoices } from '@/database/queries/refunds';
+import { listLeaverCredits } from '@/database/queries/refunds';
 import type { RecordReader } from '@/database/RecordReader';
-import { getRefundPence } from '@/domain/invoice/invoiceLines';
 import { formatPence } from '@/domain/money/pence';
 import type { ActionItem } from '@/screens/today/actionItem';
 
 export async function listLeaverRefundItems(reader: RecordReader): Promise<ActionItem[]> {
-  const invoices = await listUnrefundedInvoices(reader);
-  return invoices.map((invoice) => ({
+  const credits = (await listLeaverCredits(reader)).filter(({ refundDuePence }) => refundDuePence > 0);
+  return credits.map(({ invoice, refundDuePence }) => ({
     key: `refund-${invoice.id}`,
-    title: `${formatPence(getRefundPence(invoice.lines))} refund due`,
+    title: `${formatPence(refundDuePence)} refund due`,
     subtitle: `${invoice.childName} · ${invoice.number}`,
     icon: 'arrow-undo',
     tone: 'yellow',
