@@ -10,6 +10,7 @@ import type { Demo } from './Demo';
 import { seedDiary, seedInspectionRecords } from './diary';
 import { seedFamilies } from './families';
 import { seedInvoices } from './invoices';
+import { seedLeaver } from './leaver';
 import { seedMessages } from './messages';
 import { seedObservations } from './observations';
 import { seedParents } from './parents';
@@ -34,6 +35,7 @@ export async function seedDemo(api: ApiClient, inbox: Inbox, emailDomain: string
   const parents = await seedParents(childminder, guardians, inbox);
   const demo = { now, today, childminder, children, guardians, parents, attendance, inbox };
 
+  await seedLeaver(demo);
   await seedPayments(demo, await seedInvoices(demo));
   await seedPlanner(demo);
   await seedContracts(demo);
