@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { rmSync } from 'node:fs';
+import { existsSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { TEST_PASSWORD } from './api/accounts';
@@ -14,6 +14,7 @@ import { DATA_DIRECTORY, ROOT_DIRECTORY } from './stack/paths';
 import { startBackend, type Backend } from './stack/startBackend';
 
 const DEV_DATA_DIRECTORY = path.join(DATA_DIRECTORY, 'dev');
+const SEED_MARKER_PATH = path.join(DEV_DATA_DIRECTORY, 'seed-in-progress');
 const EMAIL_DOMAIN = 'example.com';
 const CHILDMINDER_EMAIL = `maya@${EMAIL_DOMAIN}`;
 const PARENT_EMAIL = `ngozi@${EMAIL_DOMAIN}`;
@@ -35,15 +36,23 @@ async function resetData(): Promise<void> {
   rmSync(DEV_DATA_DIRECTORY, { recursive: true, force: true });
 }
 
+/** Seeds a new database. A marker file exists while it runs, so that a later start detects an interrupted seed. */
 async function seedOnce({ apiUrl, inboxUrl }: Backend): Promise<void> {
+  const api = new ApiClient({ apiUrl, getNow: () => new Date() });
+  const wasInterrupted = existsSync(SEED_MARKER_PATH);
+  writeFileSync(SEED_MARKER_PATH, '');
   try {
-    await seedDemo(new ApiClient({ apiUrl, getNow: () => new Date() }), new Inbox(inboxUrl), EMAIL_DOMAIN);
+    await seedDemo(api, new Inbox(inboxUrl), EMAIL_DOMAIN);
   } catch (error) {
-    const isAlreadySeeded = error instanceof ApiRequestError && error.body?.code === 'email_taken';
-    if (!isAlreadySeeded) {
+    const hasDemoAccount = error instanceof ApiRequestError && error.body?.code === 'email_taken';
+    if (!hasDemoAccount) {
       throw error;
     }
+    if (wasInterrupted) {
+      throw new Error('The demo data is incomplete because seeding was interrupted: run `npm run dev -- --reset`.');
+    }
   }
+  rmSync(SEED_MARKER_PATH);
 }
 
 function printSummary({ apiUrl, inboxUrl }: Backend): void {
