@@ -8,7 +8,7 @@ interface MailAttachment {
   contentType: string;
 }
 
-export interface Mail {
+interface Mail {
   id: string;
   subject: string;
   to: { address: string }[];

@@ -84,7 +84,7 @@ const GUARDIANS = {
 
 export type GuardianKey = keyof typeof GUARDIANS;
 
-export interface Families {
+interface Families {
   children: Record<ChildKey, Child>;
   guardians: Record<GuardianKey, Guardian>;
 }

@@ -23,7 +23,7 @@ type Handler<Operation> = Operation extends { parameters: { query?: infer Query 
   : never;
 
 /** Paths, request bodies and responses are checked against server/openapi.yaml. */
-export type Routes = { [Path in keyof paths]?: { [Name in Method]?: Handler<paths[Path][Name]> } };
+type Routes = { [Path in keyof paths]?: { [Name in Method]?: Handler<paths[Path][Name]> } };
 
 export function createRoutes(server: InMemoryServer): Routes {
   const { records } = server;

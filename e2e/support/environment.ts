@@ -1,6 +1,6 @@
 import type { BackendOptions } from '../../dev/stack/startBackend';
 
-export interface Environment {
+interface Environment {
   apiUrl: string;
   inboxUrl: string;
   previewUrl: string;

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 const RAIL_MIN_WIDTH = 600;
 const TWO_PANE_MIN_WIDTH = 900;
 
-export interface Layout {
+interface Layout {
   /** True below 600 points: bottom bar and teal headers. */
   isPhone: boolean;
   /** True from 900 points: split views and side panels sit beside the main content. */

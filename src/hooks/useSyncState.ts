@@ -4,7 +4,7 @@ import type { Id } from '@/types/api';
 import { useSyncStoreApi } from './useWorkspace';
 
 /** `failed` is pending after an upload that failed; `refused` needs a decision from the user. */
-export type RecordSyncState = 'synced' | 'pending' | 'failed' | 'refused';
+type RecordSyncState = 'synced' | 'pending' | 'failed' | 'refused';
 
 export function useSyncState<Selection>(selector: (state: SyncState) => Selection): Selection {
   return useStore(useSyncStoreApi(), selector);

@@ -9,7 +9,7 @@ import { fonts } from '@/styles/typography';
 
 import type { TabIconName } from './tabs';
 
-export interface TabButtonProps {
+interface TabButtonProps {
   label: string;
   icon: TabIconName;
   isSelected: boolean;

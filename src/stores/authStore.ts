@@ -30,7 +30,7 @@ export interface AuthState {
   signOut(): Promise<void>;
 }
 
-export type AuthStore = StoreApi<AuthState>;
+type AuthStore = StoreApi<AuthState>;
 
 function createAuthStore(adapters: Adapters): AuthStore {
   const transitions = new TaskQueue();

@@ -12,7 +12,7 @@ import type { RecordWriter } from '../RecordWriter';
 import { admitChild, type WriteContext } from './admission';
 import { endOpenNaps, reopenLastNap } from './diary';
 
-export interface VisitInput {
+interface VisitInput {
   checkIn: Instant;
   /** Null or absent while the child is in. */
   checkOut?: Instant | null;

@@ -3,7 +3,7 @@ import type { Id, LocalDate, ProgressCheckStatus } from '@/types/api';
 import { getChild } from '../queries/children';
 import type { RecordWriter } from '../RecordWriter';
 
-export type ProgressCheckChanges = Partial<ProgressCheckForm & { status: ProgressCheckStatus }>;
+type ProgressCheckChanges = Partial<ProgressCheckForm & { status: ProgressCheckStatus }>;
 
 /** Applies changes to the child's check, which it first creates as a blank draft dated today if there is none. */
 export async function saveProgressCheck(

@@ -2,7 +2,7 @@ import type { Guardian } from '@/types/api';
 import type { RecordReader } from '../RecordReader';
 import { listAllChildren, listGuardians } from './children';
 
-export interface GuardianAccess {
+interface GuardianAccess {
   guardian: Guardian;
   childNames: string[];
 }

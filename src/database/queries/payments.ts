@@ -12,7 +12,7 @@ interface DailyAmount {
   amountPence: Pence;
 }
 
-export interface RefundDue {
+interface RefundDue {
   payment: Payment;
   invoice: Invoice;
 }

@@ -33,7 +33,7 @@ export async function listCountedChildren(reader: RecordReader, childIds: Id[], 
   return [...(await reader.listByIds('child', childIds)), ...(await listPresentOwnChildren(reader, now))];
 }
 
-export interface RatioStatus {
+interface RatioStatus {
   breaches: RatioCount[];
   /** True if exceptions that were recorded today cover every breach. */
   isExcepted: boolean;

@@ -3,7 +3,7 @@ import type { Attendance, Id } from '@/types/api';
 import type { CareTerms } from './careTerms';
 import { isLatePickUp } from './lateness';
 
-export type AttendanceFields = Omit<Attendance, 'id' | 'recordedBy' | 'invoiceId'>;
+type AttendanceFields = Omit<Attendance, 'id' | 'recordedBy' | 'invoiceId'>;
 
 /** Returns an open record. terms are those of the date of checkIn, to which the record belongs. */
 export function buildCheckInFields(childId: Id, checkIn: Instant, terms: CareTerms): AttendanceFields {

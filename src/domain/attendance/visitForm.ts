@@ -36,7 +36,7 @@ export function createVisitFormSchema(today: LocalDate, record?: Attendance) {
     }));
 }
 
-export type VisitFormValues = z.input<ReturnType<typeof createVisitFormSchema>>;
+type VisitFormValues = z.input<ReturnType<typeof createVisitFormSchema>>;
 
 /** A new visit starts at now. A missing check-out starts at the record's own date and booked end. */
 export function buildVisitFormValues(now: Instant, record?: Attendance): VisitFormValues {

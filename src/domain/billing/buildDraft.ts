@@ -20,7 +20,7 @@ export const NO_EDITS: DraftEdits = { manualLines: [], waivedLateFees: [] };
 
 export const NO_CONTRACT_ACCOUNT: ContractAccount = { days: [], ledger: buildLedger([]), isLeaver: false };
 
-export interface DraftInput {
+interface DraftInput {
   childId: Id;
   period: DateRange;
   /** Records that are open, stamped, under a contract, outside period or of another child are ignored. */

@@ -16,7 +16,7 @@ export interface ContractAccount {
   isLeaver: boolean;
 }
 
-export interface ContractBill {
+interface ContractBill {
   chargedLines: ChargedLine[];
   /** The booked dates that are billed for the first time. */
   calendar: InvoiceDay[];

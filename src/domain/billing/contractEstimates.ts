@@ -11,7 +11,7 @@ import { priceDays, type PricedDay } from './priceDays';
 /** A week without a bank holiday. */
 const TYPICAL_WEEK: DateRange = { start: '2027-02-01', end: '2027-02-07' };
 
-export interface WeekEstimate {
+interface WeekEstimate {
   lines: InvoiceLine[];
   totalPence: Pence;
 }

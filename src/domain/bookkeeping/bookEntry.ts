@@ -35,7 +35,7 @@ export type BookEntry =
   | { kind: 'expense'; record: Expense }
   | { kind: 'journey'; record: Journey };
 
-export interface EntryDescription {
+interface EntryDescription {
   /** The figure that the entry adds to. */
   figure: Extract<Figure, 'families' | 'council' | 'otherIncome' | 'mileage' | ExpenseCategory>;
   title: string;

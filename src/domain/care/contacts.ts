@@ -3,7 +3,7 @@ import type { Contact, Guardian } from '@/types/api';
 export const RECOMMENDED_EMERGENCY_CONTACT_COUNT = 3;
 
 /** A guardian or a contact. */
-export type Person = Pick<Guardian, 'id' | 'name' | 'relationship' | 'phone'>;
+type Person = Pick<Guardian, 'id' | 'name' | 'relationship' | 'phone'>;
 
 /** Returns the people to ring, guardians first. */
 export function listEmergencyContacts(guardians: readonly Guardian[], contacts: readonly Contact[]): Person[] {

@@ -8,7 +8,7 @@ import { getNapMinutes, isOpenNap } from './naps';
 
 const MAX_LISTED_NAME_COUNT = 2;
 
-export interface DiaryHighlight {
+interface DiaryHighlight {
   kind: DiaryKind;
   text: string;
 }

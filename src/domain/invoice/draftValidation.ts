@@ -6,7 +6,7 @@ import { SCHEMA_LIMITS } from '@/types/schemaLimits';
 
 const MAX_PERIOD_YEAR_COUNT = 6;
 
-export type PeriodErrors = Partial<Record<keyof DateRange, string>>;
+type PeriodErrors = Partial<Record<keyof DateRange, string>>;
 
 /** Checks a period as typed. Returns null if it is valid. */
 export function getPeriodErrors({ start, end }: DateRange): PeriodErrors | null {

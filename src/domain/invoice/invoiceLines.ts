@@ -19,7 +19,7 @@ export const CATEGORY_LABELS: Record<InvoiceLineCategory, string> = {
 
 const HOURLY_CATEGORIES: readonly InvoiceLineCategory[] = ['fundedHours', 'paidHours', 'extraHours'];
 
-export interface CategoryTotal {
+interface CategoryTotal {
   category: InvoiceLineCategory | 'adjustments';
   label: string;
   quantityHundredths: number;

@@ -1,6 +1,6 @@
 import type { Nation, Observation } from '@/types/api';
 
-export interface DevelopmentArea {
+interface DevelopmentArea {
   /** Stored in Observation.areas, so a record stays readable in an export and after the setting changes nation. */
   name: string;
   shortName: string;

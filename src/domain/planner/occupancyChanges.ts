@@ -5,7 +5,7 @@ import type { AgeGroup, Child, Contract, LocalDate } from '@/types/api';
 import type { PlannerSource } from './plannerDay';
 
 /** A date from which a regular week counts differently against the limits. */
-export interface OccupancyChange {
+interface OccupancyChange {
   date: LocalDate;
   description: string;
 }

@@ -9,13 +9,13 @@ import type { FigureLink } from './useFigureLink';
 const CELL_WIDTH = { phone: 106, tablet: 140 };
 const MIN_LABEL_WIDTH = 100;
 
-export interface FigureColumn {
+interface FigureColumn {
   title: string;
   /** Highlights the column, with this text above its title. */
   badge?: string;
 }
 
-export interface FigureTableRow {
+interface FigureTableRow {
   label: string;
   caption?: string;
   isTotal?: boolean;

@@ -18,7 +18,7 @@ const decodeFileResponse: AxiosResponseTransformer = (data: ArrayBuffer, headers
     ? JSON.parse(new TextDecoder().decode(data))
     : new Uint8Array(data);
 
-export interface Authentication {
+interface Authentication {
   token: string;
   onRenewed?(session: Session): void;
   /** The server no longer accepts the token. */

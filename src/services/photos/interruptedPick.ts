@@ -21,7 +21,7 @@ interface ReceiptPick {
 }
 
 /** What the editor needs in order to resume if Android destroys the app while the camera is open. */
-export type PendingPick = StoredDraftPick | ReceiptPick;
+type PendingPick = StoredDraftPick | ReceiptPick;
 
 function storePendingPick({ database }: Workspace, pendingPick: PendingPick): Promise<void> {
   return database.write((transaction) =>

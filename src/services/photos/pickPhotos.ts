@@ -2,7 +2,7 @@ import type { Id } from '@/types/api';
 import type { ImageSource } from '../device/adapters';
 import type { Workspace } from '../session/Workspace';
 
-export interface PickedPhotos {
+interface PickedPhotos {
   /** The ids of the staged photos. */
   photoIds: Id[];
   /** The number of chosen images beyond maxCount. Some Android pickers ignore the limit. */

@@ -1,7 +1,7 @@
 import { downloadFile, type FileTransfer } from '../api/fileTransfers';
 import type { Workspace } from './Workspace';
 
-export interface SharedFile {
+interface SharedFile {
   /** Shown in the share sheet. */
   fileName: string;
   mimeType: string;
