@@ -4,6 +4,7 @@ import type { Id, RecordCatalog } from '@/types/api';
 import { migrateDatabase } from './migrations';
 import { RecordReader } from './RecordReader';
 import { RecordWriter } from './RecordWriter';
+import { RowCache } from './RowCache';
 import { runInTransaction, type SqlConnection } from './sqlConnection';
 
 /** Holds the indexes of five years' records. With the default of 2 MB, a first sync reads them again for every page. */
@@ -19,6 +20,7 @@ export class Database {
   /** Emits the same just before changes, so that what is on screen is read ahead of any background work. */
   readonly invalidations = new Emitter<ReadonlySet<string>>();
   private readonly queue = new TaskQueue();
+  private readonly rowCache = new RowCache();
 
   private constructor(
     private readonly connection: SqlConnection,
@@ -38,15 +40,23 @@ export class Database {
   }
 
   read<Result, Catalog = RecordCatalog>(task: (reader: RecordReader<Catalog>) => Promise<Result>): Promise<Result> {
-    return this.queue.run(() => task(new RecordReader<Catalog>(this.connection)));
+    return this.queue.run(() => task(new RecordReader<Catalog>(this.connection, this.rowCache)));
   }
 
   /** Runs task in one transaction. If task throws, nothing is stored. */
   async write<Result, Catalog = RecordCatalog>(
     task: (writer: RecordWriter<Catalog>) => Promise<Result>,
   ): Promise<Result> {
-    const writer = new RecordWriter<Catalog>(this.connection, this.createId);
-    const result = await this.queue.run(() => runInTransaction(this.connection, () => task(writer)));
+    const writer = new RecordWriter<Catalog>(this.connection, this.rowCache, this.createId);
+    const result = await this.queue.run(async () => {
+      try {
+        return await runInTransaction(this.connection, () => task(writer));
+      } catch (error) {
+        // The cache may hold rows that the rollback has undone.
+        this.rowCache.invalidateTopics(writer.changedTopics);
+        throw error;
+      }
+    });
     if (writer.changedTopics.size > 0) {
       this.invalidations.emit(writer.changedTopics);
       this.changes.emit(writer.changedTopics);

@@ -1,4 +1,6 @@
 import type { Id, LocalDate, ParentRecordCatalog, RecordCatalog } from '@/types/api';
+import { REJECTION_TOPIC } from './outbox/outboxEntries';
+import type { RowCache } from './RowCache';
 import { throwStorageError, type SqlConnection, type SqlValue } from './sqlConnection';
 
 export type EntityName<Catalog = RecordCatalog> = keyof Catalog & string;
@@ -11,6 +13,8 @@ export interface RecordFilter {
   /** An SQL condition with `?` placeholders. A field of the record is `data ->> 'name'`. */
   where?: string;
   parameters?: SqlValue[];
+  /** Every other entity that a subquery of `where` reads. */
+  joinedEntities?: EntityName[];
   /** Leaves out records whose creation the server rejected, for totals that must not count them. */
   excludeRejected?: boolean;
   /** The name of an index to use. The query fails if that index cannot serve it. */
@@ -49,7 +53,10 @@ export class RecordReader<Catalog = RecordCatalog> {
   /** The entities and tables read so far. A live query runs again when one of them changes. */
   readonly readTopics = new Set<string>();
 
-  constructor(protected readonly connection: SqlConnection) {}
+  constructor(
+    protected readonly connection: SqlConnection,
+    protected readonly rowCache: RowCache,
+  ) {}
 
   /** Runs any query. topics names the entities and other tables that it reads. */
   select<Row>(topics: string[], sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
@@ -57,11 +64,20 @@ export class RecordReader<Catalog = RecordCatalog> {
     return this.connection.getAllAsync<Row>(sql, parameters).catch(throwStorageError);
   }
 
-  /** Selects columns, such as aggregates, from the records that match filter. suffix follows the WHERE clause. */
-  selectColumns<Row>(entity: EntityName<Catalog>, columns: string, filter: RecordFilter, suffix = ''): Promise<Row[]> {
-    const { sql, parameters } = buildFromClause(entity, filter);
-    const topics = filter.excludeRejected ? [entity, 'outbox'] : [entity];
-    return this.select<Row>(topics, `SELECT ${columns} ${sql} ${suffix}`, parameters);
+  /** Selects columns, such as aggregates, from the local copies that match filter. suffix follows the WHERE clause. */
+  selectColumns<Row extends object>(
+    entity: EntityName<Catalog>,
+    columns: string,
+    filter: RecordFilter,
+    suffix = '',
+  ): Promise<Row[]> {
+    const { sql: fromClause, parameters } = buildFromClause(entity, filter);
+    const sql = `SELECT ${columns} ${fromClause} ${suffix}`;
+    const topics = [entity, ...(filter.joinedEntities ?? []), ...(filter.excludeRejected ? [REJECTION_TOPIC] : [])];
+    topics.forEach((topic) => this.readTopics.add(topic));
+    return this.rowCache.getRows(sql + JSON.stringify(parameters), topics, () =>
+      this.select<Row>(topics, sql, parameters),
+    );
   }
 
   async list<Entity extends EntityName<Catalog>>(

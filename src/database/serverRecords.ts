@@ -44,7 +44,7 @@ export async function refreshLocalCopies<Catalog>(transaction: Transaction<Catal
   for (const row of changedRows) {
     const base = row.base === null ? null : (JSON.parse(row.base) as RecordFields);
     const localCopy = applyEntries(base, await listRecordEntries(transaction, row));
-    await transaction.execute([], 'UPDATE records SET data = ? WHERE entity = ? AND id = ?', [
+    await transaction.execute([row.entity], 'UPDATE records SET data = ? WHERE entity = ? AND id = ?', [
       localCopy && JSON.stringify(localCopy),
       row.entity,
       row.recordId,

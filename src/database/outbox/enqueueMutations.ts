@@ -1,6 +1,14 @@
 import type { Id, Mutation, RecordFields } from '@/types/api';
 import type { Transaction } from '../Transaction';
-import { isRefused, listOutboxEntries, listRecordEntries, OUTBOX_TOPIC, UPLOAD_TOPIC } from './outboxEntries';
+import {
+  isRefused,
+  listOutboxEntries,
+  listRecordEntries,
+  OUTBOX_TOPIC,
+  REJECTION_TOPIC,
+  UPLOAD_TOPIC,
+  type OutboxEntry,
+} from './outboxEntries';
 
 type Change = Omit<Mutation, 'mutationId'>;
 
@@ -15,11 +23,15 @@ function appendChanges<Catalog>(transaction: Transaction<Catalog>, changes: Chan
   );
 }
 
-export function removeMutations<Catalog>(transaction: Transaction<Catalog>, mutationIds: Id[]): Promise<void> {
+export function removeMutations<Catalog>(
+  transaction: Transaction<Catalog>,
+  entries: Pick<OutboxEntry, 'mutationId' | 'state'>[],
+): Promise<void> {
+  const hasRejection = entries.some(({ state }) => state === 'rejected');
   return transaction.execute(
-    [OUTBOX_TOPIC],
+    hasRejection ? [OUTBOX_TOPIC, REJECTION_TOPIC] : [OUTBOX_TOPIC],
     'DELETE FROM outbox WHERE mutation_id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(mutationIds)],
+    [JSON.stringify(entries.map(({ mutationId }) => mutationId))],
   );
 }
 
@@ -40,14 +52,11 @@ function collapseChanges(changes: Change[]): Change[] {
 /** Replaces one record's mutations, none of which the server has applied, with one that also includes newChanges. */
 export async function replaceMutations<Catalog>(
   transaction: Transaction<Catalog>,
-  mutations: Mutation[],
+  entries: OutboxEntry[],
   newChanges: Change[] = [],
 ): Promise<void> {
-  await removeMutations(
-    transaction,
-    mutations.map((mutation) => mutation.mutationId),
-  );
-  await appendChanges(transaction, collapseChanges([...mutations, ...newChanges]));
+  await removeMutations(transaction, entries);
+  await appendChanges(transaction, collapseChanges([...entries, ...newChanges]));
 }
 
 export function enqueueCreations<Catalog>(

@@ -6,6 +6,8 @@ import type { SqlValue } from '../sqlConnection';
 export const OUTBOX_TOPIC = 'outbox';
 /** Changes when the outbox gains something to upload. */
 export const UPLOAD_TOPIC = 'outboxUpload';
+/** Changes when the outbox gains or loses a rejected entry. */
+export const REJECTION_TOPIC = 'outboxRejection';
 
 export interface RecordKey {
   entity: string;

@@ -78,11 +78,7 @@ export async function discardChange(transaction: Transaction, key: RecordKey): P
   }
   const keys = [key, ...(await listDependantEntries(transaction, refusedEntry))];
   for (const recordKey of keys) {
-    const entries = await listRecordEntries(transaction, recordKey);
-    await removeMutations(
-      transaction,
-      entries.map((entry) => entry.mutationId),
-    );
+    await removeMutations(transaction, await listRecordEntries(transaction, recordKey));
   }
   await refreshLocalCopies(transaction, keys);
 }

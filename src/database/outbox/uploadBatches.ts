@@ -4,7 +4,7 @@ import { updateRetainedCopies } from '../restore/retention';
 import { refreshLocalCopies, storeServerRecords } from '../serverRecords';
 import type { Transaction } from '../Transaction';
 import { removeMutations } from './enqueueMutations';
-import { listOutboxEntries, OUTBOX_TOPIC } from './outboxEntries';
+import { listOutboxEntries, OUTBOX_TOPIC, REJECTION_TOPIC } from './outboxEntries';
 
 /** A UTF-16 code unit takes at most three bytes of UTF-8, which keeps a request under the server's 1 MB. */
 const MAX_BATCH_LENGTH = 300_000;
@@ -61,14 +61,14 @@ export async function storeBatchResults(
   const appliedResults = results.filter((result) => result.status === 'applied');
   await removeMutations(
     transaction,
-    appliedResults.map((result) => result.mutationId),
+    appliedResults.map(({ mutationId }) => ({ mutationId, state: 'sent' })),
   );
   for (const { mutationId, status, error } of results.filter((result) => result.status !== 'applied')) {
-    await transaction.execute([OUTBOX_TOPIC], 'UPDATE outbox SET state = ?, error = ? WHERE mutation_id = ?', [
-      status,
-      error ? JSON.stringify(error) : null,
-      mutationId,
-    ]);
+    await transaction.execute(
+      [OUTBOX_TOPIC, REJECTION_TOPIC],
+      'UPDATE outbox SET state = ?, error = ? WHERE mutation_id = ?',
+      [status, error ? JSON.stringify(error) : null, mutationId],
+    );
   }
   if (appliedResults.length > 0) {
     await unblockMutations(transaction);

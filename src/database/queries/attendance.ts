@@ -145,6 +145,7 @@ export async function listOutdatedAttendance(
     childId: change.childId,
     fromDate,
     where: `data ->> 'invoiceId' IS NULL AND NOT ${IS_UNDER_CONTRACT}`,
+    joinedEntities: ['contract'],
     excludeRejected: true,
     orderBy: 'date',
   });

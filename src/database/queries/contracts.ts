@@ -7,6 +7,7 @@ import { getTermSearchRange, lacksTermDates } from '@/domain/billing/termCoverag
 import { findCoveredRange } from '@/domain/contract/contractDates';
 import type { DateRange } from '@/domain/time/localDate';
 import type { Contract, Id, Invoice, LocalDate } from '@/types/api';
+import { REJECTION_TOPIC } from '../outbox/outboxEntries';
 import type { ListOptions, RecordReader } from '../RecordReader';
 import { HAS_ENTRIES, IS_ISSUED } from '../schema/contractIndexes';
 import { loadSchedule } from './schedule';
@@ -55,7 +56,7 @@ export async function loadContractAccount(
 /** Returns true if the server refused a change to a record that prices the child's contract. */
 export async function hasRefusedScheduleChange(reader: RecordReader, childId: Id): Promise<boolean> {
   const rows = await reader.select(
-    ['outbox'],
+    [REJECTION_TOPIC],
     `SELECT 1 FROM outbox CROSS JOIN records ON records.entity = outbox.entity AND records.id = outbox.record_id
      WHERE outbox.state = 'rejected' AND outbox.entity IN ('contract', 'term', 'closure', 'absence', 'extraBooking')
        AND coalesce(records.child_id = ?, true) LIMIT 1`,
