@@ -2,7 +2,6 @@ const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
   '@react-navigation',
-  '@shopify/flash-list',
   'expo',
   '@expo',
   'color',

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { RecordReader } from '@/database/RecordReader';
 import { useLiveQuery, type LiveQuery } from './useLiveQuery';
 
-const PAGE_SIZE = 30;
+const PAGE_SIZE = 20;
 
 export interface PagedQuery<Item> extends LiveQuery<Item[]> {
   /** Loads one more page, if there is one. */

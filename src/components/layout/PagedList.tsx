@@ -1,4 +1,3 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +5,9 @@ import { spacing } from '@/styles/tokens';
 
 import { Divider } from '../DividedList';
 import { SkeletonList } from '../Skeleton';
+import { VirtualList } from './VirtualList';
+
+const DEFAULT_ROW_HEIGHT = 80;
 
 const SEPARATORS = {
   divider: Divider,
@@ -13,11 +15,12 @@ const SEPARATORS = {
   large: () => <View style={styles.largeGap} />,
 };
 
-interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'extraData' | 'getItemType'> {
+interface PagedListProps<Item> {
   /** Undefined while the first page loads. */
   items: readonly Item[] | undefined;
   getKey: (item: Item) => string;
   renderItem: (item: Item, index: number) => ReactElement;
+  estimatedRowHeight?: number;
   /** Called near the end of the list, to load the next page. */
   onEndReached?: () => void;
   header?: ReactElement;
@@ -26,7 +29,7 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'extraData' | 
   separator?: keyof typeof SEPARATORS;
 }
 
-/** A virtualised list that fills its parent. Rows are recycled, so they must not hold item state. */
+/** A virtualised list that fills its parent. A row loses its state when it scrolls far out of view. */
 export function PagedList<Item>({
   items,
   getKey,
@@ -35,10 +38,11 @@ export function PagedList<Item>({
   footer,
   emptyState,
   separator = 'small',
-  ...listProps
+  estimatedRowHeight = DEFAULT_ROW_HEIGHT,
+  onEndReached,
 }: PagedListProps<Item>) {
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => renderItem(item, index)}
@@ -49,11 +53,8 @@ export function PagedList<Item>({
       ListEmptyComponent={items ? <View style={styles.emptyState}>{emptyState}</View> : <SkeletonList />}
       contentContainerStyle={styles.content}
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      // Anchoring would leave an item that is added at the top outside the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReachedThreshold={1}
-      {...listProps}
+      estimatedRowHeight={estimatedRowHeight}
+      onEndReached={onEndReached}
     />
   );
 }

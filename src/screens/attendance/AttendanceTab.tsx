@@ -67,7 +67,6 @@ export function AttendanceTab({ child }: { child: Child }) {
     <>
       <PagedList
         items={records}
-        extraData={today}
         getKey={(record) => record.id}
         renderItem={renderRecord}
         onEndReached={loadMore}

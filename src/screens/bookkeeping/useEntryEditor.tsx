@@ -4,7 +4,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { JourneyDialog } from './JourneyDialog';
 import { OtherIncomeDialog } from './OtherIncomeDialog';
 
-/** Opens the screen or dialog that owns an entry. The caller renders `dialog`, outside any recycled row. */
+/** Opens the screen or dialog that owns an entry. The caller renders `dialog`, outside any list row. */
 export function useEntryEditor() {
   const navigation = useAppNavigation();
   const [dialogEntry, setDialogEntry] = useState<BookEntry | null>(null);

@@ -144,7 +144,6 @@ export function InvoicesScreen() {
             items={error ? [] : invoices}
             getKey={(invoice) => invoice.id}
             renderItem={renderRow}
-            extraData={selectedId}
             onEndReached={loadMore}
             header={filters}
             emptyState={error ? <ErrorState onRetry={retry} /> : listEmptyState}

@@ -62,7 +62,6 @@ export function InboxScreen() {
       {broadcastButton}
       <PagedList
         items={summaries}
-        extraData={selectedChildId}
         separator={hasTwoPanes ? 'small' : 'divider'}
         getKey={({ child }) => child.id}
         renderItem={(summary) => (

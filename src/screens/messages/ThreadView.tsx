@@ -1,8 +1,9 @@
 import { useMemo, useRef } from 'react';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type FlatList } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { Skeleton } from '@/components/Skeleton';
 import { listMessages } from '@/database/queries/messages';
 import { buildThreadRows, type ThreadRow } from '@/domain/message/thread';
@@ -18,6 +19,8 @@ import { MessageBubble } from './MessageBubble';
 import { NotificationPrompt } from './NotificationPrompt';
 import { useReadTracking } from './useReadTracking';
 import { useThread } from './useThread';
+
+const MESSAGE_ROW_HEIGHT = 100;
 
 function ThreadSkeleton() {
   return (
@@ -75,7 +78,7 @@ export function ThreadView({ childId }: { childId: Id }) {
       ) : (
         <>
           <NotificationPrompt />
-          <FlatList
+          <VirtualList
             ref={listRef}
             inverted
             data={rows}
@@ -88,11 +91,8 @@ export function ThreadView({ childId }: { childId: Id }) {
                 today={today}
               />
             )}
-            initialNumToRender={15}
+            estimatedRowHeight={MESSAGE_ROW_HEIGHT}
             onEndReached={messageQuery.loadMore}
-            onEndReachedThreshold={1}
-            keyboardShouldPersistTaps="handled"
-            tabIndex={0}
             contentContainerStyle={styles.messages}
           />
         </>

@@ -9,6 +9,8 @@ import { useToday } from '@/hooks/useNow';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { LocalDate } from '@/types/api';
 
+const CARD_HEIGHT = 160;
+
 function formatMonth(date: LocalDate, today: LocalDate): string {
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'month' : 'monthYear');
 }
@@ -54,6 +56,7 @@ export function TimelineList({ filter, header, emptyState, renderCard }: Timelin
       header={header}
       emptyState={emptyState}
       separator="large"
+      estimatedRowHeight={CARD_HEIGHT}
     />
   );
 }

@@ -49,7 +49,6 @@ export function AttendanceHistoryScreen({ route }: ScreenProps<{ childId: Id }>)
       ) : (
         <PagedList
           items={visits}
-          extraData={visits}
           getKey={(visit) => visit.id}
           renderItem={renderVisit}
           onEndReached={loadMore}

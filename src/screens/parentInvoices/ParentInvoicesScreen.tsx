@@ -91,7 +91,6 @@ export function ParentInvoicesScreen() {
             items={invoices}
             getKey={(invoice) => invoice.id}
             renderItem={renderInvoice}
-            extraData={[selectedId, today, hasTwoPanes]}
             onEndReached={loadMore}
           />
         </Screen>

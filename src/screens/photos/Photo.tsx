@@ -52,7 +52,6 @@ export function Photo({ photo, label, style }: PhotoProps) {
           accessibilityLabel={label}
           // A copy in the library's disk cache would outlive the purge of a photo that is no longer visible.
           cachePolicy="memory"
-          recyclingKey={photo.id}
           transition={MOTION_DURATION_MS}
           style={StyleSheet.absoluteFill}
         />

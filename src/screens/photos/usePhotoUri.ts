@@ -14,7 +14,7 @@ export function usePhotoUri(photoId: Id, size: PhotoSize): { uri: string | null;
   const { photoStore } = useWorkspace();
   const isOnline = useIsOnline();
   const [outcome, setOutcome] = useState<LoadOutcome>();
-  // A recycled list row keeps the state of its previous photo.
+  // The caller can pass another photoId, as when a cover photo is removed.
   const currentOutcome = outcome?.photoId === photoId ? outcome : undefined;
   const uri = currentOutcome?.uri ?? null;
 
