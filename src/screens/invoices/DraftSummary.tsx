@@ -9,6 +9,7 @@ import { formatPence } from '@/domain/money/pence';
 import { formatCount } from '@/domain/text/formatText';
 import { formatDate } from '@/domain/time/formatDate';
 import { addDays } from '@/domain/time/localDate';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useNow';
 import type { Guardian, Setting } from '@/types/api';
 import { CategoryTotals } from './CategoryTotals';
@@ -40,6 +41,7 @@ interface DraftSummaryProps {
 }
 
 export function DraftSummary({ fields, recipients, setting }: DraftSummaryProps) {
+  const navigation = useAppNavigation();
   const { paymentTermsDays, bankSortCode, bankAccountNumber } = setting;
   const dueDate = addDays(useToday(), paymentTermsDays);
 
@@ -62,8 +64,9 @@ export function DraftSummary({ fields, recipients, setting }: DraftSummaryProps)
           {!(bankSortCode && bankAccountNumber) && (
             <ListRow
               title="No bank details on it"
-              subtitle="Add them in Settings to be paid by transfer"
+              subtitle="Add them to be paid by transfer"
               leading={<IconTile icon="business" tone="yellow" />}
+              onPress={() => navigation.navigate('SettingsSection', { section: 'payments' })}
             />
           )}
         </DividedList>
