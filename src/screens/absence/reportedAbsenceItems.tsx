@@ -34,6 +34,7 @@ export async function listReportedAbsenceItems(
         title: formatAbsenceTitle(child.firstName, absence),
         subtitle: `${absence.end === today ? 'Today' : formatDateRange(absence)} · from ${getFirstName(absence.reportedByName ?? '')}`,
         ...MISSED_DAY_STYLES[absence.kind],
+        urgency: 'today',
         renderDialog: (onClose) => <AbsenceDialog choices={[child]} date={today} absence={absence} onClose={onClose} />,
       },
     ];

@@ -27,6 +27,7 @@ export async function listMissingCheckOutItems(
         subtitle: `${getShortChildName(child)} · ${formatRelativeDate(record.date, today)}`,
         icon: 'alert-circle',
         tone: 'red',
+        urgency: 'today',
         renderDialog: (onClose) => <VisitFormDialog child={child} record={record} onClose={onClose} />,
       },
     ];

@@ -17,7 +17,7 @@ import type { Child, Id, LocalDate } from '@/types/api';
 const REFUSAL_REMINDER_DAY_COUNT = 4;
 
 type Reminder = Pick<CareRecord, 'entity' | 'record'> &
-  Pick<ActionItem, 'title' | 'icon' | 'tone'> & { detail: string };
+  Pick<ActionItem, 'title' | 'icon' | 'tone' | 'urgency'> & { detail: string };
 
 async function loadChildren(
   reader: RecordReader,
@@ -37,19 +37,31 @@ async function listRegulatorReminders(reader: RecordReader, today: LocalDate): P
     detail: 'serious accident',
     icon: 'megaphone',
     tone: 'red',
+    urgency: 'safety',
   }));
 }
 
 function getEventReminders(event: CareEvent, today: LocalDate): Reminder[] {
   const detail = `${getCareTitle(event)} · ${formatRelativeDate(event.record.date, today)}`;
   if (event.entity === 'accident') {
-    return [{ ...event, title: 'Injury record to be signed', detail, icon: 'bandage', tone: 'pink' }];
+    return [{ ...event, title: 'Injury record to be signed', detail, icon: 'bandage', tone: 'pink', urgency: 'today' }];
   }
   if (event.record.flag) {
-    return [{ ...event, title: 'Dose given without permission', detail, icon: 'alert-circle', tone: 'red' }];
+    return [
+      {
+        ...event,
+        title: 'Dose given without permission',
+        detail,
+        icon: 'alert-circle',
+        tone: 'red',
+        urgency: 'safety',
+      },
+    ];
   }
   if (event.record.isEarly) {
-    return [{ ...event, title: 'Doses too close together', detail, icon: 'alert-circle', tone: 'red' }];
+    return [
+      { ...event, title: 'Doses too close together', detail, icon: 'alert-circle', tone: 'red', urgency: 'safety' },
+    ];
   }
   // Today's doses are signed at check-out as a matter of course.
   return event.record.date < today
@@ -61,14 +73,39 @@ function getPermissionReminders(permission: PermissionRecord, today: LocalDate):
   const { medicineName, isRequestedInApp } = permission.record;
   switch (getPermissionStatus(permission, today)) {
     case 'unsigned':
-      return [{ ...permission, title: 'Waiting for permission', detail: medicineName, icon: 'medkit', tone: 'yellow' }];
+      return [
+        {
+          ...permission,
+          title: 'Waiting for permission',
+          detail: medicineName,
+          icon: 'medkit',
+          tone: 'yellow',
+          urgency: 'today',
+        },
+      ];
     case 'withdrawn':
       return [
-        { ...permission, title: 'Permission withdrawn', detail: medicineName, icon: 'close-circle', tone: 'red' },
+        {
+          ...permission,
+          title: 'Permission withdrawn',
+          detail: medicineName,
+          icon: 'close-circle',
+          tone: 'red',
+          urgency: 'safety',
+        },
       ];
     case 'declined':
       return isRequestedInApp
-        ? [{ ...permission, title: 'Permission not given', detail: medicineName, icon: 'close-circle', tone: 'red' }]
+        ? [
+            {
+              ...permission,
+              title: 'Permission not given',
+              detail: medicineName,
+              icon: 'close-circle',
+              tone: 'red',
+              urgency: 'safety',
+            },
+          ]
         : [];
     default:
       return [];
@@ -85,7 +122,7 @@ export async function listCareItems(reader: RecordReader, { today }: ActionItemC
       .flatMap((item) => getPermissionReminders(item, today)),
   ];
   const children = await loadChildren(reader, reminders);
-  return reminders.map(({ entity, record, title, detail, icon, tone }) => {
+  return reminders.map(({ entity, record, title, detail, icon, tone, urgency }) => {
     const child = children.get(record.childId);
     return {
       key: `${record.id}:${title}`,
@@ -93,6 +130,7 @@ export async function listCareItems(reader: RecordReader, { today }: ActionItemC
       subtitle: child ? `${getShortChildName(child)} · ${detail}` : detail,
       icon,
       tone,
+      urgency,
       open: (navigation) => navigation.navigate('CareRecord', { entity, recordId: record.id }),
     };
   });

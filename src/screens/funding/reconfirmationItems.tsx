@@ -18,6 +18,7 @@ export async function listReconfirmationItems(
       subtitle: `${isOverdue ? 'Needed reconfirming by' : 'Reconfirm by'} ${formatDate(reconfirmBy)}`,
       icon: 'school',
       tone: isOverdue ? 'red' : 'lime',
+      urgency: isOverdue ? 'overdue' : 'routine',
       renderDialog: (onClose) => (
         <ReconfirmationDialog child={child} contract={contract} reconfirmBy={reconfirmBy} onClose={onClose} />
       ),

@@ -15,6 +15,7 @@ export async function listOverdueInvoiceItems(
     subtitle: `${invoice.childName} · ${formatPence(getBalancePence(invoice))}`,
     icon: 'receipt',
     tone: 'yellow',
+    urgency: 'overdue',
     open: (navigation) => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id }),
   }));
 }

@@ -15,6 +15,7 @@ export async function listUnreadMessageItems(
     subtitle: `${getShortChildName(child)} · from ${getFirstName(message.senderName)}`,
     icon: 'chatbubbles',
     tone: 'purple',
+    urgency: 'today',
     open: (navigation) => navigation.navigate('Thread', { childId: child.id }),
   }));
 }

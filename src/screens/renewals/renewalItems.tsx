@@ -14,6 +14,7 @@ export async function listRenewalItems(reader: RecordReader, { today }: ActionIt
       title: `Renew: ${renewal.name}`,
       subtitle: formatRenewalDate(renewal, today),
       ...RENEWAL_ICONS[getRenewalState(renewal, today)],
+      urgency: getRenewalState(renewal, today) === 'overdue' ? 'overdue' : 'routine',
       renderDialog: (onClose) => <RenewalDialog renewal={renewal} onClose={onClose} />,
     }));
 }

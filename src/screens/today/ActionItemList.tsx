@@ -7,21 +7,16 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { QueryFallback } from '@/components/QueryFallback';
 import { SkeletonList } from '@/components/Skeleton';
-import type { RecordReader } from '@/database/RecordReader';
 import { toLocalDate } from '@/domain/time/londonTime';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useNow } from '@/hooks/useNow';
 import { useWorkspace } from '@/hooks/useWorkspace';
 
-import type { ActionItem, ActionItemContext } from './actionItem';
-import { ACTION_ITEM_SOURCES } from './actionItemSources';
+import type { ActionItem } from './actionItem';
+import { listActionItems } from './actionItemSources';
 
 const COLLAPSED_ITEM_COUNT = 4;
-
-async function listActionItems(reader: RecordReader, context: ActionItemContext): Promise<ActionItem[]> {
-  return (await Promise.all(ACTION_ITEM_SOURCES.map((listItems) => listItems(reader, context)))).flat();
-}
 
 export function ActionItemList() {
   const navigation = useAppNavigation();
@@ -30,6 +25,8 @@ export function ActionItemList() {
   const { latestData: items, error, retry } = useLiveQuery(listActionItems, context);
   const [isExpanded, setIsExpanded] = useState(false);
   const [dialogItem, setDialogItem] = useState<ActionItem>();
+  // The button is as tall as a row, so hiding one item would save no space.
+  const isCollapsible = items !== undefined && items.length > COLLAPSED_ITEM_COUNT + 1;
 
   return (
     <Card variant="list" title="Needs you">
@@ -42,7 +39,7 @@ export function ActionItemList() {
         />
       )}
       <DividedList>
-        {items?.slice(0, isExpanded ? undefined : COLLAPSED_ITEM_COUNT).map((item) => (
+        {items?.slice(0, isCollapsible && !isExpanded ? COLLAPSED_ITEM_COUNT : undefined).map((item) => (
           <ListRow
             key={item.key}
             title={item.title}
@@ -51,7 +48,7 @@ export function ActionItemList() {
             onPress={() => (item.open ? item.open(navigation) : setDialogItem(item))}
           />
         ))}
-        {items && items.length > COLLAPSED_ITEM_COUNT && (
+        {isCollapsible && (
           <Button
             label={isExpanded ? 'Show fewer' : `Show ${items.length - COLLAPSED_ITEM_COUNT} more`}
             variant="text"

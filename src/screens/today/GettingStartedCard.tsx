@@ -18,7 +18,11 @@ async function listRemainingStepTitles(reader: RecordReader, today: LocalDate): 
     return [];
   }
   const doneFlags = await Promise.all(GETTING_STARTED_STEPS.map((step) => step.isDone(reader)));
-  return GETTING_STARTED_STEPS.filter((_, index) => !doneFlags[index]).map(({ title }) => title);
+  const remainingSteps = GETTING_STARTED_STEPS.filter((_, index) => !doneFlags[index]);
+  if (remainingSteps.every(({ isOptional }) => isOptional) && (await reader.findFirst('attendance'))) {
+    return [];
+  }
+  return remainingSteps.map(({ title }) => title);
 }
 
 function DoneRow({ title }: { title: string }) {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { toTimestamp } from '@/domain/time/londonTime';
 import { buildAttendance } from '../../../dev/factories/records';
@@ -64,4 +64,29 @@ test('waking after midnight shows the new date and flags the open record', async
   expect(screen.getByText('Wednesday 13 January')).toBeOnTheScreen();
   expect(await screen.findByText('Missing check-out')).toBeOnTheScreen();
   expect(await screen.findByText('0/6')).toBeOnTheScreen();
+});
+
+test('"Getting started" goes at the first check-in when only inviting parents remains', async () => {
+  const device = await createTestDevice('childminder');
+  const { records, setting, guardian } = device.server;
+  records.put('setting', { id: setting.id, bankAccountNumber: '12345678' });
+  records.put('guardian', { id: guardian.id, inviteStatus: 'none' });
+  renderApp(device);
+  await screen.findByText('Invite their parents');
+
+  await pressButton(/^Check in Amara/);
+  await pressButton('Check in at 09:00');
+
+  await waitFor(() => expect(screen.queryByText('Getting started')).not.toBeOnTheScreen());
+});
+
+test('"Needs you" shows a fifth item in place of "Show 1 more"', async () => {
+  const device = await createTestDevice('childminder');
+  for (const date of ['2027-01-04', '2027-01-05', '2027-01-06', '2027-01-07', '2027-01-08']) {
+    device.server.records.put('attendance', buildAttendance(device.server.child, { date, start: '08:00' }));
+  }
+
+  renderApp(device);
+
+  expect(await screen.findAllByText('Missing check-out')).toHaveLength(5);
 });

@@ -6,6 +6,9 @@ import type { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Tone } from '@/styles/tokens';
 import type { Id, LocalDate, Timestamp } from '@/types/api';
 
+/** Most urgent first. */
+export const URGENCIES = ['safety', 'today', 'overdue', 'routine'] as const;
+
 /** One row of "Needs you". Pressing it navigates or opens a dialog. */
 export interface ActionItem {
   key: string;
@@ -13,6 +16,8 @@ export interface ActionItem {
   subtitle: string;
   icon: IconName;
   tone: Tone;
+  /** Defaults to 'routine'. */
+  urgency?: (typeof URGENCIES)[number];
   open?: (navigation: ReturnType<typeof useAppNavigation>) => void;
   renderDialog?: (onClose: () => void) => ReactNode;
 }

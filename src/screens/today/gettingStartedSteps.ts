@@ -4,6 +4,8 @@ import type { RecordReader } from '@/database/RecordReader';
 import type { ActionItem } from './actionItem';
 
 export interface GettingStartedStep extends Omit<ActionItem, 'key' | 'renderDialog'> {
+  /** An optional step does not keep the card on screen once the register is in use. */
+  isOptional?: boolean;
   isDone: (reader: RecordReader) => Promise<boolean>;
 }
 
@@ -19,7 +21,8 @@ export const GETTING_STARTED_STEPS: readonly GettingStartedStep[] = [
   },
   {
     title: 'Invite their parents',
-    subtitle: 'They get a code by email',
+    subtitle: 'If you’d like them to have the app',
+    isOptional: true,
     icon: 'mail',
     tone: 'purple',
     isDone: async (reader) => (await reader.count('guardian', { where: `data ->> 'inviteStatus' <> 'none'` })) > 0,
