@@ -1,24 +1,24 @@
 import { LATE_GRACE_MINUTES } from '@/domain/attendance/lateness';
 import { sumBy } from '@/domain/money/pence';
-import type { Timestamp } from '@/types/api';
 import { roundUpToIncrement } from './attendanceLines';
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 
-export interface TimestampRange {
-  start: Timestamp;
-  end: Timestamp;
+/** In epoch milliseconds. */
+export interface InstantRange {
+  start: number;
+  end: number;
 }
 
-function toEpochMinutes({ start, end }: TimestampRange) {
-  return { start: Date.parse(start) / MILLISECONDS_PER_MINUTE, end: Date.parse(end) / MILLISECONDS_PER_MINUTE };
+function toEpochMinutes({ start, end }: InstantRange) {
+  return { start: start / MILLISECONDS_PER_MINUTE, end: end / MILLISECONDS_PER_MINUTE };
 }
 
 /**
  * Returns the minutes of visit outside bookings, rounded up as a visit's are. Beside a booking, a stretch of at most
  * LATE_GRACE_MINUTES is free. bookings are earliest first and do not overlap.
  */
-export function getExtraMinutes(visit: TimestampRange, bookings: readonly TimestampRange[]): number {
+export function getExtraMinutes(visit: InstantRange, bookings: readonly InstantRange[]): number {
   const { start, end } = toEpochMinutes(visit);
   const overlapped = bookings.map(toEpochMinutes).filter((booking) => booking.start < end && start < booking.end);
   if (overlapped.length === 0) {

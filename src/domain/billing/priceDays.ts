@@ -3,11 +3,11 @@ import { isLatePickUp } from '@/domain/attendance/lateness';
 import { divideRounded } from '@/domain/money/pence';
 import { getScheduledDay, type Schedule, type ScheduledDay } from '@/domain/schedule/scheduledDay';
 import { addDays, getWeekRange, isInRange, listDates, type DateRange } from '@/domain/time/localDate';
-import { MINUTES_PER_HOUR, toLocalDate, toTimestamp } from '@/domain/time/londonTime';
+import { MINUTES_PER_HOUR, toEpochMilliseconds, toLocalDate } from '@/domain/time/londonTime';
 import type { Attendance, Contract, Id, InvoiceDay, LocalDate, Pence } from '@/types/api';
 import { getBookedHundredths, getFundedHundredths } from './bookedHours';
 import { ONE_ITEM_HUNDREDTHS, type Charge } from './charges';
-import { getExtraMinutes, type TimestampRange } from './extraHours';
+import { getExtraMinutes, type InstantRange } from './extraHours';
 
 const DAYS_PER_WEEK = 7;
 
@@ -36,8 +36,8 @@ function getDay({ schedule, childId }: PricingSource, date: LocalDate): Schedule
   return getScheduledDay(schedule, { id: childId, bookings: [] }, date);
 }
 
-function listBookedTimestamps({ date, bookings }: ScheduledDay): TimestampRange[] {
-  return bookings.map(({ start, end }) => ({ start: toTimestamp(date, start), end: toTimestamp(date, end) }));
+function listBookedInstants({ date, bookings }: ScheduledDay): InstantRange[] {
+  return bookings.map(({ start, end }) => ({ start: toEpochMilliseconds(date, start), end: toEpochMilliseconds(date, end) }));
 }
 
 function priceVisit(source: PricingSource, day: ScheduledDay, visit: PricedVisit, ratePence: Pence): Charge[] {
@@ -45,10 +45,10 @@ function priceVisit(source: PricingSource, day: ScheduledDay, visit: PricedVisit
   if (checkOut === null) {
     return [];
   }
-  const laterDates =
-    toLocalDate(checkOut) === date ? [] : listDates({ start: addDays(date, 1), end: toLocalDate(checkOut) });
-  const bookings = [day, ...laterDates.map((laterDate) => getDay(source, laterDate))].flatMap(listBookedTimestamps);
-  const extraMinutes = getExtraMinutes({ start: checkIn, end: checkOut }, bookings);
+  const lastDate = toLocalDate(checkOut);
+  const laterDates = lastDate === date ? [] : listDates({ start: addDays(date, 1), end: lastDate });
+  const bookings = [day, ...laterDates.map((laterDate) => getDay(source, laterDate))].flatMap(listBookedInstants);
+  const extraMinutes = getExtraMinutes({ start: Date.parse(checkIn), end: Date.parse(checkOut) }, bookings);
   if (extraMinutes === 0) {
     return [];
   }

@@ -42,10 +42,15 @@ export function toLocalTime(instant: Instant): LocalTime {
  * Returns the instant at which clocks in Europe/London show date and time. A time in the repeated autumn hour is its
  * first occurrence; a time in the skipped spring hour moves one hour later.
  */
-export function toTimestamp(date: LocalDate, time: LocalTime): Timestamp {
+export function toEpochMilliseconds(date: LocalDate, time: LocalTime): number {
   const winterMilliseconds = Date.parse(`${date}T${time}:00Z`);
   const summerMilliseconds = winterMilliseconds - MILLISECONDS_PER_HOUR;
-  return new Date(isSummerTime(summerMilliseconds) ? summerMilliseconds : winterMilliseconds).toISOString();
+  return isSummerTime(summerMilliseconds) ? summerMilliseconds : winterMilliseconds;
+}
+
+/** Returns toEpochMilliseconds as a Timestamp. */
+export function toTimestamp(date: LocalDate, time: LocalTime): Timestamp {
+  return new Date(toEpochMilliseconds(date, time)).toISOString();
 }
 
 export function truncateToMinute(instant: Instant): Timestamp {
