@@ -1,6 +1,6 @@
 const MAX_ENTRY_COUNT = 500;
 /** A larger result, such as a report's, is rarely read twice. */
-const MAX_ROW_COUNT = 200;
+const MAX_ROW_COUNT = 500;
 
 interface CacheEntry {
   rows: readonly object[];

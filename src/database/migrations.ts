@@ -10,6 +10,7 @@ import { CREATE_PHOTO_TABLES } from './schema/photoTables';
 import { CREATE_SCHEDULE_INDEXES } from './schema/scheduleIndexes';
 import { ADD_RESTORE_COLUMNS } from './schema/restoreColumns';
 import { CREATE_SYNC_TABLES } from './schema/syncTables';
+import { CREATE_VISIT_TIMES_INDEX } from './schema/visitTimesIndex';
 import { runInTransaction, type SqlConnection } from './sqlConnection';
 
 /** A database's user_version is the number of entries that it has run. Append only: never edit a released entry. */
@@ -26,6 +27,7 @@ export const MIGRATIONS: readonly string[] = [
   ADD_RESTORE_COLUMNS,
   CREATE_CONTRACT_INDEXES,
   CREATE_CARE_INDEXES,
+  CREATE_VISIT_TIMES_INDEX,
 ];
 
 export async function migrateDatabase(connection: SqlConnection, migrations = MIGRATIONS): Promise<void> {

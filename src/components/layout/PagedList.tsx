@@ -7,7 +7,7 @@ import { Divider } from '../DividedList';
 import { SkeletonList } from '../Skeleton';
 import { VirtualList } from './VirtualList';
 
-const DEFAULT_ROW_HEIGHT = 80;
+const LIST_ROW_HEIGHT = 64;
 
 const SEPARATORS = {
   divider: Divider,
@@ -20,6 +20,7 @@ interface PagedListProps<Item> {
   items: readonly Item[] | undefined;
   getKey: (item: Item) => string;
   renderItem: (item: Item, index: number) => ReactElement;
+  /** Give it for rows that are taller than a ListRow. */
   estimatedRowHeight?: number;
   /** Called near the end of the list, to load the next page. */
   onEndReached?: () => void;
@@ -38,7 +39,7 @@ export function PagedList<Item>({
   footer,
   emptyState,
   separator = 'small',
-  estimatedRowHeight = DEFAULT_ROW_HEIGHT,
+  estimatedRowHeight = LIST_ROW_HEIGHT,
   onEndReached,
 }: PagedListProps<Item>) {
   return (

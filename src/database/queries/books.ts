@@ -26,7 +26,7 @@ const BUSINESS_SUM = `sum(((data ->> 'amountPence') * (data ->> 'businessPercent
 const WORKED_DAYS_SQL = `
   WITH visits AS MATERIALIZED (
     SELECT date, unixepoch(data ->> 'checkIn') AS check_in, unixepoch(data ->> 'checkOut') AS check_out
-    FROM records INDEXED BY records_by_date
+    FROM records INDEXED BY visit_times
     WHERE entity = 'attendance' AND date BETWEEN ? AND ? AND data ->> 'checkOut' IS NOT NULL
   ), ordered_visits AS (
     SELECT *, max(check_out) OVER (ORDER BY check_in ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING) AS counted_until

@@ -9,7 +9,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useNow';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { Child } from '@/types/api';
-import { formatInvoicePeriod, InvoiceRow } from './InvoiceRow';
+import { formatInvoicePeriod, INVOICE_CARD_HEIGHT, InvoiceRow } from './InvoiceRow';
 
 export function ChildInvoicesTab({ child }: { child: Child }) {
   const navigation = useAppNavigation();
@@ -23,6 +23,7 @@ export function ChildInvoicesTab({ child }: { child: Child }) {
     <PagedList
       items={invoices}
       getKey={(invoice) => invoice.id}
+      estimatedRowHeight={INVOICE_CARD_HEIGHT}
       onEndReached={loadMore}
       header={
         <SectionHeader

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { cardStyles } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Column, Row } from '@/components/layout/Stack';
@@ -10,6 +10,8 @@ import { formatDateRange } from '@/domain/time/formatDate';
 import { colors, radii, spacing } from '@/styles/tokens';
 import type { Invoice, LocalDate } from '@/types/api';
 import { getStatusChipProps } from './InvoiceStatusChip';
+
+export const INVOICE_CARD_HEIGHT = 92;
 
 export function formatInvoicePeriod({ periodStart, periodEnd }: Invoice): string {
   return formatDateRange({ start: periodStart, end: periodEnd });
@@ -36,35 +38,32 @@ export function InvoiceRow(props: InvoiceRowProps) {
     <Touchable
       aria-label={`${title}, ${subtitle}, ${total}, ${statusChip.label}`}
       onPress={onPress}
-      style={[isSelected === undefined ? cardStyles.card : styles.paneRow, isSelected && styles.selected]}
+      style={[isSelected === undefined ? cardStyles.card : styles.paneRow, styles.row, isSelected && styles.selected]}
     >
-      <Row gap="md">
-        {leading}
-        <Column gap="xs" style={styles.fill}>
-          <Row isWrapping justify="space-between" style={styles.titleRow}>
-            <Text variant="label" numberOfLines={1} style={styles.title}>
-              {title}
-            </Text>
-            <Text variant="label" style={invoice.status === 'void' && styles.voidTotal}>
-              {total}
-            </Text>
-          </Row>
-          <Row>
-            <View style={styles.fill}>
-              <Text variant="caption" color={colors.textMuted} numberOfLines={2}>
-                {subtitle}
-              </Text>
-            </View>
-            <Chip {...statusChip} />
-          </Row>
-        </Column>
-      </Row>
+      {leading}
+      <Column gap="xs" style={styles.fill}>
+        <Row isWrapping justify="space-between" style={styles.titleRow}>
+          <Text variant="label" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+          <Text variant="label" style={invoice.status === 'void' && styles.voidTotal}>
+            {total}
+          </Text>
+        </Row>
+        <Row>
+          <Text variant="caption" color={colors.textMuted} numberOfLines={2} style={styles.fill}>
+            {subtitle}
+          </Text>
+          <Chip {...statusChip} />
+        </Row>
+      </Column>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
   titleRow: { rowGap: 0 },
   title: { flexShrink: 1 },
   paneRow: { borderRadius: radii.tile, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },

@@ -18,6 +18,8 @@ import type { Id, ParentAttendance } from '@/types/api';
 
 import { VisitRow } from './VisitRow';
 
+const VISIT_CARD_HEIGHT = 76;
+
 export function AttendanceHistoryScreen({ route }: ScreenProps<{ childId: Id }>) {
   const { childId } = route.params;
   const navigation = useAppNavigation();
@@ -51,6 +53,7 @@ export function AttendanceHistoryScreen({ route }: ScreenProps<{ childId: Id }>)
           items={visits}
           getKey={(visit) => visit.id}
           renderItem={renderVisit}
+          estimatedRowHeight={VISIT_CARD_HEIGHT}
           onEndReached={loadMore}
           emptyState={<EmptyState title="No days yet" message="Each drop-off and pick-up will appear here." />}
         />

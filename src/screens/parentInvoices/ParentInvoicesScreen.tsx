@@ -17,7 +17,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { useToday } from '@/hooks/useNow';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { formatInvoicePeriod, InvoiceRow } from '@/screens/invoices/InvoiceRow';
+import { formatInvoicePeriod, INVOICE_CARD_HEIGHT, InvoiceRow } from '@/screens/invoices/InvoiceRow';
 import { colors } from '@/styles/tokens';
 import type { Id, ParentInvoice } from '@/types/api';
 import { ParentInvoicePane } from './ParentInvoiceScreen';
@@ -91,6 +91,7 @@ export function ParentInvoicesScreen() {
             items={invoices}
             getKey={(invoice) => invoice.id}
             renderItem={renderInvoice}
+            estimatedRowHeight={INVOICE_CARD_HEIGHT}
             onEndReached={loadMore}
           />
         </Screen>

@@ -17,6 +17,8 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { Tone } from '@/styles/tokens';
 import type { AuditAction, AuditEntry, LocalDate } from '@/types/api';
 
+const ENTRY_CARD_HEIGHT = 92;
+
 const ACTION_ICONS: Record<AuditAction, { icon: IconName; tone: Tone }> = {
   capacityOverride: { icon: 'people', tone: 'yellow' },
   ratioOverride: { icon: 'shield-half', tone: 'yellow' },
@@ -65,6 +67,7 @@ export function AuditLogSection() {
         items={entries}
         getKey={(entry) => entry.id}
         renderItem={(entry) => <AuditEntryCard entry={entry} today={today} />}
+        estimatedRowHeight={ENTRY_CARD_HEIGHT}
         onEndReached={loadMore}
         emptyState={
           <EmptyState
