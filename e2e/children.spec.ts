@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
+import { addDays, listDates } from '@/domain/time/localDate';
 import { createFamily } from '../dev/api/accounts';
 import { buildAttendance, buildBookings } from '../dev/factories/records';
+import { TODAY } from '../dev/testTime';
 import { VIEWPORTS } from './support/Device';
 import { expect, test } from './support/fixtures';
 import { openTab } from './support/openTab';
@@ -117,4 +119,23 @@ test('a half-typed visit survives a rotation to one pane', async ({ childminder,
   await expect(page.getByText('No attendance yet')).toBeHidden();
 
   await expect(timeField).toHaveValue('07:45');
+});
+
+test('scrolling a child’s attendance loads the older visits', async ({ childminder, openDevice }) => {
+  const { child } = await createFamily(childminder);
+  const dates = listDates({ start: '2026-11-02', end: addDays(TODAY, -1) });
+  await childminder.api.createAll(
+    'attendance',
+    dates.map((date) => buildAttendance(child, { date, start: '08:00', end: '13:00' })),
+  );
+  const { page } = await openDevice({ account: childminder });
+  await openTab(page, 'Children');
+  await page.getByRole('button', { name: /^Mon 11 Jan/ }).hover();
+  const oldestVisit = page.getByRole('button', { name: /^Mon 2 Nov/ });
+  await expect(oldestVisit).toHaveCount(0);
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    expect(await oldestVisit.count()).toBe(1);
+  }).toPass();
 });
