@@ -14,6 +14,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/App.test.tsx', '<rootDir>/src/**/*.test.ts?(x)'],
     setupFiles: ['<rootDir>/dev/testing/setUpJest.ts'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/testCleanups.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
   };

@@ -1,4 +1,4 @@
-import { configure, render } from '@testing-library/react-native';
+import { configure, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import type { Adapters } from '@/services/device/adapters';
 import { writeStoredSession } from '@/services/session/sessionStorage';
@@ -8,6 +8,7 @@ import { App } from '../../App';
 import { InMemoryServer } from '../inMemoryServer/InMemoryServer';
 import { DEFAULT_NOW } from '../testTime';
 import { createTestAdapters } from './createTestAdapters';
+import { addTestCleanup } from './testCleanups';
 import { TestNetwork } from './TestNetwork';
 
 const FIND_TIMEOUT_MILLISECONDS = 30_000;
@@ -19,16 +20,6 @@ export interface TestDevice {
   network: TestNetwork;
   server: InMemoryServer;
 }
-
-const renderedAdapters = new Set<Adapters>();
-
-// An open workspace has sync timers, which would outlive the test.
-afterEach(async () => {
-  for (const adapters of renderedAdapters) {
-    await getAuthStore(adapters).getState().active?.workspace.close();
-  }
-  renderedAdapters.clear();
-});
 
 /** Returns a device and its server, for a test to arrange before renderApp. Without a role, nobody is signed in. */
 export async function createTestDevice(role?: Role): Promise<TestDevice> {
@@ -42,9 +33,21 @@ export async function createTestDevice(role?: Role): Promise<TestDevice> {
   return { adapters, network, server };
 }
 
+/** An open workspace has sync timers, which would outlive the app. */
+async function closeApp({ adapters }: TestDevice): Promise<void> {
+  screen.unmount();
+  await getAuthStore(adapters).getState().active?.workspace.close();
+}
+
 /** Renders the whole app on device. Query it through `screen`, starting with a `findBy` query. */
-export function renderApp({ adapters, network }: TestDevice): void {
-  axios.defaults.adapter = (config) => network.sendAxiosRequest(config);
-  renderedAdapters.add(adapters);
-  render(<App adapters={adapters} />);
+export function renderApp(device: TestDevice): void {
+  axios.defaults.adapter = (config) => device.network.sendAxiosRequest(config);
+  addTestCleanup(() => closeApp(device));
+  render(<App adapters={device.adapters} />);
+}
+
+/** Ends the app and renders it again with its stored data. A new adapters object has its own auth store. */
+export async function restartApp(device: TestDevice, overrides: Partial<Adapters> = {}): Promise<void> {
+  await closeApp(device);
+  renderApp({ ...device, adapters: { ...device.adapters, ...overrides } });
 }

@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { getAuthStore } from '@/stores/authStore';
-import { createTestDevice, renderApp, type TestDevice } from '../../../dev/testing/renderApp';
+import { createTestDevice, renderApp, restartApp, type TestDevice } from '../../../dev/testing/renderApp';
 import { TestNotifications } from '../../../dev/testing/TestNotifications';
 
 async function createTappedDevice(): Promise<TestDevice> {
@@ -8,13 +7,6 @@ async function createTappedDevice(): Promise<TestDevice> {
   const notifications = new TestNotifications();
   notifications.launchTap = { id: 'tap', childId: device.server.child.id };
   return { ...device, adapters: { ...device.adapters, notifications } };
-}
-
-/** Ends the app and starts it again with its stored data. */
-async function restartApp(device: TestDevice): Promise<void> {
-  screen.unmount();
-  await getAuthStore(device.adapters).getState().active?.workspace.close();
-  renderApp({ ...device, adapters: { ...device.adapters } });
 }
 
 test('opens the thread when the app starts from a notification tap', async () => {

@@ -1,7 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getShortChildName } from '@/domain/child/childName';
-import { getAuthStore } from '@/stores/authStore';
-import { createTestDevice, renderApp } from '../../../dev/testing/renderApp';
+import { createTestDevice, renderApp, restartApp } from '../../../dev/testing/renderApp';
 
 const NOTE = 'Built a tower of nine blocks.';
 
@@ -17,10 +16,8 @@ test('restores the draft with its photo after Android destroys the app while the
   fireEvent.press(await screen.findByLabelText(/^Camera/));
   await waitFor(() => expect(pick).toHaveBeenCalled());
 
-  screen.unmount();
-  await getAuthStore(adapters).getState().active?.workspace.close();
   const imagePicker = { ...adapters.imagePicker, takeInterruptedResult: async () => ['file:///cache/camera.jpg'] };
-  renderApp({ ...device, adapters: { ...adapters, imagePicker } });
+  await restartApp(device, { imagePicker });
 
   expect(await screen.findByDisplayValue(NOTE)).toBeOnTheScreen();
   expect(await screen.findByLabelText('View photo')).toBeOnTheScreen();
