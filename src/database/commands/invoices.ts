@@ -1,4 +1,5 @@
-import { buildDraft, getDraftEdits, type DraftFields } from '@/domain/billing/buildDraft';
+import { buildDraftFromRecords } from '@/domain/billing/billingRecords';
+import { getDraftEdits, type DraftFields } from '@/domain/billing/buildDraft';
 import { getDraftError } from '@/domain/invoice/draftValidation';
 import { UserFacingError } from '@/domain/UserFacingError';
 import type { Id, Invoice, LocalDate } from '@/types/api';
@@ -37,14 +38,8 @@ export async function deleteDraftIfEmpty(writer: RecordWriter, invoiceId: Id, to
     return false;
   }
   const period = { start: draft.periodStart, end: draft.periodEnd };
-  const { billableAttendance, contractAccount } = await getBillingRecords(writer, draft.childId, today, period);
-  const { fields } = buildDraft({
-    childId: draft.childId,
-    period,
-    attendance: billableAttendance,
-    contractAccount,
-    edits: getDraftEdits(draft.lines),
-  });
+  const records = await getBillingRecords(writer, draft.childId, today, period);
+  const { fields } = buildDraftFromRecords(draft.childId, records, getDraftEdits(draft.lines));
   if (fields.lines.length > 0) {
     return false;
   }

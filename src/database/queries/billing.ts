@@ -1,5 +1,5 @@
 import { isBillable } from '@/domain/billing/attendanceLines';
-import type { BillingRecords } from '@/domain/billing/billingRun';
+import type { BillingRecords } from '@/domain/billing/billingRecords';
 import { ADJUSTMENT_MONTH_COUNT } from '@/domain/billing/ledger';
 import { suggestContractPeriod, suggestPeriod } from '@/domain/billing/suggestPeriod';
 import { listUncoveredRanges, runsOnOrAfter } from '@/domain/contract/contractDates';
@@ -8,6 +8,7 @@ import { addMonths, type DateRange } from '@/domain/time/localDate';
 import type { Attendance, Child, Contract, Guardian, Id, Invoice, LocalDate } from '@/types/api';
 import { getOutboxSummary } from '../outbox/outboxSummary';
 import type { RecordFilter, RecordReader } from '../RecordReader';
+import { listMissingCheckOuts } from './attendance';
 import { listAllChildren, listFamilyMembers } from './children';
 import {
   findLatestContractInvoice,
@@ -46,6 +47,18 @@ async function listUnbilledAttendance(
     records.push(...(await reader.list('attendance', { ...filter, orderBy: 'date' })));
   }
   return records;
+}
+
+async function listOpenContractAttendance(
+  reader: RecordReader,
+  childId: Id,
+  contracts: readonly Contract[],
+  today: LocalDate,
+): Promise<Attendance[]> {
+  const records = await listMissingCheckOuts(reader, today);
+  return records
+    .filter((record) => record.childId === childId && findContract(contracts, childId, record.date))
+    .reverse();
 }
 
 async function countBillableAttendance(
@@ -132,6 +145,7 @@ export async function getBillingRecords(
     period,
     billableAttendance,
     openAttendance: unbilledAttendance.filter((record) => !isRefused(record) && record.checkOut === null),
+    openContractAttendance: await listOpenContractAttendance(reader, childId, contracts, today),
     refusedAttendance: unbilledAttendance.filter(isRefused),
     contractAccount: await loadContractAccount(reader, childId, period),
     hasRefusedScheduleChange: contracts.length > 0 && (await hasRefusedScheduleChange(reader, childId)),

@@ -2,7 +2,7 @@ import { getFundingTerm } from '@/domain/contract/funding';
 import { getMonthRange, getWeekRange } from '@/domain/time/localDate';
 import type { RecordCatalog } from '@/types/api';
 import { buildInvoice, buildManualLine } from '../../../dev/factories/invoices';
-import { buildChild, buildSetting } from '../../../dev/factories/records';
+import { buildAttendance, buildChild, buildSetting } from '../../../dev/factories/records';
 import {
   buildAbsence,
   buildContract,
@@ -65,6 +65,19 @@ test.each([
   const item = await findRunItem(records);
 
   expect(item?.warnings.filter(({ needsReview }) => needsReview)).toHaveLength(1);
+});
+
+test.each([
+  ['in the period', '2027-02-09', ['1 visit with no check-out yet']],
+  ['before the period', '2027-01-26', ['1 visit with no check-out yet']],
+  ['only if the child is no longer in', TODAY, []],
+])('a run flags an open visit under a contract %s', async (_, date, expectedMessages) => {
+  const attendance = buildAttendance(child, { date, start: '08:00' });
+
+  const item = await findRunItem({ contract: { ...contract, startsOn: '2027-01-25' }, attendance });
+
+  const messages = item?.warnings.map(({ message }) => message);
+  expect(messages?.filter((message) => message.includes('check-out'))).toEqual(expectedMessages);
 });
 
 test('values the funded hours of a term at the council’s rate', async () => {

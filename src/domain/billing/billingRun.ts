@@ -2,25 +2,15 @@ import { runsOnOrAfter } from '@/domain/contract/contractDates';
 import { getDraftError } from '@/domain/invoice/draftValidation';
 import { formatCount } from '@/domain/text/formatText';
 import { addDays, getMonthRange, getWeekRange, type DateRange } from '@/domain/time/localDate';
-import type { Child, Contract, Guardian, Invoice, LocalDate } from '@/types/api';
-import { buildDraft, getDraftEdits, type DraftFields } from './buildDraft';
-import type { ContractAccount } from './contractBill';
-import { getDraftWarnings, type DraftWarnings, type UnbilledRecords } from './draftWarnings';
+import type { Child, Contract, Invoice, LocalDate } from '@/types/api';
+import { buildDraftFromRecords, type BillingRecords } from './billingRecords';
+import { getDraftEdits, type DraftFields } from './buildDraft';
+import { getDraftWarnings, type DraftWarnings } from './draftWarnings';
 
 /** From this day of a month, the run is for the next one. */
 const MONTH_END_DAY = 20;
 
 export type BillingCycle = 'month' | 'week';
-
-/** Everything that a child's invoice for period depends on. */
-export interface BillingRecords extends UnbilledRecords {
-  period: DateRange;
-  contractAccount: ContractAccount;
-  hasRefusedScheduleChange: boolean;
-  /** True if the child's contract depends on term dates that have not been entered for period. */
-  lacksTermDates: boolean;
-  recipients: Guardian[];
-}
 
 export interface RunSource {
   child: Child;
@@ -66,7 +56,8 @@ function listWarnings(
   fields: DraftFields,
   draftWarnings: DraftWarnings,
 ): RunWarning[] {
-  const { openAttendance, refusedAttendance, overlappingDraft } = draftWarnings;
+  const { openAttendance, openContractAttendance, refusedAttendance, overlappingDraft } = draftWarnings;
+  const openVisitCount = openAttendance.length + openContractAttendance.length;
   const draftError = getDraftError(fields);
   const hasLines = fields.lines.length > 0;
   const isArchivedUnderContract =
@@ -83,8 +74,8 @@ function listWarnings(
       message: `Another draft has some of these days. Your changes to ${overlappingDraft.number ?? 'it'} aren’t included`,
       needsReview: overlappingDraft.lines.some(({ source }) => source === 'manual'),
     },
-    openAttendance.length > 0 && {
-      message: `${formatCount(openAttendance.length, 'visit')} with no check-out yet`,
+    openVisitCount > 0 && {
+      message: `${formatCount(openVisitCount, 'visit')} with no check-out yet`,
       needsReview: false,
     },
     hasLines &&
@@ -104,13 +95,7 @@ function getState({ issuedInvoice, savedDraft }: RunSource, { lines, calendar }:
 
 export function buildRunItem(source: RunSource): RunItem {
   const { child, records, savedDraft, issuedInvoice } = source;
-  const { fields, earlierDates } = buildDraft({
-    childId: child.id,
-    period: records.period,
-    attendance: records.billableAttendance,
-    contractAccount: records.contractAccount,
-    edits: getDraftEdits(savedDraft?.lines ?? []),
-  });
+  const { fields, earlierDates } = buildDraftFromRecords(child.id, records, getDraftEdits(savedDraft?.lines ?? []));
   const draftWarnings = getDraftWarnings({ ...fields, id: savedDraft?.id ?? null }, records);
   const state = getState(source, fields);
   return {

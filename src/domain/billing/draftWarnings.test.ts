@@ -3,7 +3,13 @@ import { buildAttendance, buildChild } from '../../../dev/factories/records';
 import { buildDraft } from './buildDraft';
 import { getDraftWarnings } from './draftWarnings';
 
-const NO_RECORDS = { billableAttendance: [], openAttendance: [], refusedAttendance: [], drafts: [] };
+const NO_RECORDS = {
+  billableAttendance: [],
+  openAttendance: [],
+  openContractAttendance: [],
+  refusedAttendance: [],
+  drafts: [],
+};
 const child = buildChild();
 const decemberVisit = buildAttendance(child, { date: '2026-12-31', start: '08:00', end: '13:00' });
 const januaryVisit = buildAttendance(child, { date: '2027-01-01', start: '08:00', end: '13:00' });

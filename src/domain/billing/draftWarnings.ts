@@ -6,6 +6,8 @@ export interface UnbilledRecords {
   /** Checked out, and without a change that the server refused. */
   billableAttendance: Attendance[];
   openAttendance: Attendance[];
+  /** Under a contract, and still open from before today. */
+  openContractAttendance: Attendance[];
   refusedAttendance: Attendance[];
   drafts: Invoice[];
 }
@@ -14,6 +16,8 @@ export interface DraftWarnings {
   /** In the period, and not billed. */
   openAttendance: Attendance[];
   refusedAttendance: Attendance[];
+  /** In or before the period, because the invoice bills the extra hours of earlier dates too. */
+  openContractAttendance: Attendance[];
   /** Billable, and before the period. */
   earlierAttendance: Attendance[];
   /** Another draft that bills one of the same records or dates. */
@@ -34,6 +38,7 @@ export function getDraftWarnings(
   return {
     openAttendance: records.openAttendance.filter(isInPeriod),
     refusedAttendance: records.refusedAttendance.filter(isInPeriod),
+    openContractAttendance: records.openContractAttendance.filter(({ date }) => date <= draft.periodEnd),
     earlierAttendance: records.billableAttendance.filter(({ date }) => date < draft.periodStart),
     overlappingDraft: records.drafts.find((other) => other.id !== draft.id && overlapsDraft(other)),
   };

@@ -1,6 +1,6 @@
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import type { BillingRecords } from '@/domain/billing/billingRun';
+import type { BillingRecords } from '@/domain/billing/billingRecords';
 import type { Draft } from '@/domain/billing/buildDraft';
 import { getDraftWarnings } from '@/domain/billing/draftWarnings';
 import { formatCount } from '@/domain/text/formatText';
@@ -29,9 +29,12 @@ export function DraftNotices({ state, draft, records, invoiceId }: DraftNoticesP
   const navigation = useAppNavigation();
   const { childId, periodEnd } = draft.fields;
   const warnings = getDraftWarnings({ ...draft.fields, id: invoiceId }, records);
-  const { openAttendance, refusedAttendance, earlierAttendance, overlappingDraft } = warnings;
+  const { openAttendance, openContractAttendance, refusedAttendance, earlierAttendance, overlappingDraft } = warnings;
   const [earliestRecord] = earlierAttendance;
   const [earliestDate] = draft.earlierDates;
+  const registerButton = (
+    <Button label="Open register" variant="surface" onPress={() => navigation.push('ChildDetail', { childId })} />
+  );
 
   return (
     <>
@@ -56,13 +59,14 @@ export function DraftNotices({ state, draft, records, invoiceId }: DraftNoticesP
         <Notice
           variant="warning"
           message={`Left out, with no check-out yet: ${describeVisits(openAttendance)}.`}
-          action={
-            <Button
-              label="Open register"
-              variant="surface"
-              onPress={() => navigation.push('ChildDetail', { childId })}
-            />
-          }
+          action={registerButton}
+        />
+      )}
+      {openContractAttendance.length > 0 && (
+        <Notice
+          variant="warning"
+          message={`Any extra hours or late fee are left out, with no check-out yet: ${describeVisits(openContractAttendance)}.`}
+          action={registerButton}
         />
       )}
       {earliestRecord && (

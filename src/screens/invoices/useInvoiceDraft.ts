@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { getBillingRecords } from '@/database/queries/billing';
 import type { RecordReader } from '@/database/RecordReader';
-import type { BillingRecords } from '@/domain/billing/billingRun';
-import { buildDraft, getDraftEdits, NO_EDITS, type DraftEdits } from '@/domain/billing/buildDraft';
+import { buildDraftFromRecords, type BillingRecords } from '@/domain/billing/billingRecords';
+import { getDraftEdits, NO_EDITS, type DraftEdits } from '@/domain/billing/buildDraft';
 import { getPeriodErrors } from '@/domain/invoice/draftValidation';
 import type { DateRange } from '@/domain/time/localDate';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
@@ -46,16 +46,7 @@ export function useInvoiceDraft(
 
   const records = recordsQuery.data;
   const period = values.period ?? records?.period ?? null;
-  const draft =
-    childId && records
-      ? buildDraft({
-          childId,
-          period: records.period,
-          attendance: records.billableAttendance,
-          contractAccount: records.contractAccount,
-          edits: values,
-        })
-      : null;
+  const draft = childId && records ? buildDraftFromRecords(childId, records, values) : null;
 
   function editValues(changes: Partial<DraftValues>) {
     setValues((current) => ({ ...current, ...changes }));
