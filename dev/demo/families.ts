@@ -1,9 +1,7 @@
-import { addDays, addMonths, getWeekday } from '@/domain/time/localDate';
+import { addDays, addMonths, FRIDAY, getWeekday } from '@/domain/time/localDate';
 import type { Child, Guardian, LocalDate } from '@/types/api';
 import type { ApiClient } from '../api/ApiClient';
 import { buildBookings, buildChild, buildGuardian, buildGuardianLink } from '../factories/records';
-
-const FRIDAY = 5;
 
 /** An avatar's colour derives from the id, so the ids are fixed to give each child a different one in every run. */
 function buildChildren(today: LocalDate) {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
-import { colors, MOTION_DURATION_MS, type Color } from '@/styles/tokens';
+import { colors, MOTION_DURATION_MILLISECONDS, type Color } from '@/styles/tokens';
 
 import { Text } from './Text';
 
@@ -30,7 +30,7 @@ export function ProgressRing({ progress, text, label, color = colors.accent, siz
   const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: dashOffset.get() }));
 
   useEffect(() => {
-    dashOffset.set(withTiming(targetOffset, { duration: MOTION_DURATION_MS }));
+    dashOffset.set(withTiming(targetOffset, { duration: MOTION_DURATION_MILLISECONDS }));
   }, [dashOffset, targetOffset]);
 
   const circleProps = { cx: center, cy: center, r: radius, fill: 'none', strokeWidth: STROKE_WIDTH };

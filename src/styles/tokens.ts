@@ -75,4 +75,4 @@ export const shadows = {
 
 export const opacities = { pressed: 0.7, disabled: 0.45 } as const;
 
-export const MOTION_DURATION_MS = 180;
+export const MOTION_DURATION_MILLISECONDS = 180;

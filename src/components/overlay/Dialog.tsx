@@ -8,7 +8,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '@/hooks/useLayout';
-import { colors, MOTION_DURATION_MS, radii, spacing } from '@/styles/tokens';
+import { colors, MOTION_DURATION_MILLISECONDS, radii, spacing } from '@/styles/tokens';
 
 import { ScrollArea } from '../layout/ScrollArea';
 import { Text } from '../Text';
@@ -78,10 +78,10 @@ function DialogSurface({
       isVisible
       coverScreen={false}
       animationIn={isPhone && !isMotionReduced ? 'fadeInUp' : 'fadeIn'}
-      animationInTiming={MOTION_DURATION_MS}
+      animationInTiming={MOTION_DURATION_MILLISECONDS}
       backdropColor={colors.text}
       backdropOpacity={BACKDROP_OPACITY}
-      backdropTransitionInTiming={MOTION_DURATION_MS}
+      backdropTransitionInTiming={MOTION_DURATION_MILLISECONDS}
       deviceHeight={window.height}
       deviceWidth={window.width}
       onBackButtonPress={onClose}

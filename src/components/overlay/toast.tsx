@@ -11,8 +11,8 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useHasOpenDialog } from './dialogStack';
 
-const SHORT_DURATION_MS = 3500;
-const LONG_DURATION_MS = 8000;
+const SHORT_DURATION_MILLISECONDS = 3500;
+const LONG_DURATION_MILLISECONDS = 8000;
 /** Clears the bottom bar, or a footer with one button. */
 const BOTTOM_OFFSET = 92;
 
@@ -44,7 +44,10 @@ export function ToastHost() {
       return;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS);
+    const timer = setTimeout(
+      hideToast,
+      toast.action || toast.isError ? LONG_DURATION_MILLISECONDS : SHORT_DURATION_MILLISECONDS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -128,7 +128,7 @@ export async function listAdjacentAttendance(
   ];
 }
 
-export interface OutdatedAttendance {
+interface OutdatedAttendance {
   record: Attendance;
   /** The current value of each term that differs from the record's copy. */
   terms: Partial<CareTerms>;

@@ -1,13 +1,10 @@
-import { addMinutes } from 'date-fns/addMinutes';
 import { formatDate } from '@/domain/time/formatDate';
+import { FUTURE_TIME_MESSAGE, getLatestRecordableTime } from '@/domain/time/futureTime';
 import { addDays } from '@/domain/time/localDate';
 import { toLocalTime, toTimestamp } from '@/domain/time/londonTime';
 import { UserFacingError } from '@/domain/UserFacingError';
 import type { Timestamp } from '@/types/api';
 import { formatVisitTimes, isOpenOn, type VisitTimes } from './attendanceStatus';
-
-const MAX_MINUTES_AHEAD = 5;
-const FUTURE_TIME_MESSAGE = 'That time hasn’t happened yet. Choose an earlier one.';
 
 /** A refusal of a visit's times. field is the time to correct. */
 export class VisitError extends UserFacingError {
@@ -42,7 +39,7 @@ interface VisitContext {
 /** Throws a VisitError unless visit can be stored beside the child's other records. */
 export function validateVisit(visit: VisitTimes, { firstName, otherRecords, now }: VisitContext): void {
   const { checkIn, checkOut } = visit;
-  const latestTime = addMinutes(now, MAX_MINUTES_AHEAD).toISOString();
+  const latestTime = getLatestRecordableTime(now);
   if (checkIn > latestTime) {
     throw new VisitError('checkIn', FUTURE_TIME_MESSAGE);
   }

@@ -1,7 +1,12 @@
-import { addDays, countDaysBetween, getMonthRange, getWeekRange, type DateRange } from '@/domain/time/localDate';
+import {
+  addDays,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getMonthRange,
+  getWeekRange,
+  type DateRange,
+} from '@/domain/time/localDate';
 import type { LocalDate } from '@/types/api';
-
-const DAYS_PER_WEEK = 7;
 
 interface BillingHistory {
   /** The date of the child's oldest billable record. */

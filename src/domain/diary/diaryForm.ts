@@ -1,14 +1,11 @@
-import { addMinutes } from 'date-fns/addMinutes';
 import { z } from 'zod';
 
 import type { Child, DiaryEntry, DiaryKind, LocalDate, LocalTime, MealType, Timestamp } from '@/types/api';
 import { SCHEMA_LIMITS } from '@/types/schemaLimits';
+import { FUTURE_TIME_MESSAGE, getLatestRecordableTime } from '../time/futureTime';
 import { countMonthsBetween } from '../time/localDate';
 import { toLocalDate, toLocalTime, toTimestamp } from '../time/londonTime';
 import { allowBlank, createIntegerSchema, createTextSchema, timeSchema } from '../validation/fieldSchemas';
-
-const MAX_MINUTES_AHEAD = 5;
-const FUTURE_TIME_MESSAGE = 'That time hasn’t happened yet.';
 
 /** A child of this age or older is offered but not preselected, so that a schoolchild gets no nap by accident. */
 const PRESELECTION_AGE_MONTHS: Record<DiaryKind, number> = { meal: Infinity, bottle: 24, nap: 60, nappy: 48 };
@@ -129,7 +126,7 @@ export function createDiarySchema(date: LocalDate, getNow: () => Date) {
       }
     };
     const kind = getActivityKind(activity);
-    const latestTime = addMinutes(getNow(), MAX_MINUTES_AHEAD).toISOString();
+    const latestTime = getLatestRecordableTime(getNow());
     const occurredAt = toTimestamp(date, time);
     const endedAt = kind === 'nap' && endTime !== null ? toTimestamp(date, endTime) : null;
 

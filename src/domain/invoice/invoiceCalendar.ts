@@ -1,10 +1,8 @@
 import { WEEKDAYS } from '@/domain/child/bookings';
 import { formatHundredths } from '@/domain/money/pence';
 import { MISSED_DAY_LABELS } from '@/domain/planner/missedDays';
-import { addDays, getWeekday, getWeekRange } from '@/domain/time/localDate';
+import { addDays, FRIDAY, getWeekday, getWeekRange } from '@/domain/time/localDate';
 import type { InvoiceDay, LocalDate, Weekday } from '@/types/api';
-
-const FRIDAY = 5;
 
 export type InvoiceDayKind = 'funded' | 'partFunded' | 'paid' | 'absent' | 'closed';
 

@@ -1,5 +1,6 @@
 import { formatList, getFirstName } from '@/domain/text/formatText';
 import { formatDate } from '@/domain/time/formatDate';
+import { isSameYear } from '@/domain/time/localDate';
 import { toLocalDate, toLocalTime } from '@/domain/time/londonTime';
 import type { Id, LocalDate, Message } from '@/types/api';
 
@@ -65,5 +66,5 @@ export function formatSentAt({ sentAt }: Pick<Message, 'sentAt'>, today: LocalDa
   if (date === today) {
     return toLocalTime(sentAt);
   }
-  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'year');
+  return formatDate(date, isSameYear(date, today) ? 'dayMonth' : 'year');
 }

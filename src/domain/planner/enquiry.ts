@@ -1,12 +1,11 @@
 import { listBookedTimes, WEEKDAYS } from '@/domain/child/bookings';
 import type { AgeProfile } from '@/domain/ratio/ageGroups';
 import { getScheduledDay } from '@/domain/schedule/scheduledDay';
-import { addDays, addYears, getWeekday, listDates, type DateRange } from '@/domain/time/localDate';
+import { addDays, addYears, DAYS_PER_WEEK, getWeekday, listDates, type DateRange } from '@/domain/time/localDate';
 import type { Booking, LocalDate, Weekday } from '@/types/api';
 import { isExceeded, listLimitUsages, listOwnOccupants, type LimitUsage, type Occupant } from './occupancy';
 import { listOccupancyChanges } from './occupancyChanges';
 import type { PlannerSource } from './plannerDay';
-import { DAYS_PER_WEEK } from './plannerPeriod';
 
 export const ENQUIRY_HORIZON_YEARS = 5;
 const ENQUIRY_CHILD_ID = 'enquiry';

@@ -2,8 +2,6 @@ import { formatDate, formatDateRange } from '@/domain/time/formatDate';
 import { addDays, getMonthRange, getWeekRange, type DateRange } from '@/domain/time/localDate';
 import type { LocalDate } from '@/types/api';
 
-export const DAYS_PER_WEEK = 7;
-
 export type PlannerView = 'week' | 'month';
 
 export function getPeriod(view: PlannerView, date: LocalDate): DateRange {

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import type { LocalDate, TimeRange } from '@/types/api';
-import { addDays, toCalendarDate, type DateRange } from './localDate';
+import { addDays, isSameYear, toCalendarDate, type DateRange } from './localDate';
 import { MINUTES_PER_HOUR } from './londonTime';
 
 const DATE_PATTERNS = {
@@ -17,10 +17,6 @@ const DATE_PATTERNS = {
 
 export function formatDate(date: LocalDate, style: keyof typeof DATE_PATTERNS = 'weekday'): string {
   return format(toCalendarDate(date), DATE_PATTERNS[style]);
-}
-
-function isSameYear(first: LocalDate, second: LocalDate): boolean {
-  return first.slice(0, 4) === second.slice(0, 4);
 }
 
 /** Returns "Today", "Yesterday", "Tue 12 Jan" or, in another year, "12 Jan 2026". */

@@ -10,6 +10,10 @@ import type { LocalDate, Weekday } from '@/types/api';
 
 // Each function parses to midnight in the device's zone and uses calendar arithmetic only, so that zone never matters.
 
+export const DAYS_PER_WEEK = 7;
+/** The last weekday before the weekend. */
+export const FRIDAY: Weekday = 5;
+
 /** Inclusive at both ends. */
 export interface DateRange {
   start: LocalDate;
@@ -70,6 +74,10 @@ export function listDates({ start, end }: DateRange): LocalDate[] {
     dates.push(date);
   }
   return dates;
+}
+
+export function isSameYear(first: LocalDate, second: LocalDate): boolean {
+  return first.slice(0, 4) === second.slice(0, 4);
 }
 
 export function isInRange(date: LocalDate, { start, end }: DateRange): boolean {

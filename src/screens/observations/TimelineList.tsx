@@ -5,6 +5,7 @@ import { Column } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { listTimeline, type ObservationDetails, type TimelineFilter } from '@/database/queries/observations';
 import { formatDate } from '@/domain/time/formatDate';
+import { isSameYear } from '@/domain/time/localDate';
 import { useToday } from '@/hooks/useNow';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { LocalDate } from '@/types/api';
@@ -12,7 +13,7 @@ import type { LocalDate } from '@/types/api';
 const CARD_HEIGHT = 160;
 
 function formatMonth(date: LocalDate, today: LocalDate): string {
-  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'month' : 'monthYear');
+  return formatDate(date, isSameYear(date, today) ? 'month' : 'monthYear');
 }
 
 interface TimelineListProps {

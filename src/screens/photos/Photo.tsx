@@ -4,7 +4,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import type { VisiblePhoto } from '@/database/queries/photos';
-import { colors, MOTION_DURATION_MS, radii, spacing, tones, type Tone } from '@/styles/tokens';
+import { colors, MOTION_DURATION_MILLISECONDS, radii, spacing, tones, type Tone } from '@/styles/tokens';
 import { usePhotoUri } from './usePhotoUri';
 import { useUploadStatus } from './useUploadStatus';
 
@@ -52,7 +52,7 @@ export function Photo({ photo, label, style }: PhotoProps) {
           accessibilityLabel={label}
           // A copy in the library's disk cache would outlive the purge of a photo that is no longer visible.
           cachePolicy="memory"
-          transition={MOTION_DURATION_MS}
+          transition={MOTION_DURATION_MILLISECONDS}
           style={StyleSheet.absoluteFill}
         />
       ) : (

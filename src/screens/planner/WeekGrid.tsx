@@ -10,7 +10,7 @@ import { Touchable } from '@/components/Touchable';
 import { formatAge } from '@/domain/child/age';
 import { getShortWeekdayName } from '@/domain/child/bookings';
 import { describePlannerDay, findClosedLabel, type PlannerDay } from '@/domain/planner/plannerDay';
-import { getWeekday } from '@/domain/time/localDate';
+import { FRIDAY, getWeekday } from '@/domain/time/localDate';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { MISSED_DAY_STYLES } from '@/screens/absence/missedDayStyles';
@@ -29,7 +29,6 @@ import {
   type PlannerGridProps,
 } from './DayMarks';
 
-const FRIDAY = 5;
 const HEADER_HEIGHT = 96;
 const ROW_HEIGHT = 54;
 

@@ -3,6 +3,6 @@ const MAX_DELAY_MILLISECONDS = 60_000;
 
 /** Returns the delay after failureCount consecutive failures. Jitter spreads devices out after a server restart. */
 export function getBackoffMilliseconds(failureCount: number, random = Math.random()): number {
-  const ceiling = Math.min(MAX_DELAY_MILLISECONDS, FIRST_DELAY_MILLISECONDS * 2 ** (failureCount - 1));
-  return (ceiling * (1 + random)) / 2;
+  const maxDelayMilliseconds = Math.min(MAX_DELAY_MILLISECONDS, FIRST_DELAY_MILLISECONDS * 2 ** (failureCount - 1));
+  return (maxDelayMilliseconds * (1 + random)) / 2;
 }
