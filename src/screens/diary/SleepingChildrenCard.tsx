@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -84,7 +85,7 @@ function SleepingChildRow({ child, nap }: SleepingChild) {
 }
 
 /** Renders nothing while nobody is asleep. */
-export function SleepingChildrenCard({ today }: { today: LocalDate }) {
+export const SleepingChildrenCard = memo(function SleepingChildrenCard({ today }: { today: LocalDate }) {
   const { data: sleepingChildren = [], error, retry } = useLiveQuery(listSleepingChildren, today);
   const check = useSleepCheck();
   if (error) {
@@ -112,7 +113,7 @@ export function SleepingChildrenCard({ today }: { today: LocalDate }) {
       </DividedList>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { backgroundColor: tones.purple.fill, borderColor: tones.purple.fill },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -18,7 +18,7 @@ import { listActionItems } from './actionItemSources';
 
 const COLLAPSED_ITEM_COUNT = 4;
 
-export function ActionItemList() {
+export const ActionItemList = memo(function ActionItemList() {
   const navigation = useAppNavigation();
   const now = useNow();
   const context = { now, today: toLocalDate(now), userId: useWorkspace().user.id };
@@ -59,4 +59,4 @@ export function ActionItemList() {
       {dialogItem?.renderDialog?.(() => setDialogItem(undefined))}
     </Card>
   );
-}
+});

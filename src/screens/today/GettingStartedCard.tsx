@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
 import { IconTile } from '@/components/IconTile';
@@ -30,7 +31,7 @@ function DoneRow({ title }: { title: string }) {
 }
 
 /** Renders nothing once every step is done. */
-export function GettingStartedCard({ today }: { today: LocalDate }) {
+export const GettingStartedCard = memo(function GettingStartedCard({ today }: { today: LocalDate }) {
   const navigation = useAppNavigation();
   const remainingTitles = useLiveQuery(listRemainingStepTitles, today).latestData;
   if (!remainingTitles?.length) {
@@ -56,4 +57,4 @@ export function GettingStartedCard({ today }: { today: LocalDate }) {
       </DividedList>
     </Card>
   );
-}
+});

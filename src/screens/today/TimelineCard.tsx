@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
@@ -13,7 +14,7 @@ import type { LocalDate } from '@/types/api';
 
 import { listTimelineEvents } from './timelineSources';
 
-export function TimelineCard({ date }: { date: LocalDate }) {
+export const TimelineCard = memo(function TimelineCard({ date }: { date: LocalDate }) {
   const { data: events, error, retry } = useLiveQuery(listTimelineEvents, date);
   return (
     <Card variant="list" title="So far today" style={styles.card}>
@@ -37,7 +38,7 @@ export function TimelineCard({ date }: { date: LocalDate }) {
       </DividedList>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },

@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import { memo, type ComponentProps } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActionTile } from '@/components/ActionTile';
@@ -9,7 +9,7 @@ import { useDiaryTiles } from '@/screens/diary/useDiaryTiles';
 import { spacing } from '@/styles/tokens';
 
 /** The row of shortcuts. It scrolls where it does not fit, so that the register stays in view. */
-export function TodayActionTiles() {
+export const TodayActionTiles = memo(function TodayActionTiles() {
   const navigation = useAppNavigation();
   const { gutter } = usePane();
   const diary = useDiaryTiles(useToday());
@@ -41,7 +41,7 @@ export function TodayActionTiles() {
       {diary.dialog}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },

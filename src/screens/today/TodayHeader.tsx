@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { getFirstName } from '@/domain/text/formatText';
 import { formatDate } from '@/domain/time/formatDate';
@@ -13,7 +14,13 @@ function getGreeting(time: LocalTime): string {
   return time < '18:00' ? 'Good afternoon' : 'Good evening';
 }
 
-export function TodayHeader({ ownerName, isFirstUse }: { ownerName: string; isFirstUse: boolean }) {
+export const TodayHeader = memo(function TodayHeader({
+  ownerName,
+  isFirstUse,
+}: {
+  ownerName: string;
+  isFirstUse: boolean;
+}) {
   const now = useNow();
   const greeting = isFirstUse ? 'Welcome' : getGreeting(toLocalTime(now));
   return (
@@ -23,4 +30,4 @@ export function TodayHeader({ ownerName, isFirstUse }: { ownerName: string; isFi
       actions={!isFirstUse && <EmergencyButton />}
     />
   );
-}
+});

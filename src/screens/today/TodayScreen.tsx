@@ -71,6 +71,7 @@ function EmptyRegister({ isFirstUse }: { isFirstUse: boolean }) {
   );
 }
 
+/** Each check-in renders this screen again, so the parts that do not take the register's entries are memoized. */
 export function TodayScreen() {
   const { hasTwoPanes } = useLayout();
   const { membership } = useWorkspace();
