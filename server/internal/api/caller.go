@@ -3,6 +3,8 @@ package api
 import (
 	"context"
 
+	"github.com/gin-gonic/gin"
+
 	"wellies/server/internal/api/oapi"
 	"wellies/server/internal/apperror"
 	"wellies/server/internal/auth"
@@ -32,6 +34,11 @@ func getChildminder(ctx context.Context) (auth.Member, error) {
 		return auth.Member{}, apperror.New(oapi.ErrorCodeForbidden, "route requires the role childminder")
 	}
 	return member, err
+}
+
+// storeClientIP is middleware that makes the address available to getClientIP.
+func storeClientIP(c *gin.Context) {
+	c.Set(clientIPKey, c.ClientIP())
 }
 
 func getClientIP(ctx context.Context) string {

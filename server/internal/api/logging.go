@@ -13,8 +13,6 @@ func logRequest(c *gin.Context) {
 	startTime := time.Now()
 	requestID := uuid.NewString()
 	c.Header("X-Request-Id", requestID)
-	c.Header("Cache-Control", "no-store")
-	c.Set(clientIPKey, c.ClientIP())
 
 	c.Next()
 

@@ -24,7 +24,7 @@ func NewRouter(handlers *Handlers, liveHandler http.Handler, trustedProxies []st
 	if err := router.SetTrustedProxies(trustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	router.Use(logRequest, gin.CustomRecoveryWithWriter(nil, recoverPanic))
+	router.Use(logRequest, gin.CustomRecoveryWithWriter(nil, recoverPanic), forbidCaching, storeClientIP)
 	router.NoRoute(func(c *gin.Context) {
 		abortWithError(c, apperror.New(oapi.ErrorCodeNotFound, "no route matches the method and path"))
 	})

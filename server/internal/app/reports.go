@@ -2,15 +2,10 @@ package app
 
 import (
 	"wellies/server/internal/api"
-	"wellies/server/internal/diary"
 	"wellies/server/internal/progresscheck"
 	"wellies/server/internal/renewal"
 	"wellies/server/internal/report"
 )
-
-func registerDiary(a *App, _ *api.Handlers) {
-	a.Store.Register(diary.Definition)
-}
 
 func registerReports(a *App, handlers *api.Handlers) {
 	a.Store.Register(progresscheck.Definition, renewal.Definition)

@@ -26,38 +26,9 @@ type Service struct {
 	notifySetting func(settingID uuid.UUID)
 }
 
-// User is a row of the users table.
-type User struct {
-	ID           uuid.UUID
-	Email        string
-	PasswordHash string
-}
-
 // NewService returns a Service. It calls notifySetting to make that setting's live sockets authenticate again.
 func NewService(cfg config.Config, db *gorm.DB, clock datetime.Clock, notifySetting func(settingID uuid.UUID)) *Service {
 	return &Service{db: db, clock: clock, tokenSecret: []byte(cfg.TokenSecret), bcryptCost: cfg.BcryptCost, notifySetting: notifySetting}
-}
-
-// GetUser returns the user with id, or not_found.
-func GetUser(db *gorm.DB, id uuid.UUID) (User, error) {
-	var user User
-	query := db.Where("id = ?", id).Find(&user)
-	if query.Error != nil {
-		return user, fmt.Errorf("load user %s: %w", id, query.Error)
-	}
-	if query.RowsAffected == 0 {
-		return user, apperror.NewNotFound("user", id)
-	}
-	return user, nil
-}
-
-// FindUserByEmail returns the user with a normalized email address.
-func FindUserByEmail(db *gorm.DB, email string) (user User, isFound bool, err error) {
-	query := db.Where("email = ?", email).Find(&user)
-	if query.Error != nil {
-		return user, false, fmt.Errorf("load user by email: %w", query.Error)
-	}
-	return user, query.RowsAffected > 0, nil
 }
 
 // SignUp creates a user and returns a session without a membership.

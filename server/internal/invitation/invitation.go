@@ -95,7 +95,7 @@ func (s *Service) Revoke(ctx context.Context, actor changelog.Actor, guardianID 
 // Accept redeems code for the caller's account, and returns a session for the new membership.
 func (s *Service) Accept(ctx context.Context, caller auth.Caller, code, clientIP string) (oapi.Session, error) {
 	var found invitation
-	key := auth.AttemptKey{Purpose: "accept-invite", Account: caller.UserID.String(), ClientIP: clientIP}
+	key := auth.AttemptKey{Purpose: "acceptInvite", Account: caller.UserID.String(), ClientIP: clientIP}
 	err := s.Auth.LimitAttempts(ctx, key, func() (err error) {
 		if found, err = getInvitation(s.Store.GetDB(ctx), code); err != nil {
 			return err

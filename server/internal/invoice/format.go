@@ -10,9 +10,10 @@ import (
 	"wellies/server/internal/money"
 )
 
+// The layouts of the dates in every document and mail about an invoice.
 const (
-	dateLayout    = "2 January 2006"
-	dueDateLayout = "Monday 2 January 2006"
+	DateLayout    = "2 January 2006"
+	DueDateLayout = "Monday 2 January 2006"
 )
 
 // field is a label and a value that both the PDF and the mail show. It converts to pdf.Field and mail.Row.
@@ -44,16 +45,16 @@ var categories = []struct {
 // FormatPeriod returns "4 January 2027", "4 to 10 January 2027" or "28 December 2026 to 3 January 2027".
 func FormatPeriod(record oapi.Invoice) string {
 	start, end := record.PeriodStart, record.PeriodEnd
-	startLayout := dateLayout
+	startLayout := DateLayout
 	switch {
 	case start == end:
-		return end.Format(dateLayout)
+		return end.Format(DateLayout)
 	case start.Format("2006-01") == end.Format("2006-01"):
 		startLayout = "2"
 	case start.Format("2006") == end.Format("2006"):
 		startLayout = "2 January"
 	}
-	return start.Format(startLayout) + " to " + end.Format(dateLayout)
+	return start.Format(startLayout) + " to " + end.Format(DateLayout)
 }
 
 func formatQuantity(quantityHundredths int, isHourly bool) string {
@@ -78,7 +79,7 @@ func getHeadline(record oapi.Invoice) (figure field, caption string) {
 	case record.TotalPence == 0:
 		return field{"Nothing to pay", total}, "This invoice is for your records."
 	default:
-		return field{"Amount to pay", money.FormatPence(GetBalance(record))}, "Due by " + record.DueDate.Format(dueDateLayout)
+		return field{"Amount to pay", money.FormatPence(GetBalance(record))}, "Due by " + record.DueDate.Format(DueDateLayout)
 	}
 }
 

@@ -34,8 +34,8 @@ func GetBalance(record oapi.Invoice) int {
 	return max(record.TotalPence-*record.PaidPence, 0)
 }
 
-// AppendEvent adds an event at tx.Now to the history of record. The caller stores record.
-func AppendEvent(tx *entity.Tx, record *oapi.Invoice, kind oapi.InvoiceEventKind, recipientNames []string) {
+// appendEvent adds an event at tx.Now to the history of record. The caller stores record.
+func appendEvent(tx *entity.Tx, record *oapi.Invoice, kind oapi.InvoiceEventKind, recipientNames []string) {
 	// The copy turns nil into an empty JSON array.
 	event := oapi.InvoiceEvent{Kind: kind, OccurredAt: datetime.NewTimestamp(tx.Now), RecipientNames: append([]string{}, recipientNames...)}
 	record.Events = new(append(*record.Events, event))

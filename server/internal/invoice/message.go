@@ -7,6 +7,7 @@ import (
 	"wellies/server/internal/entity"
 	"wellies/server/internal/guardian"
 	"wellies/server/internal/mail"
+	"wellies/server/internal/pdf"
 )
 
 const mailTopic = "invoice"
@@ -33,7 +34,7 @@ func NewMessage(tx *entity.Tx, record oapi.Invoice, recipient oapi.Guardian) (ma
 		},
 		Highlight:   &mail.Highlight{Label: figure.Label, Value: figure.Value, Caption: caption},
 		Sections:    []mail.Section{newSection("Summary", listTotals(record))},
-		Attachments: []mail.Attachment{{Filename: *record.Number + ".pdf", ContentType: "application/pdf", Content: file}},
+		Attachments: []mail.Attachment{{Filename: *record.Number + ".pdf", ContentType: pdf.ContentType, Content: file}},
 		Topic:       mailTopic,
 		ReferenceID: record.ID,
 	}

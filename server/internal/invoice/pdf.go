@@ -23,7 +23,7 @@ var lineColumns = []pdf.Column{
 func RenderPDF(record oapi.Invoice) ([]byte, error) {
 	document := pdf.NewDocument(pdf.Header{
 		Title:     "Invoice " + *record.Number,
-		Subtitle:  datetime.GetDate(record.SentAt.Time).Format(dateLayout),
+		Subtitle:  datetime.GetDate(record.SentAt.Time).Format(DateLayout),
 		Issuer:    record.Provider.Name,
 		CreatedAt: record.SentAt.Time,
 	})

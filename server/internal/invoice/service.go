@@ -11,6 +11,7 @@ import (
 	"wellies/server/internal/api/oapi"
 	"wellies/server/internal/apperror"
 	"wellies/server/internal/attendance"
+	"wellies/server/internal/auth"
 	"wellies/server/internal/changelog"
 	"wellies/server/internal/child"
 	"wellies/server/internal/datetime"
@@ -65,7 +66,7 @@ func (s *Service) Send(ctx context.Context, actor changelog.Actor, id uuid.UUID)
 		if err != nil {
 			return err
 		}
-		return s.queueMails(tx, record, recipients, oapi.InvoiceEventKindSent)
+		return QueueMails(tx, s.mailer, record, recipients, oapi.InvoiceEventKindSent, NewMessage)
 	})
 }
 
@@ -93,7 +94,7 @@ func (s *Service) Resend(ctx context.Context, actor changelog.Actor, id, request
 		if len(recipients) == 0 {
 			return apperror.New(oapi.ErrorCodeInvoiceNoRecipients, "no guardian of child %s has receivesInvoices", record.ChildID)
 		}
-		return s.queueMails(tx, record, recipients, oapi.InvoiceEventKindResent)
+		return QueueMails(tx, s.mailer, record, recipients, oapi.InvoiceEventKindResent, NewMessage)
 	})
 }
 
@@ -119,7 +120,7 @@ func (s *Service) Void(ctx context.Context, actor changelog.Actor, id uuid.UUID)
 			return err
 		}
 		record.Status = oapi.InvoiceStatusVoid
-		AppendEvent(tx, &record, oapi.InvoiceEventKindVoided, nil)
+		appendEvent(tx, &record, oapi.InvoiceEventKindVoided, nil)
 		return Table.Update(tx, record)
 	})
 }
@@ -151,23 +152,6 @@ func (s *Service) writeInvoice(
 	})
 }
 
-// queueMails queues one mail for each recipient, and stores record with an event of kind.
-func (s *Service) queueMails(tx *entity.Tx, record oapi.Invoice, recipients []oapi.Guardian, kind oapi.InvoiceEventKind) error {
-	var names []string
-	for _, recipient := range recipients {
-		message, err := NewMessage(tx, record, recipient)
-		if err != nil {
-			return err
-		}
-		if err := s.mailer.Queue(tx, message); err != nil {
-			return err
-		}
-		names = append(names, recipient.Name)
-	}
-	AppendEvent(tx, &record, kind, names)
-	return Table.Update(tx, record)
-}
-
 // republishWithAttendance gives a retried send the records of the response that it lost.
 func republishWithAttendance(tx *entity.Tx, id uuid.UUID) error {
 	if err := attendance.Table.Republish(tx, "invoice_id = ?", id); err != nil {
@@ -193,9 +177,9 @@ func setSnapshot(db *gorm.DB, settingID uuid.UUID, record *oapi.Invoice, sentAt 
 	if err != nil {
 		return err
 	}
-	var ownerEmail string
-	if err := db.Table("users").Where("id = ?", details.OwnerUserID).Select("email").Scan(&ownerEmail).Error; err != nil {
-		return fmt.Errorf("read owner email of setting %s: %w", settingID, err)
+	owner, err := auth.GetUser(db, *details.OwnerUserID)
+	if err != nil {
+		return err
 	}
 
 	record.ChildName = new(child.GetFullName(billedChild))
@@ -205,7 +189,7 @@ func setSnapshot(db *gorm.DB, settingID uuid.UUID, record *oapi.Invoice, sentAt 
 		Name:              details.Name,
 		OwnerName:         details.OwnerName,
 		RegNumber:         details.RegNumber,
-		Email:             ownerEmail,
+		Email:             owner.Email,
 		Address:           details.Address,
 		Phone:             details.Phone,
 		BankAccountName:   details.BankAccountName,
@@ -213,13 +197,4 @@ func setSnapshot(db *gorm.DB, settingID uuid.UUID, record *oapi.Invoice, sentAt 
 		BankAccountNumber: details.BankAccountNumber,
 	}
 	return nil
-}
-
-func recordDeliveryFailure(tx *entity.Tx, failure mail.Failure) error {
-	record, err := Table.Get(tx.DB, tx.SettingID, failure.ReferenceID)
-	if err != nil {
-		return err
-	}
-	AppendEvent(tx, &record, oapi.InvoiceEventKindDeliveryFailed, []string{failure.RecipientName})
-	return Table.Update(tx, record)
 }

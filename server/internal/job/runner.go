@@ -3,7 +3,6 @@ package job
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"log/slog"
 	"sync"
@@ -75,13 +74,12 @@ func (r *Runner) Enqueue(ctx context.Context, taskType, payload string) {
 
 // RunPeriodicJobs runs every periodic job once in the calling goroutine.
 func (r *Runner) RunPeriodicJobs(ctx context.Context) error {
-	var jobErrors []error
-	for _, job := range r.periodicJobs {
+	return RunForEach(r.periodicJobs, func(job periodicJob) error {
 		if err := job.run(ctx); err != nil {
-			jobErrors = append(jobErrors, fmt.Errorf("run job %s: %w", job.name, err))
+			return fmt.Errorf("run job %s: %w", job.name, err)
 		}
-	}
-	return errors.Join(jobErrors...)
+		return nil
+	})
 }
 
 // Run schedules and processes tasks until ctx is cancelled, and then waits for the active ones.

@@ -2,7 +2,6 @@ package message
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -13,6 +12,7 @@ import (
 	"wellies/server/internal/changelog"
 	"wellies/server/internal/entity"
 	"wellies/server/internal/guardian"
+	"wellies/server/internal/job"
 	"wellies/server/internal/mail"
 	"wellies/server/internal/setting"
 )
@@ -47,7 +47,7 @@ type Reminder struct {
 	Mailer *mail.Mailer
 }
 
-// SendDueMails is a periodic job. A failure in one setting does not stop the others.
+// SendDueMails is a periodic job.
 func (r Reminder) SendDueMails(ctx context.Context) error {
 	var settingIDs []uuid.UUID
 	err := r.Store.GetDB(ctx).Table("unread_reminders").Where("due_at <= ?", r.Store.GetTime(ctx)).
@@ -55,11 +55,9 @@ func (r Reminder) SendDueMails(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("list settings with due reminders: %w", err)
 	}
-	var settingErrors []error
-	for _, settingID := range settingIDs {
-		settingErrors = append(settingErrors, r.Store.Write(ctx, changelog.NewSystemActor(settingID), r.queueMails))
-	}
-	return errors.Join(settingErrors...)
+	return job.RunForEach(settingIDs, func(settingID uuid.UUID) error {
+		return r.Store.Write(ctx, changelog.NewSystemActor(settingID), r.queueMails)
+	})
 }
 
 func (r Reminder) queueMails(tx *entity.Tx) error {

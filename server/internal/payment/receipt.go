@@ -17,8 +17,6 @@ import (
 	"wellies/server/internal/setting"
 )
 
-const receiptDateLayout = "2 January 2006"
-
 var methodLabels = map[oapi.PaymentMethod]string{
 	oapi.PaymentMethodCard:             "Card",
 	oapi.PaymentMethodCash:             "Cash",
@@ -53,7 +51,7 @@ func RenderReceipt(ctx context.Context, store *entity.Store, actor changelog.Act
 	provider.Phone = cmp.Or(provider.Phone, details.Phone)
 	provider.RegNumber = cmp.Or(provider.RegNumber, details.RegNumber)
 
-	paidOn := record.Date.Format(receiptDateLayout)
+	paidOn := record.Date.Format(invoice.DateLayout)
 	document := pdf.NewDocument(pdf.Header{
 		Title:     "Receipt " + formatReceiptNumber(billed, record),
 		Subtitle:  paidOn,
@@ -80,14 +78,14 @@ func listReceiptFields(billed oapi.Invoice, record oapi.Payment) []pdf.Field {
 		{Label: "Dates of childcare", Value: invoice.FormatPeriod(billed)},
 		{Label: "Invoice", Value: *billed.Number},
 		{Label: "Invoice total", Value: money.FormatPence(billed.TotalPence)},
-		{Label: "Date paid", Value: record.Date.Format(receiptDateLayout)},
+		{Label: "Date paid", Value: record.Date.Format(invoice.DateLayout)},
 		{Label: "Paid by", Value: methodLabels[record.Method]},
 		{Label: "Amount received", Value: money.FormatPence(record.AmountPence)},
 	}
 	refund := money.FormatPence(*record.RefundDuePence)
 	switch {
 	case record.RefundedOn != nil:
-		return append(fields, pdf.Field{Label: "Refunded", Value: refund + " on " + record.RefundedOn.Format(receiptDateLayout)})
+		return append(fields, pdf.Field{Label: "Refunded", Value: refund + " on " + record.RefundedOn.Format(invoice.DateLayout)})
 	case *record.RefundDuePence > 0:
 		return append(fields, pdf.Field{Label: "To be refunded", Value: refund})
 	default:

@@ -42,9 +42,9 @@ func (d *Document) AddHighlight(label, value, detail string) {
 	d.addPanel(colorTint, span{strings.ToUpper(label), styleLabel}, span{value, styleTitle}, span{detail, styleBody})
 }
 
-// AddNote adds a panel of text. title may be empty.
-func (d *Document) AddNote(title, text string) {
-	d.addPanel(colorPanel, span{title, styleStrong}, span{text, styleMuted})
+// AddNote adds a panel of text.
+func (d *Document) AddNote(text string) {
+	d.addPanel(colorPanel, span{text, styleMuted})
 }
 
 func (d *Document) addPanel(fill color, spans ...span) {

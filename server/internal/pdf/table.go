@@ -7,10 +7,9 @@ type Column struct {
 	Alignment Alignment
 }
 
-// Cell is the content of one table cell. Detail is smaller text under Text.
+// Cell is the content of one table cell.
 type Cell struct {
 	Text   string
-	Detail string
 	IsBold bool
 }
 
@@ -49,7 +48,7 @@ func (c Cell) toSpans() []span {
 	if c.IsBold {
 		style = styleStrong
 	}
-	return []span{{c.Text, style}, {c.Detail, styleCaption}}
+	return []span{{c.Text, style}}
 }
 
 func (d *Document) newTableCells(columns []Column, getSpans func(columnIndex int) []span) []cell {

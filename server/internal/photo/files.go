@@ -2,7 +2,6 @@ package photo
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"log/slog"
 	"time"
@@ -15,6 +14,7 @@ import (
 	"wellies/server/internal/apperror"
 	"wellies/server/internal/changelog"
 	"wellies/server/internal/entity"
+	"wellies/server/internal/job"
 )
 
 const deletionTimeout = 5 * time.Second
@@ -51,11 +51,7 @@ func (s *Service) RetryFileDeletions(ctx context.Context) error {
 	if err := s.store.GetDB(ctx).Table("photo_deletions").Find(&deletions).Error; err != nil {
 		return fmt.Errorf("list photo deletions: %w", err)
 	}
-	var deletionErrors []error
-	for _, pending := range deletions {
-		deletionErrors = append(deletionErrors, s.completeDeletion(ctx, pending))
-	}
-	return errors.Join(deletionErrors...)
+	return job.RunForEach(deletions, func(pending deletion) error { return s.completeDeletion(ctx, pending) })
 }
 
 // queueFileDeletion deletes the files after the commit. Its row lets RetryFileDeletions finish a failed attempt.

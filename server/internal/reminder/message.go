@@ -29,6 +29,6 @@ func newMessage(tx *entity.Tx, record oapi.Invoice, recipient oapi.Guardian, isF
 		request,
 		"If you have paid in the last few days, thank you, and please ignore this email.",
 	}
-	message.Highlight.Caption = "Was due on " + record.DueDate.Format("Monday 2 January 2006")
+	message.Highlight.Caption = "Was due on " + record.DueDate.Format(invoice.DueDateLayout)
 	return message, nil
 }

@@ -3,7 +3,6 @@ package reminder
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -15,6 +14,7 @@ import (
 	"wellies/server/internal/entity"
 	"wellies/server/internal/guardian"
 	"wellies/server/internal/invoice"
+	"wellies/server/internal/job"
 	"wellies/server/internal/mail"
 	"wellies/server/internal/setting"
 )
@@ -63,19 +63,18 @@ func (s Sender) SendDueReminders(ctx context.Context) error {
 		return fmt.Errorf("list overdue invoices: %w", err)
 	}
 
-	var sendErrors []error
-	for _, overdue := range candidates {
+	return job.RunForEach(candidates, func(overdue candidate) error {
 		if !isReminderDue(listReminderDates(overdue.Events), today) {
-			continue
+			return nil
 		}
 		err := s.Store.Write(ctx, changelog.NewSystemActor(overdue.SettingID), func(tx *entity.Tx) error {
 			return s.sendReminder(tx, overdue.ID)
 		})
 		if err != nil {
-			sendErrors = append(sendErrors, fmt.Errorf("send reminder for invoice %s: %w", overdue.ID, err))
+			return fmt.Errorf("send reminder for invoice %s: %w", overdue.ID, err)
 		}
-	}
-	return errors.Join(sendErrors...)
+		return nil
+	})
 }
 
 func (s Sender) sendReminder(tx *entity.Tx, invoiceID uuid.UUID) error {
@@ -95,20 +94,10 @@ func (s Sender) sendReminder(tx *entity.Tx, invoiceID uuid.UUID) error {
 	if err != nil || len(recipients) == 0 {
 		return err
 	}
-
-	var names []string
-	for _, recipient := range recipients {
-		message, err := newMessage(tx, record, recipient, len(reminderDates) == 0)
-		if err != nil {
-			return err
-		}
-		if err := s.Mailer.Queue(tx, message); err != nil {
-			return err
-		}
-		names = append(names, recipient.Name)
-	}
-	invoice.AppendEvent(tx, &record, oapi.InvoiceEventKindReminded, names)
-	return invoice.Table.Update(tx, record)
+	return invoice.QueueMails(tx, s.Mailer, record, recipients, oapi.InvoiceEventKindReminded,
+		func(tx *entity.Tx, record oapi.Invoice, recipient oapi.Guardian) (mail.Message, error) {
+			return newMessage(tx, record, recipient, len(reminderDates) == 0)
+		})
 }
 
 func listReminderDates(events []oapi.InvoiceEvent) []datetime.Date {

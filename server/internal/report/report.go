@@ -33,7 +33,7 @@ func (r *Renderer) RenderPDF(ctx context.Context, actor changelog.Actor, report 
 	if photoCount := countPhotos(report); photoCount > maxPhotoCount {
 		return nil, apperror.New(oapi.ErrorCodeRequestTooLarge, "report has %d photos; the limit is %d", photoCount, maxPhotoCount)
 	}
-	issuer, err := setting.Table.Get(r.Store.GetDB(ctx), actor.SettingID, actor.SettingID)
+	issuer, err := setting.Get(r.Store.GetDB(ctx), actor.SettingID)
 	if err != nil {
 		return nil, err
 	}

@@ -37,7 +37,7 @@ func addSection(document *pdf.Document, section oapi.ReportSection, jpegFiles []
 		document.AddSignature(signature.Caption, parseStrokes(signature.Drawing))
 	}
 	if section.Note != "" {
-		document.AddNote("", section.Note)
+		document.AddNote(section.Note)
 	}
 }
 

@@ -8,6 +8,7 @@ import (
 
 	"wellies/server/internal/changelog"
 	"wellies/server/internal/entity"
+	"wellies/server/internal/job"
 )
 
 const selectOutdatedSettingsSQL = `
@@ -22,13 +23,9 @@ func RepublishCardAcceptance(ctx context.Context, store *entity.Store, hasCardPr
 	if err := store.GetDB(ctx).Raw(selectOutdatedSettingsSQL, hasCardProvider).Scan(&settingIDs).Error; err != nil {
 		return fmt.Errorf("list settings with outdated acceptsCards: %w", err)
 	}
-	for _, settingID := range settingIDs {
-		err := store.Write(ctx, changelog.NewSystemActor(settingID), func(tx *entity.Tx) error {
+	return job.RunForEach(settingIDs, func(settingID uuid.UUID) error {
+		return store.Write(ctx, changelog.NewSystemActor(settingID), func(tx *entity.Tx) error {
 			return Table.Republish(tx, "id = ?", settingID)
 		})
-		if err != nil {
-			return err
-		}
-	}
-	return nil
+	})
 }

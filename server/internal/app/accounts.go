@@ -5,15 +5,10 @@ import (
 
 	"wellies/server/internal/account"
 	"wellies/server/internal/api"
-	"wellies/server/internal/export"
 )
 
 func registerAccounts(a *App, handlers *api.Handlers) {
 	handlers.Accounts = &account.Service{Store: a.Store, Auth: a.Auth, Mailer: a.Mailer, Jobs: a.Jobs, Bucket: a.Bucket}
 	a.Jobs.SchedulePeriodic(account.EraseFilesJobName, time.Hour, handlers.Accounts.EraseFiles)
 	a.Jobs.SchedulePeriodic("auth:delete-expired-attempts", time.Hour, a.Auth.DeleteExpiredAttempts)
-}
-
-func registerExport(a *App, handlers *api.Handlers) {
-	handlers.Exporter = &export.Exporter{Store: a.Store, Photos: handlers.Photos}
 }
