@@ -13,8 +13,8 @@ export const FEATURE: Feature = {
     /** An invoice's rows are identical, so the statements of both devices overlap. */
     async importStatement({ writer, random, today }) {
       const ledger = await getLedger(writer);
-      const rows = ledger.invoices.flatMap(({ number }) =>
-        Array<string>(random.getInteger(1, MAX_ROW_COUNT_PER_INVOICE)).fill(`${today},${number},0.50`),
+      const rows = ledger.invoices.flatMap(({ childName, number }) =>
+        Array<string>(random.getInteger(1, MAX_ROW_COUNT_PER_INVOICE)).fill(`${today},${childName} ${number},0.50`),
       );
       const { credits } = await readStatement(buildStatementFile([`${today},INTEREST,0.02`, ...rows]));
       await recordMatches(
