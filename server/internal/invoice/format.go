@@ -75,7 +75,7 @@ func getHeadline(record oapi.Invoice) (figure field, caption string) {
 	case record.Status == oapi.InvoiceStatusPaid:
 		return field{"Paid in full", total}, "Thank you."
 	case getRefundDue(record) > 0:
-		return field{"Refund due to you", money.FormatPence(getRefundDue(record))}, "There is nothing to pay."
+		return field{"Refund due to you", money.FormatPence(getRefundDue(record))}, "Anything still owed on other invoices comes off this."
 	case record.TotalPence == 0:
 		return field{"Nothing to pay", total}, "This invoice is for your records."
 	default:
