@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@/domain/time/localDate';
-import { toTimestamp, truncateToMinute } from '@/domain/time/londonTime';
+import { MILLISECONDS_PER_MINUTE, toTimestamp, truncateToMinute } from '@/domain/time/londonTime';
 import {
   buildAccident,
   buildContact,
@@ -10,8 +10,6 @@ import {
   buildSignature,
 } from '../factories/careRecords';
 import type { Demo } from './Demo';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 function getRecentTime({ now }: Demo, minuteCount: number) {
   return truncateToMinute(new Date(now.getTime() - minuteCount * MILLISECONDS_PER_MINUTE));

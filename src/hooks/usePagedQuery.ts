@@ -4,7 +4,7 @@ import { useLiveQuery, type LiveQuery } from './useLiveQuery';
 
 const PAGE_SIZE = 20;
 
-export interface PagedQuery<Item> extends LiveQuery<Item[]> {
+interface PagedQuery<Item> extends LiveQuery<Item[]> {
   /** Loads one more page, if there is one. */
   loadMore: () => void;
 }

@@ -1,8 +1,7 @@
 import { LATE_GRACE_MINUTES } from '@/domain/attendance/lateness';
 import { sumBy } from '@/domain/money/pence';
+import { MILLISECONDS_PER_MINUTE } from '@/domain/time/londonTime';
 import { roundUpToIncrement } from './attendanceLines';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** In epoch milliseconds. */
 export interface InstantRange {

@@ -2,14 +2,12 @@ import { groupBy } from '@/domain/groupBy';
 import { isLatePickUp } from '@/domain/attendance/lateness';
 import { divideRounded } from '@/domain/money/pence';
 import { getScheduledDay, type Schedule, type ScheduledDay } from '@/domain/schedule/scheduledDay';
-import { addDays, getWeekRange, isInRange, listDates, type DateRange } from '@/domain/time/localDate';
+import { addDays, DAYS_PER_WEEK, getWeekRange, isInRange, listDates, type DateRange } from '@/domain/time/localDate';
 import { MINUTES_PER_HOUR, toEpochMilliseconds, toLocalDate } from '@/domain/time/londonTime';
 import type { Attendance, Contract, Id, InvoiceDay, LocalDate, Pence } from '@/types/api';
 import { getBookedHundredths, getFundedHundredths } from './bookedHours';
 import { ONE_ITEM_HUNDREDTHS, type Charge } from './charges';
 import { getExtraMinutes, type InstantRange } from './extraHours';
-
-const DAYS_PER_WEEK = 7;
 
 export type PricedVisit = Pick<Attendance, 'date' | 'checkIn' | 'checkOut' | 'lateFeePence'>;
 
@@ -37,7 +35,10 @@ function getDay({ schedule, childId }: PricingSource, date: LocalDate): Schedule
 }
 
 function listBookedInstants({ date, bookings }: ScheduledDay): InstantRange[] {
-  return bookings.map(({ start, end }) => ({ start: toEpochMilliseconds(date, start), end: toEpochMilliseconds(date, end) }));
+  return bookings.map(({ start, end }) => ({
+    start: toEpochMilliseconds(date, start),
+    end: toEpochMilliseconds(date, end),
+  }));
 }
 
 function priceVisit(source: PricingSource, day: ScheduledDay, visit: PricedVisit, ratePence: Pence): Charge[] {

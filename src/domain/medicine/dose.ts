@@ -1,10 +1,8 @@
 import type { PermissionRecord } from '@/domain/care/careRecord';
 import { formatDate } from '@/domain/time/formatDate';
-import { MINUTES_PER_HOUR, toLocalDate, truncateToMinute } from '@/domain/time/londonTime';
+import { MILLISECONDS_PER_HOUR, toLocalDate, truncateToMinute } from '@/domain/time/londonTime';
 import type { MedicineDose, MedicinePermission, Timestamp } from '@/types/api';
 import { getPermissionStatus, isSameMedicine } from './permission';
-
-const MILLISECONDS_PER_HOUR = MINUTES_PER_HOUR * 60_000;
 
 /** Returns why a dose at givenAt is refused, or null. A dose from before a withdrawal can still be recorded. */
 export function getDoseRefusal(permission: PermissionRecord, givenAt: Timestamp): string | null {

@@ -1,8 +1,8 @@
 import type { LocalDate, LocalTime, Timestamp } from '@/types/api';
 
 export const MINUTES_PER_HOUR = 60;
-const MILLISECONDS_PER_MINUTE = 60_000;
-const MILLISECONDS_PER_HOUR = MINUTES_PER_HOUR * MILLISECONDS_PER_MINUTE;
+export const MILLISECONDS_PER_MINUTE = 60_000;
+export const MILLISECONDS_PER_HOUR = MINUTES_PER_HOUR * MILLISECONDS_PER_MINUTE;
 const MARCH_INDEX = 2;
 const OCTOBER_INDEX = 9;
 

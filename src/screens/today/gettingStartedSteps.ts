@@ -3,7 +3,7 @@ import type { RecordReader } from '@/database/RecordReader';
 
 import type { ActionItem } from './actionItem';
 
-export interface GettingStartedStep extends Omit<ActionItem, 'key' | 'renderDialog'> {
+interface GettingStartedStep extends Omit<ActionItem, 'key' | 'renderDialog'> {
   /** An optional step does not keep the card on screen once the register is in use. */
   isOptional?: boolean;
   isDone: (reader: RecordReader) => Promise<boolean>;
