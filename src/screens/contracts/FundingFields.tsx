@@ -24,6 +24,8 @@ const WEEKS_OPTIONS: Option<FundingWeeks>[] = [
   { value: 'all', label: 'Stretched' },
 ];
 
+const TERM_TIME_HINT = `Every week in your term dates is funded. Councils usually pay for ${FUNDED_WEEK_COUNT} a year.`;
+
 /** Fills in the weekly hours whenever the scheme changes, and leaves a figure that the user typed alone until then. */
 function useSchemeHours({ watch, getValues, setValue }: ContractForm) {
   useEffect(() => {
@@ -51,7 +53,13 @@ export function FundingFields({ form }: { form: ContractForm }) {
       <ChoiceField control={control} name="schemeHours" label="Funding" isLabelHidden options={SCHEME_OPTIONS} />
       {schemeHours > 0 && (
         <>
-          <ChoiceField control={control} name="fundingWeeks" label="When it’s used" options={WEEKS_OPTIONS} />
+          <ChoiceField
+            control={control}
+            name="fundingWeeks"
+            label="When it’s used"
+            hint={fundingWeeks === 'term' ? TERM_TIME_HINT : undefined}
+            options={WEEKS_OPTIONS}
+          />
           <FieldRow>
             {fundingWeeks === 'all' && (
               <StepperField
