@@ -1,6 +1,6 @@
 import { getFundingTerm } from '@/domain/contract/funding';
-import { getMonthRange, getWeekRange } from '@/domain/time/localDate';
-import type { RecordCatalog } from '@/types/api';
+import { getMonthRange, getWeekRange, type DateRange } from '@/domain/time/localDate';
+import type { LocalDate, RecordCatalog } from '@/types/api';
 import { buildInvoice, buildManualLine } from '../../../dev/factories/invoices';
 import { buildAttendance, buildChild, buildSetting } from '../../../dev/factories/records';
 import {
@@ -12,6 +12,7 @@ import {
 } from '../../../dev/factories/schedule';
 import { billPeriod } from '../../../dev/testing/billPeriod';
 import { openTestDatabase } from '../../../dev/testing/openTestDatabase';
+import { openSyncedDatabase } from '../../../dev/testing/syncedRecords';
 import type { EntityName, RecordReader } from '../RecordReader';
 import type { RecordWriter } from '../RecordWriter';
 import { loadBillingRun } from './billingRun';
@@ -138,5 +139,38 @@ describe('with February and September invoiced', () => {
     );
 
     expect(limitDate).toBe(expected);
+  });
+});
+
+describe('with one child on a contract and one without', () => {
+  const registerChild = buildChild({ firstName: 'Theo' });
+
+  /** Returns the first name and period end of each invoice that is ready to send. */
+  async function listReadyInvoices(today: LocalDate, chosenPeriod: DateRange | null) {
+    const database = await openSyncedDatabase({
+      setting: [buildSetting()],
+      child: [child, registerChild],
+      contract: [buildContract(child, { startsOn: '2027-01-01' })],
+      attendance: [buildAttendance(registerChild, { date: '2027-01-11', start: '08:00', end: '13:00' })],
+    });
+    const { items } = await database.read((reader) => loadBillingRun(reader, chosenPeriod, {}, today));
+    return items.filter(({ state }) => state === 'ready').map((item) => [item.child.firstName, item.fields.periodEnd]);
+  }
+
+  test.each(['2027-01-31', '2027-02-02'])(
+    'on %s, one run bills February’s contracts and January’s register',
+    async (today) => {
+      expect(await listReadyInvoices(today, null)).toEqual([
+        ['Amara', '2027-02-28'],
+        ['Theo', '2027-01-31'],
+      ]);
+    },
+  );
+
+  test('a run for another month bills everyone for that month', async () => {
+    expect(await listReadyInvoices('2027-01-31', getMonthRange('2027-01-01'))).toEqual([
+      ['Amara', '2027-01-31'],
+      ['Theo', '2027-01-31'],
+    ]);
   });
 });

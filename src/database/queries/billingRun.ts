@@ -10,6 +10,8 @@ import { listChildDrafts } from './invoices';
 
 export interface BillingRun {
   period: DateRange;
+  /** The period of the children without a contract. It precedes period in a run that bills contracts in advance. */
+  registerPeriod: DateRange;
   items: RunItem[];
 }
 
@@ -33,14 +35,18 @@ export async function loadBillingRun(
   today: LocalDate,
 ): Promise<BillingRun> {
   const hasContracts = (await listContracts(reader)).some((contract) => runsOnOrAfter(contract, today));
-  const period = chosenPeriod ?? suggestRunMonth(today, hasContracts);
+  const suggestedPeriod = suggestRunMonth(today, hasContracts);
+  const period = chosenPeriod ?? suggestedPeriod;
+  const isSuggested = period.start === suggestedPeriod.start && period.end === suggestedPeriod.end;
+  const registerPeriod = isSuggested ? suggestRunMonth(today, false) : period;
   const items: RunItem[] = [];
   for (const { child, contract } of await listBillableChildren(reader, null, today)) {
-    const savedDraft = (await listChildDrafts(reader, child.id)).find(({ periodEnd }) => periodEnd === period.end);
-    const start = startsByChildId[child.id] ?? savedDraft?.periodStart ?? period.start;
-    const records = await getBillingRecords(reader, child.id, today, { start, end: period.end });
-    const issuedInvoice = await findIssuedInvoice(reader, child.id, period.end);
+    const { start: defaultStart, end } = contract ? period : registerPeriod;
+    const savedDraft = (await listChildDrafts(reader, child.id)).find(({ periodEnd }) => periodEnd === end);
+    const start = startsByChildId[child.id] ?? savedDraft?.periodStart ?? defaultStart;
+    const records = await getBillingRecords(reader, child.id, today, { start, end });
+    const issuedInvoice = await findIssuedInvoice(reader, child.id, end);
     items.push(buildRunItem({ child, contract, records, savedDraft, issuedInvoice }));
   }
-  return { period, items: items.filter(({ child, state }) => !child.archived || state !== 'empty') };
+  return { period, registerPeriod, items: items.filter(({ child, state }) => !child.archived || state !== 'empty') };
 }

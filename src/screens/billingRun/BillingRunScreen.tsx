@@ -7,11 +7,13 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Row } from '@/components/layout/Stack';
+import { Notice } from '@/components/Notice';
 import type { Option } from '@/components/option';
 import { QueryFallback } from '@/components/QueryFallback';
 import { PeriodNavigator } from '@/screens/invoices/PeriodNavigator';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
+import type { BillingRun } from '@/database/queries/billingRun';
 import { getCycleRange, type BillingCycle } from '@/domain/billing/billingRun';
 import { formatPence } from '@/domain/money/pence';
 import { formatCount } from '@/domain/text/formatText';
@@ -57,6 +59,18 @@ function PeriodCard({ cycle, period, onChange }: PeriodCardProps) {
         </View>
       </Row>
     </Card>
+  );
+}
+
+function RegisterPeriodNotice({ period, registerPeriod, items }: BillingRun) {
+  if (registerPeriod.end === period.end || !items.some(({ fields }) => fields.periodEnd === registerPeriod.end)) {
+    return null;
+  }
+  return (
+    <Notice
+      variant="info"
+      message={`Contracts are billed for ${formatDate(period.start, 'monthYear')}. Everyone else is billed for ${formatDate(registerPeriod.start, 'monthYear')}, from your register.`}
+    />
   );
 }
 
@@ -135,6 +149,7 @@ export function BillingRunScreen() {
             }}
           />
         )}
+        {run.query.data && <RegisterPeriodNotice {...run.query.data} />}
         <RunItemList run={run} />
       </HistoryGate>
     </Screen>
