@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { TEST_CARDS } from '../dev/cardProvider/testAccount';
 import { buildPayment } from '../dev/factories/payments';
 import { expect, test } from './support/fixtures';
+import { createInvoicedFamilies } from './support/importActions';
 import { openTab } from './support/openTab';
 import { createBilledFamily, markPaid, openPaymentPage, recordPayment, submitCard } from './support/paymentActions';
 import { readPdfText } from './support/readPdfText';
@@ -151,4 +152,17 @@ test('a parent copies the sort code while offline, when card payment waits for a
   await page.getByRole('button', { name: 'Copy sort code' }).click();
 
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('200000');
+});
+
+test('an invoice that is marked paid under a filter stays in the detail pane', async ({ childminder, openDevice }) => {
+  await createInvoicedFamilies(childminder);
+  const { page } = await openDevice({ account: childminder });
+  await openTab(page, 'Invoices');
+  await page.getByRole('radio', { name: 'Overdue' }).click();
+  await expect(page.getByRole('heading', { name: 'Aoife O’Neil' })).toBeVisible();
+
+  await markPaid(page);
+
+  await expect(page.getByRole('button', { name: /^Aoife O’Neil, INV-0004/ })).toBeHidden();
+  await expect(page.getByRole('heading', { name: 'Aoife O’Neil' })).toBeVisible();
 });

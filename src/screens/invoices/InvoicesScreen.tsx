@@ -26,11 +26,11 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { spacing } from '@/styles/tokens';
-import type { Id } from '@/types/api';
 import { InvoicePane } from './InvoiceDetailScreen';
 import { FundingButton, InvoiceListActions } from './InvoiceListActions';
 import { formatInvoicePeriod, InvoiceRow } from './InvoiceRow';
 import { InvoiceTotalsRow } from './InvoiceTotalsRow';
+import { useInvoiceSelection } from './useInvoiceSelection';
 
 const STATUS_OPTIONS: Option<InvoiceStatusFilter>[] = [
   { value: 'all', label: 'All' },
@@ -48,11 +48,11 @@ export function InvoicesScreen() {
   const today = useToday();
   const [status, setStatus] = useState<InvoiceStatusFilter>('all');
   const [searchText, setSearchText] = useState('');
-  const [pressedId, setPressedId] = useState<Id | null>(null);
-  const { latestData: invoices, error, retry, loadMore } = usePagedQuery(listInvoices, { status, searchText, today });
+  const query = usePagedQuery(listInvoices, { status, searchText, today });
+  const { latestData: invoices, error, retry, loadMore } = query;
+  const { selectedId, setSelectedId } = useInvoiceSelection(query, status, searchText);
   const { data: totals } = useLiveQuery(getInvoiceTotals, today);
 
-  const selectedId = (invoices?.find(({ id }) => id === pressedId) ?? invoices?.[0])?.id;
   const isFiltered = status !== 'all' || searchText.trim() !== '';
   const hasNoInvoices = invoices?.length === 0 && !isFiltered;
 
@@ -64,7 +64,7 @@ export function InvoicesScreen() {
   /** The new invoice will be the first row, which is selected when no other is. */
   function startInvoice() {
     clearFilters();
-    setPressedId(null);
+    setSelectedId(undefined);
     navigation.navigate('InvoiceBuilder', {});
   }
 
@@ -79,7 +79,7 @@ export function InvoicesScreen() {
         leading={<Avatar id={invoice.childId} name={invoice.childName} size={40} />}
         isSelected={hasTwoPanes ? invoice.id === selectedId : undefined}
         onPress={() =>
-          hasTwoPanes ? setPressedId(invoice.id) : navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })
+          hasTwoPanes ? setSelectedId(invoice.id) : navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })
         }
       />
     );
@@ -157,7 +157,7 @@ export function InvoicesScreen() {
           </View>
           <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
             {selectedId && <InvoicePane key={selectedId} invoiceId={selectedId} />}
-            {invoices?.length === 0 && noMatches}
+            {invoices?.length === 0 && !selectedId && noMatches}
           </SafeAreaInsetsContext>
         </>
       }
