@@ -9,7 +9,6 @@ import (
 	"wellies/server/internal/api/oapi"
 	"wellies/server/internal/apperror"
 	"wellies/server/internal/changelog"
-	"wellies/server/internal/child"
 	"wellies/server/internal/datetime"
 	"wellies/server/internal/entity"
 )
@@ -27,7 +26,6 @@ var Definition = entity.Definition[oapi.DiaryEntry]{
 	ImmutableFields:       []string{"kind"},
 	Publish:               publishEntry,
 	BeforeSave:            prepareEntry,
-	Listeners:             []entity.Listener{entity.CascadeDelete(child.Table, Table, "child_id")},
 }
 
 func publishEntry(_ *entity.Tx, record oapi.DiaryEntry) (entity.Publication, error) {

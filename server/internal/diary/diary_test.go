@@ -84,3 +84,9 @@ func TestNap_StoresCheckOnceAfterAnotherUpdate(t *testing.T) {
 
 	assert.Len(t, apitest.DecodeResult[oapi.DiaryEntry](result).CheckTimes, 1)
 }
+
+func TestDeleteChild_RejectsChildWithDiaryEntry(t *testing.T) {
+	childminder, nap := createNap(t)
+
+	childminder.Delete("child", nap.ChildID).RequireRejected(oapi.ErrorCodeChildHasRecords)
+}

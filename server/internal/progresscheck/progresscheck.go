@@ -5,7 +5,6 @@ import (
 	"wellies/server/internal/api/oapi"
 	"wellies/server/internal/apperror"
 	"wellies/server/internal/changelog"
-	"wellies/server/internal/child"
 	"wellies/server/internal/entity"
 )
 
@@ -19,7 +18,6 @@ var Definition = entity.Definition[oapi.ProgressCheck]{
 	ChildminderOperations: entity.Create | entity.Update,
 	Publish:               publishCheck,
 	BeforeSave:            validateCheck,
-	Listeners:             []entity.Listener{entity.CascadeDelete(child.Table, Table, "child_id")},
 }
 
 // publishCheck sets no HistoryDate, so that a first sync never shows a reminder for a check that is done.

@@ -45,3 +45,9 @@ func TestCheck_RejectsSecondCheckOfChild(t *testing.T) {
 
 	result.RequireRejected(oapi.ErrorCodeRecordExists)
 }
+
+func TestDeleteChild_RejectsChildWithProgressCheck(t *testing.T) {
+	childminder, check := createCheck(t, oapi.ProgressCheckStatusShared)
+
+	childminder.Delete("child", check.ChildID).RequireRejected(oapi.ErrorCodeChildHasRecords)
+}

@@ -1,4 +1,5 @@
 import { buildChildFormValues, createChildFormSchema, type ChildFormValues } from '@/domain/child/childForm';
+import { buildDiaryEntry, buildProgressCheck } from '../../../dev/factories/diary';
 import { buildAttendance, buildChild, buildGuardian, buildGuardianLink } from '../../../dev/factories/records';
 import { openSyncedDatabase } from '../../../dev/testing/syncedRecords';
 import { TODAY } from '../../../dev/testTime';
@@ -77,6 +78,15 @@ test('archives a child who has a missing check-out', async () => {
 test('refuses to delete a child who has attendance', async () => {
   const attendance = [buildAttendance(child, { date: '2027-01-11', start: '08:00', end: '13:00' })];
   const database = await openSyncedDatabase({ ...records, attendance });
+
+  await expect(database.write((writer) => deleteChild(writer, child.id))).rejects.toThrow('Archive them instead');
+});
+
+test.each([
+  ['a diary entry', { diaryEntry: [buildDiaryEntry(child, 'nap', '08:30')] }],
+  ['a progress check', { progressCheck: [buildProgressCheck(child, TODAY)] }],
+])('refuses to delete a child who has only %s', async (_, retainedRecords) => {
+  const database = await openSyncedDatabase({ ...records, ...retainedRecords });
 
   await expect(database.write((writer) => deleteChild(writer, child.id))).rejects.toThrow('Archive them instead');
 });

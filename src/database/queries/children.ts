@@ -59,6 +59,8 @@ export async function hasRetainedRecords(reader: RecordReader, childId: Id): Pro
     reader.findFirst('attendance', { childId }),
     reader.findFirst('accident', { childId }),
     reader.findFirst('medicinePermission', { childId }),
+    reader.findFirst('diaryEntry', { childId }),
+    reader.findFirst('progressCheck', { childId }),
     reader.findFirst('invoice', { childId, where: `data ->> 'sentAt' IS NOT NULL` }),
   ]);
   return records.some((record) => record !== null);
