@@ -88,13 +88,14 @@ export function removeUploads(transaction: Transaction, photoIds: readonly Id[])
   ]);
 }
 
-/** Removes the photos that were picked for a record that was never saved, except those in a thread's draft. */
+/** Removes the photos that were picked for a record that was never saved, except those of a thread's draft or a pending pick. */
 export function removeStagedUploads(transaction: Transaction): Promise<void> {
   return transaction.execute(
     [],
     `DELETE FROM photo_uploads WHERE owner_id IS NULL AND NOT EXISTS (
        SELECT 1 FROM message_drafts JOIN records ON records.entity = 'child' AND records.id = message_drafts.child_id
-       WHERE photo_id = photo_uploads.id AND records.data IS NOT NULL)`,
+       WHERE photo_id = photo_uploads.id AND records.data IS NOT NULL)
+       AND NOT EXISTS (SELECT 1 FROM pending_pick WHERE instr(details, photo_uploads.id) > 0)`,
   );
 }
 

@@ -1,6 +1,11 @@
 import { useState } from 'react';
 import { getEditorRecords, type EditorRecords } from '@/database/queries/observations';
-import { appendPhotos, createBlankForm, toObservationForm } from '@/domain/observation/observationForm';
+import {
+  appendPhotos,
+  createBlankForm,
+  toObservationForm,
+  type ObservationForm,
+} from '@/domain/observation/observationForm';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
@@ -15,12 +20,13 @@ interface ObservationEditorParams {
   childId?: Id;
   /** The observation to edit, or the several that one note was being written for. */
   observationIds?: Id[];
+  recoveredValues?: ObservationForm;
   recoveredPhotos?: { observationId: Id; photoIds: Id[] };
 }
 
 /** Returns null if the observations to edit no longer exist. */
 function createEditorStart(
-  { childId, observationIds, recoveredPhotos }: ObservationEditorParams,
+  { childId, observationIds, recoveredValues, recoveredPhotos }: ObservationEditorParams,
   { observations: [first, ...others] }: EditorRecords,
   today: LocalDate,
   createId: () => Id,
@@ -33,10 +39,11 @@ function createEditorStart(
     return null;
   }
   const storedValues = toObservationForm([first, ...others]);
+  const values = recoveredValues ?? storedValues;
   const entries = recoveredPhotos
-    ? appendPhotos(storedValues.entries, recoveredPhotos.observationId, recoveredPhotos.photoIds)
-    : storedValues.entries;
-  return { mode: first.status, storedValues, initialValues: { ...storedValues, entries } };
+    ? appendPhotos(values.entries, recoveredPhotos.observationId, recoveredPhotos.photoIds)
+    : values.entries;
+  return { mode: first.status, storedValues, initialValues: { ...values, entries } };
 }
 
 function LoadedEditor({ params, records }: { params: ObservationEditorParams; records: EditorRecords }) {

@@ -49,6 +49,7 @@ export function useEditorEntries({ mode, form, writeDraft }: ObservationEditorSt
       ownerEntity: 'observation' as const,
       recordIds: getEntries().map((entry) => entry.observationId),
       ownerId: observationId,
+      unsavedValues: mode === 'shared' ? form.getValues() : undefined,
       maxCount,
     };
     const newPhotoIds = await runResumablePick(workspace, pendingPick, () => pick(source, maxCount));

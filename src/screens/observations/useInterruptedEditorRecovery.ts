@@ -25,7 +25,11 @@ export function useInterruptedEditorRecovery(): void {
         navigation.navigate('ExpenseEditor', { expenseId: pick.expenseId, recoveredValues });
       } else if (pick) {
         const recoveredPhotos = { observationId: pick.ownerId, photoIds: pick.photoIds };
-        navigation.navigate('ObservationEditor', { observationIds: pick.recordIds, recoveredPhotos });
+        navigation.navigate('ObservationEditor', {
+          observationIds: pick.recordIds,
+          recoveredValues: pick.unsavedValues,
+          recoveredPhotos,
+        });
       }
     }
 

@@ -1,4 +1,5 @@
 import type { ExpenseFormValues } from '@/domain/bookkeeping/bookkeepingSchemas';
+import type { ObservationForm } from '@/domain/observation/observationForm';
 import type { Id, PhotoOwnerEntity } from '@/types/api';
 import type { Workspace } from '../session/Workspace';
 import { importImages } from './pickPhotos';
@@ -9,6 +10,8 @@ interface StoredDraftPick {
   recordIds: Id[];
   /** The one of recordIds that receives the photos. */
   ownerId: Id;
+  /** The form of a shared observation, whose edits are not stored until they are saved. */
+  unsavedValues?: ObservationForm;
   maxCount: number;
 }
 
