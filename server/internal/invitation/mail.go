@@ -40,7 +40,7 @@ func newInvitationMail(details oapi.Setting, recipient oapi.Guardian, code strin
 		Heading:    fmt.Sprintf("%s has invited you to Wellies", details.OwnerName),
 		Paragraphs: []string{
 			fmt.Sprintf("%s uses Wellies to keep you in touch: drop-offs and pick-ups, photos, messages and invoices.", details.Name),
-			"Open the Wellies app, tap “I’m a parent or carer” and enter this code.",
+			"Install the Wellies app on your phone. Open it, tap “I’m a parent or carer” and enter this code.",
 		},
 		Highlight: &mail.Highlight{
 			Label:   "Your invitation code",

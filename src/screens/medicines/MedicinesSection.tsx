@@ -14,6 +14,7 @@ import { listCurrentPermissions, listRecentDoses } from '@/database/queries/medi
 import type { RecordReader } from '@/database/RecordReader';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
+import { useIsOnline } from '@/hooks/useSyncState';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { SignatureDialog } from '@/screens/care/SignatureDialog';
 import type { Child, Id, LocalDate, MedicinePermission } from '@/types/api';
@@ -32,6 +33,7 @@ async function getMedicines(reader: RecordReader, childId: Id, today: LocalDate)
 /** A child's current permissions, for either role. */
 export function MedicinesSection({ child }: { child: Child }) {
   const isParent = useWorkspace().membership.role === 'parent';
+  const isOnline = useIsOnline();
   const { data, error, retry } = useLiveQuery(getMedicines, child.id, useToday());
   const [dialog, setDialog] = useState<{ kind: 'permission' | 'dose' | 'signature'; permissionId?: Id }>();
   const dialogPermission = data?.permissions.find(({ record }) => record.id === dialog?.permissionId);
@@ -40,7 +42,10 @@ export function MedicinesSection({ child }: { child: Child }) {
   function finishPermission({ id, isRequestedInApp }: MedicinePermission) {
     if (isParent || isRequestedInApp) {
       closeDialog();
-      showToast({ message: isParent ? 'Permission saved' : 'Request saved. Wait for their answer before giving it.' });
+      const requestMessage = isOnline
+        ? 'Request saved. Wait for their answer before giving it.'
+        : 'Saved. The family won’t be asked until you’re back online.';
+      showToast({ message: isParent ? 'Permission saved' : requestMessage });
     } else {
       setDialog({ kind: 'signature', permissionId: id });
     }
