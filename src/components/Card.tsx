@@ -10,8 +10,8 @@ const MIN_TITLE_WIDTH = 110;
 
 interface CardProps {
   children?: ReactNode;
-  /** `lead` is the screen's headline figure; `list` has the smaller padding that ListRow children need. */
-  variant?: 'regular' | 'lead' | 'list';
+  /** `lead` is the screen's headline figure; `list` has the smaller padding that ListRow children need; `form` spaces fields as a dialog does. */
+  variant?: 'regular' | 'lead' | 'list' | 'form';
   eyebrow?: string;
   title?: string;
   /** Rendered at the end of the title row. */
@@ -25,7 +25,12 @@ export function Card({ children, variant = 'regular', eyebrow, title, action, st
     <View style={[cardStyles.card, styles[variant], style]}>
       {eyebrow !== undefined && <Text variant="eyebrow">{eyebrow}</Text>}
       {title !== undefined && (
-        <View style={[styles.titleRow, variant === 'list' && styles.listTitleRow]}>
+        <View
+          style={[
+            styles.titleRow,
+            variant === 'list' && [styles.listTitleRow, Boolean(action) && styles.listActionRow],
+          ]}
+        >
           <Text variant="bodyStrong" role="heading" style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
             {title}
           </Text>
@@ -54,7 +59,9 @@ const styles = StyleSheet.create({
   regular: {},
   lead: { borderColor: colors.leadBorder, padding: spacing.lg + spacing.xs },
   list: { gap: 0, paddingVertical: spacing.xs },
+  form: { gap: spacing.lg },
   titleRow: { alignItems: 'center', columnGap: spacing.md, flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
   listTitleRow: { paddingTop: spacing.md },
+  listActionRow: { paddingBottom: spacing.xs },
   title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -38,7 +38,14 @@ export function EmptyState({ title, message, isCompact = false, children }: Empt
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', flexGrow: 1, gap: spacing.xl, justifyContent: 'center', padding: spacing.lg },
-  text: { gap: spacing.sm, maxWidth: 430 },
-  actions: { gap: spacing.md, maxWidth: '100%' },
+  container: {
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: spacing.xl,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.lg,
+  },
+  text: { gap: spacing.sm, maxWidth: 480 },
+  actions: { gap: spacing.md, maxWidth: '100%', minWidth: 180 },
 });

@@ -14,6 +14,8 @@ interface ListRowProps {
   /** Truncates the subtitle, for previews of long text. */
   subtitleLineCount?: number;
   leading?: ReactNode;
+  /** Chips or a Badge, rendered before the chevron. */
+  badges?: ReactNode;
   /** Replaces the chevron. Holds no control when `onPress` is set, because controls do not nest. */
   trailing?: ReactNode;
   /** A control beside the pressable area, such as an IconButton. */
@@ -26,7 +28,8 @@ interface ListRowProps {
 }
 
 export function ListRow(props: ListRowProps) {
-  const { title, subtitle, titleColor, subtitleLineCount, leading, trailing, action, onPress, isSelected } = props;
+  const { title, subtitle, titleColor, subtitleLineCount, leading, badges, trailing, action, onPress, isSelected } =
+    props;
   const isSelectable = isSelected !== undefined;
   const hasChevron = onPress !== undefined && !isSelectable && trailing === undefined && action === undefined;
   const rowStyle = [styles.row, isSelectable && styles.selectable, isSelected && styles.selected];
@@ -43,6 +46,7 @@ export function ListRow(props: ListRowProps) {
           </Text>
         ) : null}
       </View>
+      {badges ? <View style={styles.badges}>{badges}</View> : null}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color={colors.textMuted} />}
     </>
@@ -79,4 +83,5 @@ const styles = StyleSheet.create({
   selectable: { borderRadius: radii.tile, paddingHorizontal: spacing.md },
   selected: { backgroundColor: colors.primarySoft },
   text: { flex: 1 },
+  badges: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm, maxWidth: '45%' },
 });

@@ -1,5 +1,6 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { colors, radii, shadows, sizes, spacing } from '@/styles/tokens';
 
@@ -19,6 +20,26 @@ interface SegmentedControlProps<Value> {
   columnCount?: number;
 }
 
+/** Scrolls a row of tabs that overflows so that the tab at selectedIndex is in its middle. */
+function useCenteredTab(selectedIndex: number) {
+  const scrollRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+  const [trackWidth, setTrackWidth] = useState(0);
+  const [centersByIndex, setCentersByIndex] = useState<Record<number, number>>({});
+  const scrollOffset = Math.max(0, (centersByIndex[selectedIndex] ?? 0) - trackWidth / 2);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: scrollOffset, animated: !isMotionReduced });
+  }, [scrollOffset, isMotionReduced]);
+
+  return {
+    scrollRef,
+    measureTrack: (event: LayoutChangeEvent) => setTrackWidth(event.nativeEvent.layout.width),
+    measureTab: (index: number, { nativeEvent: { layout } }: LayoutChangeEvent) =>
+      setCentersByIndex((centers) => ({ ...centers, [index]: layout.x + layout.width / 2 })),
+  };
+}
+
 export function SegmentedControl<Value>({
   label,
   options,
@@ -27,15 +48,9 @@ export function SegmentedControl<Value>({
   role = 'radio',
   columnCount,
 }: SegmentedControlProps<Value>) {
-  const [initialValue] = useState(value);
-  const scrollRef = useRef<ScrollView>(null);
+  const { scrollRef, measureTrack, measureTab } = useCenteredTab(options.findIndex((option) => option.value === value));
 
-  /** Leaves part of the previous tab in view, as a sign that the row scrolls. */
-  function scrollToSegment({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    scrollRef.current?.scrollTo({ x: Math.max(0, layout.x - sizes.touchTarget), animated: false });
-  }
-
-  const segments = options.map((option) => {
+  const segments = options.map((option, index) => {
     const isSelected = option.value === value;
     return (
       <Touchable
@@ -44,7 +59,7 @@ export function SegmentedControl<Value>({
         aria-label={option.label}
         {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
         onPress={() => onChange(option.value)}
-        onLayout={isSelected && value === initialValue ? scrollToSegment : undefined}
+        onLayout={role === 'tab' ? (event) => measureTab(index, event) : undefined}
         style={[styles.target, columnCount !== undefined && { minWidth: `${Math.floor(100 / columnCount)}%` }]}
       >
         <View style={[styles.segment, isSelected && styles.selected]}>
@@ -68,7 +83,7 @@ export function SegmentedControl<Value>({
     );
   }
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <View role="tablist" aria-label={label} onLayout={measureTrack} style={styles.track}>
       <ScrollView
         ref={scrollRef}
         horizontal

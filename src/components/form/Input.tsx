@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
   },
   centered: { textAlign: 'center' },
   leadingButton: { marginLeft: -spacing.lg, marginRight: -spacing.md },
-  trailingButton: { marginLeft: -spacing.md, marginRight: -spacing.lg },
+  trailingButton: { alignSelf: 'flex-end', marginLeft: -spacing.md, marginRight: -spacing.lg },
 });

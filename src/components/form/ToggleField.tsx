@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/styles/tokens';
 
+import { Checkbox } from '../Checkbox';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -41,13 +42,7 @@ export function ToggleRow({
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      {role === 'checkbox' && (
-        <Icon
-          name={value ? 'checkbox' : 'square-outline'}
-          size={26}
-          color={value ? colors.primary : colors.inputBorder}
-        />
-      )}
+      {role === 'checkbox' && <Checkbox isChecked={value} />}
       {leading}
       <View style={styles.text}>
         <Text variant="label">{label}</Text>
