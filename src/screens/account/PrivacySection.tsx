@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
-import { Column, Row } from '@/components/layout/Stack';
+import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { colors, type Tone } from '@/styles/tokens';
 
@@ -49,21 +49,19 @@ const TOPICS: { title: string; text: string; icon: IconName; tone: Tone }[] = [
 export function PrivacySection() {
   return TOPICS.map(({ title, text, icon, tone }) => (
     <Card key={title}>
-      <Row gap="md" align="flex-start">
+      <Row gap="md">
         <IconTile icon={icon} tone={tone} />
-        <Column gap="xs" style={styles.text}>
-          <Text variant="bodyStrong" role="heading">
-            {title}
-          </Text>
-          <Text variant="bodySmall" color={colors.textMuted}>
-            {text}
-          </Text>
-        </Column>
+        <Text variant="bodyStrong" role="heading" style={styles.title}>
+          {title}
+        </Text>
       </Row>
+      <Text variant="bodySmall" color={colors.textMuted}>
+        {text}
+      </Text>
     </Card>
   ));
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1 },
+  title: { flex: 1 },
 });

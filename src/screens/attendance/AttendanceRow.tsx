@@ -7,13 +7,13 @@ import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatVisitTimes, getVisitMinutes, isMissingCheckOut, isOpenOn } from '@/domain/attendance/attendanceStatus';
-import { getShortWeekdayName } from '@/domain/child/bookings';
 import { formatDate, formatDuration } from '@/domain/time/formatDate';
-import { getWeekday } from '@/domain/time/localDate';
 import { toLocalDate } from '@/domain/time/londonTime';
 import { SyncMark } from '@/screens/sync/SyncMark';
-import { colors, radii, sizes, spacing } from '@/styles/tokens';
+import { colors, spacing } from '@/styles/tokens';
 import type { Attendance, LocalDate } from '@/types/api';
+
+import { DateTile } from './DateTile';
 
 function listChips(record: Attendance, today: LocalDate): ChipProps[] {
   const isOvernight = record.checkOut !== null && toLocalDate(record.checkOut) !== record.date;
@@ -51,12 +51,7 @@ export function AttendanceRow({ record, today, onPress }: AttendanceRowProps) {
         onPress={onPress}
         style={styles.target}
       >
-        <View style={styles.date}>
-          <Text variant="captionStrong" color={colors.primary}>
-            {getShortWeekdayName(getWeekday(record.date))}
-          </Text>
-          <Text variant="subheading">{Number(record.date.slice(8))}</Text>
-        </View>
+        <DateTile date={record.date} />
         <Row isWrapping gap="xs" style={styles.content}>
           <View style={styles.text}>
             <Text variant="bodyStrong">{times}</Text>
@@ -84,13 +79,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.sm + 2,
     paddingRight: 0,
-  },
-  date: {
-    alignItems: 'center',
-    backgroundColor: colors.primarySoft,
-    borderRadius: radii.field,
-    minWidth: sizes.touchTarget,
-    padding: spacing.xs,
   },
   content: { flex: 1 },
   text: { flexBasis: 190, flexGrow: 1, flexShrink: 1 },

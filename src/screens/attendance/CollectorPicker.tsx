@@ -59,7 +59,13 @@ export function CollectorPicker(props: CollectorPickerProps) {
   return (
     <>
       <FieldFrame label={label}>
-        <SegmentedControl label={label} options={options} value={selection} onChange={select} />
+        <SegmentedControl
+          label={label}
+          options={options}
+          value={selection}
+          onChange={select}
+          columnCount={options.length > 3 ? 2 : undefined}
+        />
       </FieldFrame>
       {selection === OTHER_PERSON && (
         <Input

@@ -35,8 +35,8 @@ export function AuthLayout({ title, subtitle, onBack, children }: AuthLayoutProp
         ]}
       >
         {!hasTwoPanes && <BrandPanel />}
-        <Column style={[styles.form, hasTwoPanes && styles.centered]}>
-          <Column gap="xs">
+        <Column style={[styles.form, !isPhone && styles.tabletForm, hasTwoPanes && styles.centered]}>
+          <Column gap={onBack ? 'md' : 'xs'}>
             <Row gap="md">
               {onBack && <IconButton icon="arrow-back" label="Back" variant="filled" onPress={onBack} />}
               <Text variant={isPhone ? 'heading' : 'title'} role="heading" style={styles.title}>
@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
   screen: { backgroundColor: colors.background, flex: 1, flexDirection: 'row' },
   content: { flexGrow: 1 },
   form: { alignSelf: 'center', maxWidth: 460, padding: spacing.xl, width: '100%' },
+  tabletForm: { paddingVertical: 2 * spacing.xl },
   centered: { flexGrow: 1, justifyContent: 'center' },
   title: { flexShrink: 1, minWidth: 0 },
 });

@@ -11,7 +11,8 @@ const CORNER_RADIUS = 48;
 export function BrandPanel() {
   const { isPhone, hasTwoPanes } = useLayout();
   const insets = useSafeAreaInsets();
-  const stackedWidth = isPhone ? 132 : 240;
+  const stackedWidth = isPhone ? 132 : 260;
+  const paddingVertical = isPhone ? spacing.xl : 2 * spacing.xl;
 
   return (
     <View
@@ -19,7 +20,7 @@ export function BrandPanel() {
         styles.panel,
         hasTwoPanes ? styles.beside : styles.above,
         isPhone && styles.phone,
-        { paddingTop: insets.top + spacing.xl },
+        { paddingBottom: paddingVertical, paddingTop: insets.top + paddingVertical },
       ]}
     >
       <Illustration width={hasTwoPanes ? 334 : stackedWidth} />
@@ -46,11 +47,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.header,
     borderBottomRightRadius: CORNER_RADIUS,
     justifyContent: 'center',
-    padding: spacing.xl,
+    paddingHorizontal: spacing.xl,
   },
   beside: { borderTopRightRadius: CORNER_RADIUS, gap: spacing.xxl, width: '47.5%' },
-  above: { borderBottomLeftRadius: CORNER_RADIUS, gap: spacing.lg, paddingBottom: spacing.xxl },
-  phone: { flexDirection: 'row', paddingBottom: spacing.xl },
+  above: { borderBottomLeftRadius: CORNER_RADIUS, gap: spacing.lg },
+  phone: { flexDirection: 'row' },
   text: { flexShrink: 1, gap: spacing.xs, maxWidth: 320 },
   largeName: { fontSize: 60, letterSpacing: -2, lineHeight: 72 },
   largeTagline: { fontSize: 18, lineHeight: 27 },

@@ -17,7 +17,8 @@ import { useLayout } from '@/hooks/useLayout';
 import { DeleteAccountDialog } from '@/screens/account/DeleteAccountDialog';
 import { RateFields, SettingDetailFields } from '@/screens/settings/SettingFields';
 import { createSetting } from '@/services/api/authApi';
-import { sizes } from '@/styles/tokens';
+import { colors } from '@/styles/tokens';
+import { BrandPanel } from './BrandPanel';
 import { SubmitButton } from './SubmitButton';
 import { useSessionAction } from './useSessionAction';
 
@@ -36,7 +37,7 @@ const DEFAULT_VALUES = {
 
 export function SettingSetupScreen() {
   const navigation = useAppNavigation();
-  const { isPhone } = useLayout();
+  const { hasTwoPanes } = useLayout();
   // One id for every attempt, so that a retry after a lost reply creates no second setting.
   const [settingId] = useState(useAdapters().createId);
   const { session, signOut } = useAuth();
@@ -47,45 +48,46 @@ export function SettingSetupScreen() {
   const submit = form.handleSubmit((values) => save.run({ ...values, id: settingId }));
 
   const header = (
-    <View style={!isPhone && styles.header}>
-      <ScreenHeader
-        title="Set up your setting"
-        subtitle="You can change any of this later."
-        leading={<Logo width={48} />}
-      />
-    </View>
+    <ScreenHeader
+      title="Set up your setting"
+      subtitle="You can change any of this later."
+      leading={hasTwoPanes ? undefined : <Logo width={48} />}
+    />
   );
 
   return (
     <FormProvider {...form}>
-      <Screen
-        variant="form"
-        header={header}
-        footer={<SubmitButton label="Save and start" action={save} onPress={submit} />}
-      >
-        <Card title="About your setting">
-          <SettingDetailFields />
-        </Card>
-        <Card title="What you charge">
-          <RateFields />
-        </Card>
-        <Row justify="center" isWrapping>
-          <Button
-            label="I have an invitation code"
-            variant="text"
-            onPress={() => navigation.navigate('InvitationCode')}
-          />
-          <Button label="Sign out" variant="muted" onPress={signOutAction.run} />
-          <Button label="Delete account" variant="muted" onPress={() => setIsDeleteDialogOpen(true)} />
-        </Row>
-        {isDeleteDialogOpen && session && (
-          <DeleteAccountDialog session={session} onClose={() => setIsDeleteDialogOpen(false)} />
-        )}
-      </Screen>
+      <View style={styles.screen}>
+        {hasTwoPanes && <BrandPanel />}
+        <Screen
+          variant="form"
+          header={header}
+          footer={<SubmitButton label="Save and start" action={save} onPress={submit} />}
+        >
+          <Card variant="form" title="About your setting">
+            <SettingDetailFields />
+          </Card>
+          <Card variant="form" title="What you charge">
+            <RateFields />
+          </Card>
+          <Row justify="center" isWrapping>
+            <Button
+              label="I have an invitation code"
+              variant="text"
+              onPress={() => navigation.navigate('InvitationCode')}
+            />
+            <Button label="Sign out" variant="muted" onPress={signOutAction.run} />
+            <Button label="Delete account" variant="muted" onPress={() => setIsDeleteDialogOpen(true)} />
+          </Row>
+          {isDeleteDialogOpen && session && (
+            <DeleteAccountDialog session={session} onClose={() => setIsDeleteDialogOpen(false)} />
+          )}
+        </Screen>
+      </View>
     </FormProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { alignSelf: 'center', maxWidth: sizes.form, width: '100%' },
+  screen: { backgroundColor: colors.background, flex: 1, flexDirection: 'row' },
 });

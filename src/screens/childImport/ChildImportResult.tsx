@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -15,15 +16,8 @@ export interface ImportCounts {
 
 export function ChildImportResult({ header, counts }: { header: ReactNode; counts: ImportCounts }) {
   const navigation = useAppNavigation();
-  return (
-    <Screen variant="form" header={header} footer={<Button label="Done" size="large" onPress={navigation.goBack} />}>
-      <Card>
-        <EmptyState
-          isCompact
-          title={`${formatCount(counts.addedCount, 'child', 'children')} added`}
-          message="They’ll be on Today on their booked days. Invite their families whenever you’re ready."
-        />
-      </Card>
+  const sidePanel = (
+    <>
       {counts.invalidCount > 0 && (
         <Notice
           variant="warning"
@@ -32,6 +26,24 @@ export function ChildImportResult({ header, counts }: { header: ReactNode; count
         />
       )}
       <InvoiceNumberCard />
+    </>
+  );
+  return (
+    <Screen
+      header={header}
+      sidePanel={sidePanel}
+      footer={<Button label="Done" size="large" onPress={navigation.goBack} />}
+    >
+      <Card style={styles.card}>
+        <EmptyState
+          title={`${formatCount(counts.addedCount, 'child', 'children')} added`}
+          message="They’ll be on Today on their booked days. Invite their families whenever you’re ready."
+        />
+      </Card>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+});

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
+import { HeaderButton } from '@/components/HeaderButton';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { buildTemplate } from '@/domain/childImport/childColumns';
 import { readChildTable } from '@/domain/childImport/previewChildren';
@@ -53,7 +53,7 @@ export function ChildImportScreen() {
       onBack={navigation.goBack}
       actions={
         file &&
-        !counts && <IconButton icon="folder-open-outline" label="Choose another file" onPress={state.chooseFile} />
+        !counts && <HeaderButton icon="folder-open-outline" label="Choose another file" onPress={state.chooseFile} />
       }
     />
   );

@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { cardStyles } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
+import { HeaderButton } from '@/components/HeaderButton';
 import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
@@ -31,6 +32,7 @@ export function ChildrenScreen() {
   const { children, selectedChild, searchText, archivedCount } = list;
   const openForm = () => navigation.navigate('ChildForm', {});
   const openImport = () => navigation.navigate('ChildImport');
+  const importProps = { icon: 'download-outline', label: 'Import from a spreadsheet', onPress: openImport } as const;
 
   function renderChild(child: Child) {
     const rowProps = { child, today, unreadCount: unreadCounts[child.id] };
@@ -83,14 +85,7 @@ export function ChildrenScreen() {
           header={
             <ScreenHeader
               title="Children"
-              actions={
-                <IconButton
-                  icon="download-outline"
-                  label="Import from a spreadsheet"
-                  variant="soft"
-                  onPress={openImport}
-                />
-              }
+              actions={hasTwoPanes ? <IconButton {...importProps} variant="soft" /> : <HeaderButton {...importProps} />}
             />
           }
           footer={<Button label="Add a child" icon="add" variant="dashed" size="large" onPress={openForm} />}

@@ -1,6 +1,7 @@
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { Checkbox } from '@/components/Checkbox';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { TextField } from '@/components/form/TextField';
 import { Icon, type IconName } from '@/components/Icon';
@@ -83,11 +84,7 @@ export function DiaryChildRow({ control, index, candidate, kind, isSelectable }:
           onPress={() => onChange(!isSelected)}
           style={styles.identity}
         >
-          <Icon
-            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-            size={26}
-            color={isSelected ? colors.primary : colors.inputBorder}
-          />
+          <Checkbox isChecked={isSelected} />
           {identity}
         </Touchable>
       ) : (
@@ -121,7 +118,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     paddingVertical: spacing.sm,
-    rowGap: spacing.xs,
+    rowGap: spacing.sm,
   },
   identity: {
     alignItems: 'center',

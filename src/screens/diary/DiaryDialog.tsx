@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { ChoiceChips } from '@/components/ChoiceChips';
 import { DividedList } from '@/components/DividedList';
 import { ErrorState } from '@/components/ErrorState';
 import { FieldRow } from '@/components/form/FieldRow';
@@ -47,8 +46,7 @@ function DiaryFormDialog({ candidates: latestCandidates, ...options }: DiaryForm
   });
   const { control } = form;
   const today = useToday();
-  // Five segments do not fit on a phone.
-  const ActivityChoice = useLayout().isPhone ? ChoiceChips : SegmentedControl;
+  const { isPhone } = useLayout();
   const isGroup = candidates.length > 1;
   const [areAllShown, setAreAllShown] = useState(!candidates.some(({ hasAttended }) => hasAttended));
   const hasActivityChoice = kind === 'meal' || (kind === 'bottle' && !entry);
@@ -67,11 +65,12 @@ function DiaryFormDialog({ candidates: latestCandidates, ...options }: DiaryForm
       onClose={onClose}
     >
       {hasActivityChoice && (
-        <ActivityChoice
+        <SegmentedControl
           label="Which meal"
           options={entry ? MEAL_OPTIONS : FOOD_OPTIONS}
           value={activity}
           onChange={changeActivity}
+          columnCount={isPhone && !entry ? 3 : undefined}
         />
       )}
       <View>
@@ -109,11 +108,16 @@ function DiaryFormDialog({ candidates: latestCandidates, ...options }: DiaryForm
           name="note"
           label={kind === 'meal' ? 'On the menu' : 'Note'}
           placeholder="Optional"
-          hint={selectedNames.length > 1 ? 'Each of these families sees it' : undefined}
+          hint={selectedNames.length > 1 ? 'Each family sees this' : undefined}
         />
       </FieldRow>
       {entry && (
-        <Button label="Remove from the diary" icon="trash" variant="dangerSoft" onPress={() => remove.run(entry)} />
+        <Button
+          label="Remove from the diary"
+          icon="trash-outline"
+          variant="dangerSoft"
+          onPress={() => remove.run(entry)}
+        />
       )}
     </FormDialog>
   );

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ActionTile } from '@/components/ActionTile';
 import { Card } from '@/components/Card';
@@ -7,14 +8,17 @@ import { Grid } from '@/components/layout/Grid';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { QueryFallback } from '@/components/QueryFallback';
+import { Text } from '@/components/Text';
 import { findDiaryDay } from '@/database/queries/diary';
 import { formatDate } from '@/domain/time/formatDate';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLayout } from '@/hooks/useLayout';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { ScreenProps } from '@/navigation/routes';
 import { ChildAvatar } from '@/screens/children/ChildAvatar';
+import { colors } from '@/styles/tokens';
 import type { DiaryEntry, Id, LocalDate } from '@/types/api';
 
 import { DayNavigator } from './DayNavigator';
@@ -28,12 +32,14 @@ export function DiaryScreen({ route: { params } }: ScreenProps<{ childId: Id; da
   const { childId } = params;
   const navigation = useAppNavigation();
   const canEdit = useWorkspace().membership.role === 'childminder';
+  const { hasTwoPanes } = useLayout();
   const today = useToday();
   const [selectedDate, setSelectedDate] = useState(params.date);
   const date = selectedDate ?? today;
   const { latestData: day, error, retry } = useLiveQuery(findDiaryDay, childId, date);
   const { tiles, dialog } = useDiaryTiles(date, childId);
   const [editedEntry, setEditedEntry] = useState<DiaryEntry>();
+  const isDayEmpty = day?.entries.length === 0 && day.visits.length === 0;
 
   function renderDay() {
     if (day === undefined) {
@@ -42,11 +48,11 @@ export function DiaryScreen({ route: { params } }: ScreenProps<{ childId: Id; da
     if (day === null) {
       return <EmptyState isCompact title="This diary is no longer available" />;
     }
-    if (day.entries.length === 0 && day.visits.length === 0) {
+    if (isDayEmpty) {
       const message = canEdit
-        ? `Add a meal, nap or nappy above, and ${day.child.firstName}’s family will see it.`
+        ? `Add a meal, nap or nappy, and ${day.child.firstName}’s family will see it.`
         : 'Meals, naps and nappies appear here as they happen.';
-      return <EmptyState isCompact title="Nothing noted for this day" message={message} />;
+      return <EmptyState title="Nothing noted for this day" message={message} />;
     }
     return <DiaryTimeline day={day} today={today} onEdit={canEdit ? setEditedEntry : undefined} />;
   }
@@ -59,18 +65,34 @@ export function DiaryScreen({ route: { params } }: ScreenProps<{ childId: Id; da
       onBack={navigation.goBack}
     />
   );
+  const highlights = <DiaryHighlights childId={childId} date={date} />;
+  const tileGrid = canEdit && day && (
+    <Grid minColumnWidth={96} maxColumnCount={tiles.length} gap="md">
+      {tiles.map((tile) => (
+        <ActionTile key={tile.label} {...tile} />
+      ))}
+    </Grid>
+  );
+  const sidePanel = hasTwoPanes && (
+    <>
+      <Card variant="lead" eyebrow="At a glance">
+        {day?.entries.length === 0 ? (
+          <Text variant="bodySmall" color={colors.textMuted}>
+            No meals, naps or nappies noted.
+          </Text>
+        ) : (
+          highlights
+        )}
+      </Card>
+      {tileGrid}
+    </>
+  );
   return (
-    <Screen variant="form" header={header}>
+    <Screen header={header} sidePanel={sidePanel}>
       <DayNavigator date={date} today={today} onChange={setSelectedDate} />
-      {canEdit && day && (
-        <Grid minColumnWidth={96} maxColumnCount={tiles.length} gap="md">
-          {tiles.map((tile) => (
-            <ActionTile key={tile.label} {...tile} />
-          ))}
-        </Grid>
-      )}
-      <DiaryHighlights childId={childId} date={date} />
-      <Card>{renderDay()}</Card>
+      {!hasTwoPanes && tileGrid}
+      {!hasTwoPanes && highlights}
+      <Card style={isDayEmpty && styles.emptyCard}>{renderDay()}</Card>
       {dialog}
       {editedEntry && (
         <DiaryDialog
@@ -84,3 +106,7 @@ export function DiaryScreen({ route: { params } }: ScreenProps<{ childId: Id; da
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  emptyCard: { flexGrow: 1 },
+});

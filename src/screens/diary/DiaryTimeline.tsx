@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
@@ -15,6 +15,8 @@ import type { DiaryEntry, LocalDate, Timestamp } from '@/types/api';
 import { DIARY_ICONS } from './diaryIcons';
 
 const ICON_SIZE = 40;
+/** Fits the widest time at the default font scale, so that the icons line up. */
+const TIME_WIDTH = 48;
 
 interface TimelineItem {
   key: string;
@@ -65,10 +67,11 @@ interface TimelineRowProps {
 }
 
 function TimelineRow({ item: { occurredAt, title, details, icon, tone, entry }, isLast, onEdit }: TimelineRowProps) {
+  const { fontScale } = useWindowDimensions();
   const time = toLocalTime(occurredAt);
   const content = (
     <>
-      <Text variant="label" color={colors.primary} style={styles.time}>
+      <Text variant="label" color={colors.primary} style={[styles.time, { minWidth: TIME_WIDTH * fontScale }]}>
         {time}
       </Text>
       <View style={styles.track}>
@@ -122,7 +125,7 @@ export function DiaryTimeline({ day, today, onEdit }: DiaryTimelineProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, minHeight: 48 },
-  time: { minWidth: 44, paddingTop: 10 },
+  time: { paddingTop: 10 },
   track: { alignItems: 'center' },
   connector: { backgroundColor: colors.border, borderRadius: 1, flex: 1, marginVertical: spacing.xs, width: 2 },
   text: { flex: 1 },

@@ -14,14 +14,12 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { ParentObservationCard } from './ParentObservationCard';
 
-const LATEST_COUNT = 4;
-
 /** The section of Parent home, with its heading. */
-export function LatestObservations() {
+export function LatestObservations({ count }: { count: number }) {
   const navigation = useAppNavigation();
   const { data: setting } = useLiveQuery(getParentSetting);
   const { data: children = [] } = useLiveQuery(listAllChildren);
-  const { data: timeline, error, retry } = useLiveQuery(listTimeline, {}, LATEST_COUNT);
+  const { data: timeline, error, retry } = useLiveQuery(listTimeline, {}, count);
   if (!setting || !timeline) {
     return <QueryFallback error={error} onRetry={retry} skeleton={<Skeleton height={280} />} />;
   }

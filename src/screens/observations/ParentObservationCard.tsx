@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { cardStyles } from '@/components/Card';
-import { Row } from '@/components/layout/Stack';
+import { Column } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { ObservationDetails } from '@/database/queries/observations';
 import { formatRelativeDate } from '@/domain/time/formatDate';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useNow';
-import { colors } from '@/styles/tokens';
+import { spacing } from '@/styles/tokens';
 import { AreaChips } from './AreaChips';
 import { CoverPhoto } from './CoverPhoto';
 import { FeedbackSummary } from './FeedbackSummary';
@@ -16,9 +16,11 @@ interface ParentObservationCardProps {
   details: ObservationDetails;
   /** For a list that mixes siblings. */
   isChildNamed: boolean;
+  /** Puts the photo beside the text instead of above it. */
+  isWide?: boolean;
 }
 
-export function ParentObservationCard({ details, isChildNamed }: ParentObservationCardProps) {
+export function ParentObservationCard({ details, isChildNamed, isWide = false }: ParentObservationCardProps) {
   const navigation = useAppNavigation();
   const { observation, child, photos, acknowledgements, comments } = details;
   const dateText = formatRelativeDate(observation.date, useToday());
@@ -26,18 +28,15 @@ export function ParentObservationCard({ details, isChildNamed }: ParentObservati
     <Touchable
       aria-label={`Observation of ${child.firstName}, ${dateText}. ${observation.note}`}
       onPress={() => navigation.navigate('Observation', { observationId: observation.id })}
-      style={[cardStyles.card, styles.card]}
+      style={[cardStyles.card, styles.card, isWide && styles.wideCard]}
     >
-      <CoverPhoto photos={photos} style={styles.photo} />
-      {isChildNamed && <Text variant="eyebrow">{child.firstName}</Text>}
-      <Text numberOfLines={3}>{observation.note}</Text>
-      <Row justify="space-between" align="flex-end" gap="md">
+      <CoverPhoto photos={photos} style={[styles.photo, isWide && styles.widePhoto]} />
+      <Column gap="sm" style={isWide && styles.wideText}>
+        <Text variant="eyebrow">{isChildNamed ? `${child.firstName} · ${dateText}` : dateText}</Text>
+        <Text numberOfLines={photos.length > 0 ? 3 : 8}>{observation.note}</Text>
         <AreaChips areaNames={observation.areas} />
-        <Text variant="caption" color={colors.textMuted} style={styles.date}>
-          {dateText}
-        </Text>
-      </Row>
-      <FeedbackSummary acknowledgements={acknowledgements} commentCount={comments.length} />
+        <FeedbackSummary acknowledgements={acknowledgements} commentCount={comments.length} />
+      </Column>
     </Touchable>
   );
 }
@@ -45,5 +44,7 @@ export function ParentObservationCard({ details, isChildNamed }: ParentObservati
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   photo: { aspectRatio: 16 / 9 },
-  date: { flexShrink: 0, paddingBottom: 3 },
+  wideCard: { alignItems: 'flex-start', flexDirection: 'row', gap: spacing.xl },
+  widePhoto: { aspectRatio: 3 / 2, maxWidth: 280, width: '38%' },
+  wideText: { flex: 1 },
 });

@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { Column } from '@/components/layout/Stack';
+import { Column, Row } from '@/components/layout/Stack';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Skeleton } from '@/components/Skeleton';
 import { listChildDays } from '@/database/queries/parentHome';
@@ -20,14 +20,16 @@ import { LatestObservations } from '@/screens/observations/LatestObservations';
 import { useInterruptedEditorRecovery } from '@/screens/observations/useInterruptedEditorRecovery';
 import { UnpaidInvoiceCards } from '@/screens/parentInvoices/UnpaidInvoiceCards';
 import { SharedProgressCheckCard } from '@/screens/progressCheck/SharedProgressCheckCard';
-import { spacing } from '@/styles/tokens';
 
 import { ChildDayCard } from './ChildDayCard';
 
 const SUMMARY_COLUMN_WIDTH = 360;
+/** The width below which the two columns stack, at the default font scale. */
+const MIN_COLUMN_WIDTH = 320;
 
 function ParentHomeContent() {
-  const { hasTwoPanes } = useLayout();
+  const { isPhone, hasTwoPanes } = useLayout();
+  const { fontScale } = useWindowDimensions();
   const today = useToday();
   const unreadCounts = useUnreadCounts();
   const { data: days, error, retry } = useLiveQuery(listChildDays, today);
@@ -41,9 +43,10 @@ function ParentHomeContent() {
     );
   }
   const childList = days.map(({ child }) => child);
+  const columnStyle = [styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }];
   return (
-    <View style={[styles.sections, hasTwoPanes && styles.columns]}>
-      <Column style={hasTwoPanes && styles.summaryColumn}>
+    <Row gap="xl" align="flex-start" isWrapping>
+      <Column style={hasTwoPanes ? styles.summaryColumn : columnStyle}>
         <CareUpdatesCard childList={childList} />
         {days.map((day) => (
           <ChildDayCard key={day.child.id} day={day} today={today} unreadCount={unreadCounts[day.child.id] ?? 0} />
@@ -52,13 +55,16 @@ function ParentHomeContent() {
         {days.map(({ child }) => (
           <SharedProgressCheckCard key={child.id} childId={child.id} today={today} />
         ))}
+        {isPhone && <LatestObservations count={2} />}
         <CareLinksCard childList={childList} />
         <FamilyCalendarCard today={today} />
       </Column>
-      <View style={hasTwoPanes && styles.observationColumn}>
-        <LatestObservations />
-      </View>
-    </View>
+      {!isPhone && (
+        <View style={columnStyle}>
+          <LatestObservations count={4} />
+        </View>
+      )}
+    </Row>
   );
 }
 
@@ -74,8 +80,6 @@ export function ParentHomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  sections: { gap: spacing.lg },
-  columns: { flexDirection: 'row', gap: spacing.xl },
+  column: { flexGrow: 1, flexShrink: 1 },
   summaryColumn: { width: SUMMARY_COLUMN_WIDTH },
-  observationColumn: { flex: 1 },
 });

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { cardStyles } from '@/components/Card';
 import { Chip } from '@/components/Chip';
-import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { formatVisitTimes, isOpenOn } from '@/domain/attendance/attendanceStatus';
 import { formatDate, formatDuration } from '@/domain/time/formatDate';
 import { AttendanceStatusChip } from '@/screens/attendance/AttendanceStatusChip';
+import { DateTile } from '@/screens/attendance/DateTile';
 import { spacing } from '@/styles/tokens';
 import type { LocalDate, ParentAttendance } from '@/types/api';
 
@@ -34,12 +34,7 @@ export function VisitRow({ visit, today }: VisitProps) {
       <ListRow
         title={visit.date === today ? 'Today' : formatDate(visit.date, 'longWeekday')}
         subtitle={formatVisitTimes(visit)}
-        leading={
-          <IconTile
-            icon={visit.date === today ? 'sunny' : 'calendar'}
-            tone={visit.date === today ? 'yellow' : 'teal'}
-          />
-        }
+        leading={<DateTile date={visit.date} />}
         trailing={<VisitOutcome visit={visit} today={today} />}
       />
     </View>
@@ -47,5 +42,5 @@ export function VisitRow({ visit, today }: VisitProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.xs / 2 },
+  card: { paddingLeft: spacing.md, paddingVertical: 0 },
 });

@@ -15,7 +15,7 @@ import { colors } from '@/styles/tokens';
 const BYTES_PER_MEGABYTE = 1_000_000;
 
 /** Downloads the setting's ZIP archive and opens the share sheet. */
-export function ExportButton({ variant }: Pick<ButtonProps, 'variant'>) {
+export function ExportButton({ variant = 'primary' }: Pick<ButtonProps, 'variant'>) {
   const workspace = useWorkspace();
   const today = useToday();
   const isOnline = useIsOnline();
@@ -47,6 +47,7 @@ export function ExportButton({ variant }: Pick<ButtonProps, 'variant'>) {
         label={isOnline ? 'Export everything' : 'Connect to export'}
         icon={isOnline ? 'share-outline' : 'cloud-offline'}
         variant={variant}
+        size={variant === 'primary' ? 'large' : 'regular'}
         isDisabled={!isOnline}
         isLoading={exportAction.isRunning}
         onPress={exportAction.run}

@@ -60,21 +60,19 @@ export function SettingDetailFields() {
 export function RateFields() {
   const { control } = useFormContext<z.input<typeof ratesSchema>>();
   return (
-    <>
-      <FieldRow>
-        <MoneyField
-          control={control}
-          name="defaultRatePence"
-          label="Hourly rate"
-          hint="A child can have their own rate."
-        />
-        <MoneyField
-          control={control}
-          name="lateFeePence"
-          label="Late pick-up fee"
-          hint="When over 10 minutes late. 0 for none."
-        />
-      </FieldRow>
+    <FieldRow minFieldWidth={160}>
+      <MoneyField
+        control={control}
+        name="defaultRatePence"
+        label="Hourly rate"
+        hint="A child can have their own rate."
+      />
+      <MoneyField
+        control={control}
+        name="lateFeePence"
+        label="Late pick-up fee"
+        hint="When over 10 minutes late. 0 for none."
+      />
       <TextField
         control={control}
         name="paymentTermsDays"
@@ -84,7 +82,7 @@ export function RateFields() {
         inputMode="numeric"
         selectTextOnFocus
       />
-    </>
+    </FieldRow>
   );
 }
 

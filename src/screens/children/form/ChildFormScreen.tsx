@@ -40,39 +40,9 @@ function ChildForm({ stored, otherChildren, defaultRatePence, hasRetainedRecords
   const { control, today, termsDialog, loadedChild: child, isSaving, submit, archive, remove } = useChildForm(stored);
   const nameProps = { control, autoCapitalize: 'words', autoCorrect: false } as const;
 
-  return (
-    <Screen
-      variant="form"
-      header={<ScreenHeader title={child ? `Edit ${child.firstName}` : 'Add a child'} onBack={navigation.goBack} />}
-      footer={<Button label="Save" size="large" isLoading={isSaving} onPress={submit} />}
-    >
-      <Card title="About them">
-        <FieldRow>
-          <TextField {...nameProps} name="firstName" label="First name" />
-          <TextField {...nameProps} name="lastName" label="Last name" />
-          <DateField
-            control={control}
-            name="dob"
-            label="Date of birth"
-            minDate={getEarliestDob(today)}
-            maxDate={addDays(today, -1)}
-          />
-        </FieldRow>
-        {child ? (
-          <SchoolStartField control={control} name="schoolStartDate" />
-        ) : (
-          <NewChildSchoolStartField control={control} today={today} />
-        )}
-      </Card>
-      {hasContract && (
-        <Notice
-          variant="info"
-          message="From the day their contract starts, it sets their days and rate. Change those on the Contract tab."
-        />
-      )}
-      <BookingFields control={control} />
-      <FamilyFields control={control} otherChildren={otherChildren} />
-      <Card title="Health and consent">
+  const sidePanel = (
+    <>
+      <Card variant="form" title="Health and consent">
         <TextField
           control={control}
           name="allergies"
@@ -94,7 +64,7 @@ function ChildForm({ stored, otherChildren, defaultRatePence, hasRetainedRecords
           description="Turn on once a parent has agreed to photos in observations and messages."
         />
       </Card>
-      <Card title="Fees">
+      <Card variant="form" title="Fees">
         <MoneyField
           control={control}
           name="ratePenceOverride"
@@ -123,6 +93,41 @@ function ChildForm({ stored, otherChildren, defaultRatePence, hasRetainedRecords
           )}
         </FieldRow>
       )}
+    </>
+  );
+
+  return (
+    <Screen
+      sidePanel={sidePanel}
+      header={<ScreenHeader title={child ? `Edit ${child.firstName}` : 'Add a child'} onBack={navigation.goBack} />}
+      footer={<Button label="Save" size="large" isLoading={isSaving} onPress={submit} />}
+    >
+      <Card variant="form" title="About them">
+        <FieldRow>
+          <TextField {...nameProps} name="firstName" label="First name" />
+          <TextField {...nameProps} name="lastName" label="Last name" />
+          <DateField
+            control={control}
+            name="dob"
+            label="Date of birth"
+            minDate={getEarliestDob(today)}
+            maxDate={addDays(today, -1)}
+          />
+        </FieldRow>
+        {child ? (
+          <SchoolStartField control={control} name="schoolStartDate" />
+        ) : (
+          <NewChildSchoolStartField control={control} today={today} />
+        )}
+      </Card>
+      {hasContract && (
+        <Notice
+          variant="info"
+          message="From the day their contract starts, it sets their days and rate. Change those on the Contract tab."
+        />
+      )}
+      <BookingFields control={control} />
+      <FamilyFields control={control} otherChildren={otherChildren} />
       {termsDialog}
     </Screen>
   );
@@ -135,10 +140,7 @@ export function ChildFormScreen({ route: { params } }: ScreenProps<{ childId?: I
     return <ChildForm {...data} />;
   }
   return (
-    <Screen
-      variant="form"
-      header={<ScreenHeader title={params.childId ? 'Edit' : 'Add a child'} onBack={navigation.goBack} />}
-    >
+    <Screen header={<ScreenHeader title={params.childId ? 'Edit' : 'Add a child'} onBack={navigation.goBack} />}>
       <QueryFallback error={error} onRetry={retry} />
     </Screen>
   );

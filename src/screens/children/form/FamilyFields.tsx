@@ -103,6 +103,7 @@ export function FamilyFields({ control, otherChildren }: FamilyFieldsProps) {
         return (
           <Card
             key={id}
+            variant="form"
             title={title}
             action={
               fields.length > 1 && (
