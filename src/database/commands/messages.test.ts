@@ -112,7 +112,7 @@ test('keeps the draft when its text exceeds 5,000 characters', async () => {
   const text = 'a'.repeat(5001);
   await runCommand((writer) => saveDraftText(writer, child.id, text));
 
-  await expect(sendText(text)).rejects.toThrow('Use 5000 characters or fewer.');
+  await expect(sendText(text)).rejects.toThrow('Use 5,000 characters or fewer.');
 
   expect(await runQuery((reader) => getDraft(reader, child.id))).toMatchObject({ text });
 });

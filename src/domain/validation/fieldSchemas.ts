@@ -43,7 +43,10 @@ export function createTextSchema({ maxLength }: { maxLength: number }) {
   return z
     .string()
     .trim()
-    .refine((text) => countCharacters(text) <= maxLength, `Use ${maxLength} characters or fewer.`);
+    .refine(
+      (text) => countCharacters(text) <= maxLength,
+      `Use ${maxLength.toLocaleString('en-GB')} characters or fewer.`,
+    );
 }
 
 export function createNameSchema(requiredMessage: string) {

@@ -53,7 +53,7 @@ function ContactsCard({ child, record: { guardians, contacts } }: { child: Child
           label="Add"
           aria-label="Add a contact"
           icon="add"
-          variant="text"
+          variant="soft"
           onPress={() => setEditor({ contact: null })}
         />
       }
@@ -85,7 +85,8 @@ function ProfileCard({ child, profile }: { child: Child; profile: ProfileDetails
         <Button
           label="Change"
           aria-label="Change home, diet and doctor"
-          variant="text"
+          icon="create-outline"
+          variant="soft"
           onPress={() => setIsEditing(true)}
         />
       }

@@ -35,7 +35,11 @@ function InvitationButtons({ guardian, state }: { guardian: Guardian; state: Inv
 
   if (!isOnline) {
     const label = state === 'joined' ? 'Connect to change' : 'Connect to send';
-    return <Chip label={label} tone="yellow" icon="cloud-offline" />;
+    return (
+      <Row style={isPhone && styles.phoneButtons}>
+        <Chip label={label} tone="yellow" icon="cloud-offline" />
+      </Row>
+    );
   }
   return (
     <Row isWrapping style={isPhone && styles.phoneButtons}>

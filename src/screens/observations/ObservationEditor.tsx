@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DateField } from '@/components/form/DateField';
-import { IconButton } from '@/components/IconButton';
+import { HeaderButton } from '@/components/HeaderButton';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Row } from '@/components/layout/Stack';
@@ -51,7 +51,12 @@ export function ObservationEditor({ start, records }: { start: EditorStart; reco
       onBack={navigation.goBack}
       actions={
         (mode === 'draft' || editor.canAutosave) && (
-          <IconButton icon="trash-outline" label="Delete draft" onPress={() => deleteDraft.run(childNames)} />
+          <HeaderButton
+            icon="trash-outline"
+            label="Delete draft"
+            isDestructive
+            onPress={() => deleteDraft.run(childNames)}
+          />
         )
       }
     />
@@ -78,10 +83,11 @@ export function ObservationEditor({ start, records }: { start: EditorStart; reco
   const footer = (
     <Row isWrapping>
       {mode !== 'shared' && (
-        <Button label="Save draft" variant="outline" onPress={saveDraft.run} style={styles.button} />
+        <Button label="Save draft" variant="outline" size="large" onPress={saveDraft.run} style={styles.button} />
       )}
       <Button
         label={mode === 'shared' ? 'Save changes' : 'Share with parents'}
+        size="large"
         isLoading={share.isRunning}
         onPress={share.run}
         style={styles.button}

@@ -1,9 +1,10 @@
-import { useFormState } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { Card } from '@/components/Card';
 import { MultiChoiceChips } from '@/components/ChoiceChips';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FieldFrame } from '@/components/form/FieldFrame';
 import { TextField } from '@/components/form/TextField';
+import { useScrollOnFocus } from '@/components/layout/ScrollArea';
 import { getShortChildName } from '@/domain/child/childName';
 import { ChildAvatar } from '@/screens/children/ChildAvatar';
 import type { Child, Id } from '@/types/api';
@@ -18,7 +19,8 @@ interface ObservationFieldsProps {
 
 export function ObservationFields({ editor, selectableChildren, areaNames, onToggleChild }: ObservationFieldsProps) {
   const { control } = editor.form;
-  const { errors } = useFormState({ control, name: 'entries' });
+  const { field, fieldState } = useController({ control, name: 'entries' });
+  const childFrameRef = useScrollOnFocus(field.ref);
   const selectedIds = editor.values.entries.map((entry) => entry.childId);
 
   function selectChildren(childIds: Id[]) {
@@ -32,8 +34,9 @@ export function ObservationFields({ editor, selectableChildren, areaNames, onTog
       {editor.mode === 'new' && (
         <Card>
           <FieldFrame
+            ref={childFrameRef}
             label="Who is it about?"
-            errorMessage={errors.entries?.message}
+            errorMessage={fieldState.error?.message}
             hint={
               selectedIds.length > 1
                 ? 'Each child gets their own copy. Every family reads the same note, so take care with names.'

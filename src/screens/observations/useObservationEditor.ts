@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { requestConfirmation } from '@/components/overlay/confirmation';
 import { showToast } from '@/components/overlay/toast';
 import { deleteDrafts, saveObservations } from '@/database/commands/observations';
@@ -29,14 +29,6 @@ export interface EditorStart {
 }
 
 export type ObservationEditorState = ReturnType<typeof useObservationEditor>;
-
-/** The chips cannot take focus, so the error beside them may be off screen. */
-function showFirstError(errors: FieldErrors<ObservationForm>): void {
-  const message = Object.values(errors)[0]?.message;
-  if (message) {
-    showToast({ message, isError: true });
-  }
-}
 
 export function useObservationEditor({ mode, storedValues, initialValues }: EditorStart) {
   const { database, adapters } = useWorkspace();
@@ -120,7 +112,7 @@ export function useObservationEditor({ mode, storedValues, initialValues }: Edit
     form.handleSubmit(async (validValues) => {
       await writeValues(validValues, 'shared');
       closeEditor(mode === 'shared' ? 'Changes saved' : 'Shared with parents');
-    }, showFirstError)(),
+    })(),
   );
 
   const deleteDraft = useAsyncAction(async (childNames: string) => {

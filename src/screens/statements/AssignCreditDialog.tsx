@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
+import { DividedList } from '@/components/DividedList';
 import { ToggleRow } from '@/components/form/ToggleField';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { Dialog } from '@/components/overlay/Dialog';
@@ -72,7 +72,6 @@ export function AssignCreditDialog({ match, unpaidInvoices, onConfirm, onSkip, o
       eyebrow={formatDate(credit.date, 'year')}
       title={`What is this ${formatPence(credit.amountPence)} for?`}
       subtitle={credit.description}
-      width="wide"
       onClose={onClose}
       footer={
         <DialogActions
@@ -99,7 +98,7 @@ export function AssignCreditDialog({ match, unpaidInvoices, onConfirm, onSkip, o
       {invoices.length === 0 ? (
         <Notice variant="info" message="No invoice is waiting to be paid. Send one first, then match this payment." />
       ) : (
-        <View>{invoices.map(renderInvoice)}</View>
+        <DividedList>{invoices.map(renderInvoice)}</DividedList>
       )}
       {proposedIds.length > 0 && <Button label="It isn’t for an invoice" variant="text" onPress={skipCredit} />}
     </Dialog>

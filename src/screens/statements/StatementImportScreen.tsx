@@ -1,4 +1,4 @@
-import { IconButton } from '@/components/IconButton';
+import { HeaderButton } from '@/components/HeaderButton';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { readStatement } from '@/domain/statement/readStatement';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -42,7 +42,9 @@ export function StatementImportScreen() {
       title="Bank statement"
       subtitle={file?.name}
       onBack={navigation.goBack}
-      actions={file && <IconButton icon="folder-open-outline" label="Choose another file" onPress={state.chooseFile} />}
+      actions={
+        file && <HeaderButton icon="folder-open-outline" label="Choose another file" onPress={state.chooseFile} />
+      }
     />
   );
 

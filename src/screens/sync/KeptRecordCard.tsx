@@ -1,8 +1,5 @@
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Row } from '@/components/layout/Stack';
+import { Notice } from '@/components/Notice';
 import { requestConfirmation } from '@/components/overlay/confirmation';
-import { Text } from '@/components/Text';
 import { discardRetainedCopy } from '@/database/commands/restore';
 import type { LostChange } from '@/database/queries/restore';
 import { listRetainedRecords } from '@/database/restore/retainedRecords';
@@ -10,10 +7,10 @@ import { UserFacingError } from '@/domain/UserFacingError';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { uploadRetainedRecords } from '@/services/sync/uploadRetainedRecords';
-import { colors } from '@/styles/tokens';
 import type { Id } from '@/types/api';
 import { getEntityPresenter } from './entityPresenters';
 import { formatRecordTitle } from './formatRecordTitle';
+import { RecordChangeCard } from './RecordChangeCard';
 
 const EXPLANATIONS = {
   create: 'The backup doesn’t have this.',
@@ -52,21 +49,26 @@ export function KeptRecordCard({ change, childNamesById }: KeptRecordCardProps) 
   });
 
   return (
-    <Card title={title}>
-      {getDetail && <Text selectable>{getDetail(change.fields)}</Text>}
-      <Text variant="bodySmall" color={colors.textMuted}>
-        {change.isConflicting ? 'Another device has saved a different version.' : EXPLANATIONS[change.operation]}
-      </Text>
-      <Row isWrapping>
-        <Button
-          label={change.isConflicting ? 'Use this version' : 'Try again'}
-          icon="cloud-upload-outline"
-          variant="soft"
-          isLoading={upload.isRunning}
-          onPress={upload.run}
-        />
-        <Button label={discardLabel} variant="muted" onPress={discard.run} />
-      </Row>
-    </Card>
+    <RecordChangeCard
+      title={title}
+      detail={getDetail?.(change.fields)}
+      tone="purple"
+      buttons={[
+        {
+          label: change.isConflicting ? 'Use this version' : 'Try again',
+          icon: 'cloud-upload-outline',
+          isLoading: upload.isRunning,
+          onPress: upload.run,
+        },
+        { label: discardLabel, icon: 'trash-outline', variant: 'dangerSoft', onPress: discard.run },
+      ]}
+    >
+      <Notice
+        variant="warning"
+        message={
+          change.isConflicting ? 'Another device has saved a different version.' : EXPLANATIONS[change.operation]
+        }
+      />
+    </RecordChangeCard>
   );
 }

@@ -1,9 +1,5 @@
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Row } from '@/components/layout/Stack';
 import { Notice } from '@/components/Notice';
 import { requestConfirmation } from '@/components/overlay/confirmation';
-import { Text } from '@/components/Text';
 import { discardChange, retryChange, type RefusedChange } from '@/database/outbox/refusedChanges';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -12,6 +8,7 @@ import { getErrorCodeMessage } from '@/services/api/errorMessages';
 import type { Id } from '@/types/api';
 import { getEntityPresenter } from './entityPresenters';
 import { formatRecordTitle } from './formatRecordTitle';
+import { RecordChangeCard } from './RecordChangeCard';
 
 const OPERATION_LABELS = { create: 'Not added', update: 'Not changed', delete: 'Not removed' };
 
@@ -29,7 +26,7 @@ export function RefusedChangeCard({ change, childNamesById }: RefusedChangeCardP
 
   const retry = useAsyncAction(() => database.write((writer) => retryChange(writer, change)));
   const discard = useAsyncAction(async () => {
-    const titles = [change, ...change.dependants].map((item) => `• ${formatRecordTitle(item, childNamesById)}`);
+    const titles = [change, ...change.dependants].map((item) => formatRecordTitle(item, childNamesById));
     const isConfirmed = await requestConfirmation({
       title: change.dependants.length > 0 ? 'Discard these changes?' : 'Discard this change?',
       message: `${titles.join('\n')}\n\nThis can’t be undone.`,
@@ -42,26 +39,27 @@ export function RefusedChangeCard({ change, childNamesById }: RefusedChangeCardP
   });
 
   return (
-    <Card title={title}>
-      {getDetail && <Text selectable>{getDetail(change.fields)}</Text>}
+    <RecordChangeCard
+      title={title}
+      detail={getDetail?.(change.fields)}
+      tone="red"
+      buttons={[
+        openEditor !== undefined &&
+          !isDeletion && {
+            label: 'Correct',
+            icon: 'create-outline',
+            onPress: () => openEditor(navigation, change.fields),
+          },
+        { label: 'Try again', icon: 'refresh', onPress: retry.run },
+        { label: 'Discard', icon: 'trash-outline', variant: 'dangerSoft', onPress: discard.run },
+      ]}
+    >
       <Notice
         variant="error"
         title={OPERATION_LABELS[change.operation]}
         message={getErrorCodeMessage(change.error?.code ?? 'missing_reference')}
       />
       {Resolution && !isDeletion && <Resolution record={change.fields} error={change.error} />}
-      <Row isWrapping>
-        {openEditor && !isDeletion && (
-          <Button
-            label="Correct"
-            icon="create-outline"
-            variant="soft"
-            onPress={() => openEditor(navigation, change.fields)}
-          />
-        )}
-        <Button label="Try again" icon="refresh" variant="soft" onPress={retry.run} />
-        <Button label="Discard" icon="trash-outline" variant="dangerSoft" onPress={discard.run} />
-      </Row>
-    </Card>
+    </RecordChangeCard>
   );
 }

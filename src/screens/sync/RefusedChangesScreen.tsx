@@ -18,13 +18,15 @@ function RefusedChangeList({ onDone }: { onDone: () => void }) {
   if (data.changes.length === 0) {
     return (
       <EmptyState title="All sorted" message="No changes need a look.">
-        <Button label="Done" onPress={onDone} />
+        <Button label="Done" size="large" onPress={onDone} />
       </EmptyState>
     );
   }
   return (
     <>
-      <Text color={colors.textMuted}>These are kept on this device until you correct or discard them.</Text>
+      <Text variant="bodySmall" color={colors.textMuted}>
+        These are kept on this device until you correct or discard them.
+      </Text>
       {data.changes.map((change) => (
         <RefusedChangeCard key={change.recordId} change={change} childNamesById={data.childNamesById} />
       ))}

@@ -1,8 +1,9 @@
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { DividedList } from '@/components/DividedList';
+import { ListRow } from '@/components/ListRow';
 import { ErrorNotice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { ValueRow } from '@/components/ValueRow';
 import type { LostChange } from '@/database/queries/restore';
 import { formatCount } from '@/domain/text/formatText';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -35,9 +36,11 @@ export function RestoreOfferCard({ changes }: { changes: LostChange[] }) {
         Wellies had to go back to an earlier backup, which is missing your latest work. Upload it so that parents and
         your other devices have it again.
       </Text>
-      {countByLabel(changes).map(([label, count]) => (
-        <ValueRow key={label} label={label} value={String(count)} />
-      ))}
+      <DividedList>
+        {countByLabel(changes).map(([label, count]) => (
+          <ListRow key={label} title={label} trailing={<Text variant="label">{count}</Text>} />
+        ))}
+      </DividedList>
       <ErrorNotice message={upload.errorMessage} />
       <Button
         label={isOnline ? 'Upload records' : 'Connect to upload'}

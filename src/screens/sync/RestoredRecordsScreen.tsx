@@ -37,7 +37,7 @@ function RestoredRecordList({ onDone }: { onDone: () => void }) {
   if (keptChanges.length === 0) {
     return (
       <EmptyState title="Everything is back" message={ACCESS_REMINDER}>
-        <Button label="Done" onPress={onDone} />
+        <Button label="Done" size="large" onPress={onDone} />
       </EmptyState>
     );
   }
@@ -45,7 +45,7 @@ function RestoredRecordList({ onDone }: { onDone: () => void }) {
     <>
       <Notice variant="info" title="Everything else is back" message={ACCESS_REMINDER} />
       <SectionHeader title="Only on this device" hint={formatCount(keptChanges.length, 'record')} />
-      <Text color={colors.textMuted}>
+      <Text variant="bodySmall" color={colors.textMuted}>
         Some things, such as a sent invoice or a parent’s message, can’t be uploaded again. You can still read them in
         their usual place until you sign out.
       </Text>
@@ -55,7 +55,7 @@ function RestoredRecordList({ onDone }: { onDone: () => void }) {
       {keptChanges.length > visibleCount && (
         <Button label="Show more" variant="soft" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
       )}
-      <Button label="Keep these on this device" onPress={finish.run} />
+      <Button label="Keep these on this device" size="large" onPress={finish.run} />
     </>
   );
 }

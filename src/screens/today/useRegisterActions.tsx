@@ -72,7 +72,7 @@ function createRegisterActions(
         },
         {
           label: 'Write an observation',
-          icon: 'camera',
+          icon: 'sparkles',
           tone: 'pink',
           onPress: () => navigation.navigate('ObservationEditor', { childId: child.id }),
         },
