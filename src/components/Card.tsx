@@ -42,7 +42,7 @@ export function Card({ children, variant = 'regular', eyebrow, title, action, st
   );
 }
 
-/** Gives a Touchable the look of a Card. */
+/** `card` gives a Touchable the look of a Card; `row` also fits it to one ListRow. */
 export const cardStyles = StyleSheet.create({
   card: {
     backgroundColor: colors.surface,
@@ -53,6 +53,7 @@ export const cardStyles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
   },
+  row: { paddingVertical: spacing.xs },
 });
 
 const styles = StyleSheet.create({

@@ -11,13 +11,16 @@ export interface ChipProps {
   icon?: IconName;
 }
 
-/** A status or tag. It is as wide as its label inside a Row, and stretches inside a column. */
-export function Chip({ label, tone, icon }: ChipProps) {
+/**
+ * A status or tag. It is as wide as its label inside a Row, and stretches inside a column. The label is truncated after
+ * `lineCount` lines.
+ */
+export function Chip({ label, tone, icon, lineCount = 1 }: ChipProps & { lineCount?: number }) {
   const { text, fill } = tones[tone];
   return (
     <View style={[styles.chip, { backgroundColor: fill }]}>
       {icon && <Icon name={icon} size={14} color={text} />}
-      <Text variant="captionStrong" color={text} numberOfLines={1} style={styles.label}>
+      <Text variant="captionStrong" color={text} numberOfLines={lineCount} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -27,7 +30,7 @@ export function Chip({ label, tone, icon }: ChipProps) {
 const styles = StyleSheet.create({
   chip: {
     alignItems: 'center',
-    borderRadius: radii.pill,
+    borderRadius: radii.tile,
     flexDirection: 'row',
     flexShrink: 1,
     gap: 5,

@@ -43,8 +43,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.xl,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.lg,
+
+    padding: spacing.lg,
   },
   text: { gap: spacing.sm, maxWidth: 480 },
   actions: { gap: spacing.md, maxWidth: '100%', minWidth: 180 },

@@ -4,9 +4,12 @@ import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper
 import { colors, tones } from './tokens';
 import { fonts } from './typography';
 
+const paperFonts = configureFonts({ config: { fontFamily: fonts.semiBold, fontWeight: 'normal' } });
+
 export const paperTheme: MD3Theme = {
   ...MD3LightTheme,
-  fonts: configureFonts({ config: { fontFamily: fonts.semiBold, fontWeight: 'normal' } }),
+  // The calendar sets its days in bodySmall, whose default size is 12.
+  fonts: { ...paperFonts, bodySmall: paperFonts.bodyMedium },
   colors: {
     ...MD3LightTheme.colors,
     primary: colors.primary,

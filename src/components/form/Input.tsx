@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   multiline: {
     lineHeight: typography.body.lineHeight,
     maxHeight: 280,
-    minHeight: 104,
+    minHeight: 4 * typography.body.lineHeight + 2 * spacing.md,
     paddingBottom: spacing.md,
     paddingTop: spacing.md,
     textAlignVertical: 'top',

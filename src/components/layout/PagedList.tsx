@@ -61,8 +61,8 @@ export function PagedList<Item>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.xl },
-  emptyState: { paddingTop: spacing.xl },
+  content: { flexGrow: 1, paddingBottom: spacing.xl },
+  emptyState: { flexGrow: 1, paddingTop: spacing.xl },
   header: { paddingBottom: spacing.lg },
   smallGap: { height: spacing.xs + 2 },
   largeGap: { height: spacing.lg },

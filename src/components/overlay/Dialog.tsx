@@ -1,5 +1,5 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useContext, useLayoutEffect, type ReactNode } from 'react';
+import { useContext, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
@@ -11,6 +11,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { colors, MOTION_DURATION_MILLISECONDS, radii, spacing } from '@/styles/tokens';
 
 import { ScrollArea } from '../layout/ScrollArea';
+import { Column } from '../layout/Stack';
 import { Text } from '../Text';
 import { useDialogRegistration } from './dialogStack';
 
@@ -54,6 +55,22 @@ export function Dialog(props: DialogProps) {
         </NavigationRouteContext>
       </NavigationContext>
     </Portal>
+  );
+}
+
+/** Scrolls `children`, and draws a line under them while they overflow, as a sign that there is more. */
+function DialogBody({ children, gutter }: { children: ReactNode; gutter: number }) {
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.floor(contentHeight) > Math.ceil(viewportHeight);
+
+  return (
+    <View onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)} style={styles.body}>
+      <ScrollArea isKeyboardAware={false} contentStyle={{ paddingHorizontal: gutter }}>
+        <Column onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}>{children}</Column>
+      </ScrollArea>
+      {isOverflowing && <View style={styles.overflowLine} />}
+    </View>
   );
 }
 
@@ -121,11 +138,7 @@ function DialogSurface({
               )}
             </View>
           </View>
-          {children ? (
-            <ScrollArea isKeyboardAware={false} contentStyle={{ paddingHorizontal: gutter }}>
-              {children}
-            </ScrollArea>
-          ) : null}
+          {children ? <DialogBody gutter={gutter}>{children}</DialogBody> : null}
           {footer ? <View style={[styles.footer, { paddingHorizontal: gutter }]}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
@@ -149,5 +162,7 @@ const styles = StyleSheet.create({
   sheet: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, marginBottom: 0, width: '100%' },
   header: { alignItems: 'center', flexDirection: 'row', gap: spacing.lg },
   headerText: { flex: 1, gap: 2 },
+  body: { flexShrink: 1 },
+  overflowLine: { backgroundColor: colors.border, bottom: 0, height: 1, position: 'absolute', width: '100%' },
   footer: { gap: spacing.md },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { cardStyles } from '@/components/Card';
@@ -16,7 +16,6 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { useToday } from '@/hooks/useNow';
 import { useUnreadCounts } from '@/screens/messages/useUnreadCounts';
-import { spacing } from '@/styles/tokens';
 import type { Child } from '@/types/api';
 
 import { ChildDetailPane } from './ChildDetailScreen';
@@ -43,7 +42,7 @@ export function ChildrenScreen() {
         onPress={() => list.setSelectedId(child.id)}
       />
     ) : (
-      <View style={[cardStyles.card, styles.rowCard]}>
+      <View style={[cardStyles.card, cardStyles.row]}>
         <ChildListRow {...rowProps} onPress={() => navigation.navigate('ChildDetail', { childId: child.id })} />
       </View>
     );
@@ -112,7 +111,3 @@ export function ChildrenScreen() {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  rowCard: { paddingVertical: spacing.xs },
-});

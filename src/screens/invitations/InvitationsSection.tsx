@@ -1,11 +1,8 @@
-import { StyleSheet } from 'react-native';
-
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
 import { EmptyState } from '@/components/EmptyState';
-import { Column, Row } from '@/components/layout/Stack';
-import { ProgressRing } from '@/components/ProgressRing';
+import { ProgressBar } from '@/components/ProgressBar';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Text } from '@/components/Text';
 import { listGuardianAccess } from '@/database/queries/invitations';
@@ -34,21 +31,12 @@ export function InvitationsSection() {
   return (
     <>
       <Card variant="lead">
-        <Row gap="lg" align="flex-start">
-          <ProgressRing
-            progress={joinedCount / entries.length}
-            text={`${joinedCount}/${entries.length}`}
-            label={`${joinedCount} of ${entries.length} joined`}
-            size={80}
-          />
-          <Column gap="xs" style={styles.summary}>
-            <Text variant="eyebrow">Using Wellies</Text>
-            <Text variant="bodySmall" color={colors.textMuted}>
-              We email each person a code that works once, for 7 days. They see only their own child’s days, shared
-              observations, invoices and messages. Never your drafts or medical notes.
-            </Text>
-          </Column>
-        </Row>
+        <Text variant="subheading">{`${joinedCount} of ${entries.length} joined`}</Text>
+        <ProgressBar label="Parents and carers who have joined" progress={joinedCount / entries.length} />
+        <Text variant="bodySmall" color={colors.textMuted}>
+          We email each person a code that works once, for 7 days. They see only their own child’s days, shared
+          observations, invoices and messages. Never your drafts or medical notes.
+        </Text>
       </Card>
       <Card variant="list">
         <DividedList>
@@ -60,7 +48,3 @@ export function InvitationsSection() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { flex: 1 },
-});

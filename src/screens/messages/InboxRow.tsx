@@ -14,7 +14,7 @@ import type { Id, Message } from '@/types/api';
 
 interface InboxRowProps {
   summary: ThreadSummary;
-  isSelected: boolean | undefined;
+  isSelected?: boolean;
   onPress: () => void;
 }
 

@@ -1,13 +1,15 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { cardStyles } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { SplitView } from '@/components/layout/SplitView';
-import { listThreadSummaries } from '@/database/queries/messages';
+import { listThreadSummaries, type ThreadSummary } from '@/database/queries/messages';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
@@ -37,7 +39,7 @@ function EmptyInbox({ isChildminder }: { isChildminder: boolean }) {
 export function InboxScreen() {
   const { user, membership } = useWorkspace();
   const navigation = useAppNavigation();
-  const { hasTwoPanes } = useLayout();
+  const { isPhone, hasTwoPanes } = useLayout();
   const { data: summaries, error, retry } = useLiveQuery(listThreadSummaries, user.id);
   const [selectedChildId, setSelectedChildId] = useState<Id>();
   const [isBroadcasting, setIsBroadcasting] = useState(false);
@@ -54,28 +56,29 @@ export function InboxScreen() {
     return <ThreadPane childId={onlySummary.child.id} />;
   }
 
+  function renderSummary(summary: ThreadSummary) {
+    const childId = summary.child.id;
+    return hasTwoPanes ? (
+      <InboxRow
+        summary={summary}
+        isSelected={childId === selectedChildId}
+        onPress={() => setSelectedChildId(childId)}
+      />
+    ) : (
+      <View style={[cardStyles.card, cardStyles.row]}>
+        <InboxRow summary={summary} onPress={() => navigation.navigate('Thread', { childId })} />
+      </View>
+    );
+  }
+
   const broadcastButton = isChildminder && (
     <Button label="Message all families" icon="megaphone" variant="soft" onPress={() => setIsBroadcasting(true)} />
   );
+  const isHeaderWide = !isPhone && !hasTwoPanes;
   const list = (
-    <Screen variant="fixed" header={<ScreenHeader title="Messages" />}>
-      {broadcastButton}
-      <PagedList
-        items={summaries}
-        separator={hasTwoPanes ? 'small' : 'divider'}
-        getKey={({ child }) => child.id}
-        renderItem={(summary) => (
-          <InboxRow
-            summary={summary}
-            isSelected={hasTwoPanes ? summary.child.id === selectedChildId : undefined}
-            onPress={() =>
-              hasTwoPanes
-                ? setSelectedChildId(summary.child.id)
-                : navigation.navigate('Thread', { childId: summary.child.id })
-            }
-          />
-        )}
-      />
+    <Screen variant="fixed" header={<ScreenHeader title="Messages" actions={isHeaderWide && broadcastButton} />}>
+      {!isHeaderWide && broadcastButton}
+      <PagedList items={summaries} getKey={({ child }) => child.id} renderItem={renderSummary} />
       {isBroadcasting && <BroadcastDialog onClose={() => setIsBroadcasting(false)} />}
     </Screen>
   );

@@ -10,7 +10,7 @@ export function AreaChips({ areaNames }: { areaNames: string[] }) {
   return (
     <Row isWrapping style={styles.chips}>
       {areaNames.map((areaName) => (
-        <Chip key={areaName} label={areaName} tone={getAreaColors(areaName).tone} />
+        <Chip key={areaName} label={areaName} lineCount={2} tone={getAreaColors(areaName).tone} />
       ))}
     </Row>
   );

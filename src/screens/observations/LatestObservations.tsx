@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -26,7 +27,7 @@ export function LatestObservations({ count }: { count: number }) {
   const ownerName = getFirstName(setting.ownerName);
 
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={styles.growing}>
       <SectionHeader
         title={`Latest from ${ownerName}`}
         action={
@@ -41,7 +42,7 @@ export function LatestObservations({ count }: { count: number }) {
         }
       />
       {timeline.length === 0 ? (
-        <Card>
+        <Card style={styles.growing}>
           <EmptyState
             isCompact
             title="Nothing shared yet"
@@ -58,3 +59,7 @@ export function LatestObservations({ count }: { count: number }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  growing: { flexGrow: 1 },
+});

@@ -45,7 +45,7 @@ function ParentHomeContent() {
   const childList = days.map(({ child }) => child);
   const columnStyle = [styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }];
   return (
-    <Row gap="xl" align="flex-start" isWrapping>
+    <Row gap="xl" align="stretch" isWrapping style={styles.columns}>
       <Column style={hasTwoPanes ? styles.summaryColumn : columnStyle}>
         <CareUpdatesCard childList={childList} />
         {days.map((day) => (
@@ -80,6 +80,7 @@ export function ParentHomeScreen() {
 }
 
 const styles = StyleSheet.create({
+  columns: { alignContent: 'stretch', flexGrow: 1 },
   column: { flexGrow: 1, flexShrink: 1 },
   summaryColumn: { width: SUMMARY_COLUMN_WIDTH },
 });

@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { cardStyles } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
 import { formatVisitTimes, isOpenOn } from '@/domain/attendance/attendanceStatus';
-import { formatDate, formatDuration } from '@/domain/time/formatDate';
+import { formatDuration } from '@/domain/time/formatDate';
 import { AttendanceStatusChip } from '@/screens/attendance/AttendanceStatusChip';
 import { DateTile } from '@/screens/attendance/DateTile';
 import { spacing } from '@/styles/tokens';
@@ -17,10 +16,7 @@ interface VisitProps {
   today: LocalDate;
 }
 
-function VisitOutcome({ visit, today }: VisitProps) {
-  if (visit.checkOut !== null) {
-    return <Text variant="label">{formatDuration(differenceInMinutes(visit.checkOut, visit.checkIn))}</Text>;
-  }
+function OpenVisitChip({ visit, today }: VisitProps) {
   return isOpenOn(visit, today) ? (
     <AttendanceStatusChip status={{ kind: 'in', since: visit.checkIn }} />
   ) : (
@@ -32,10 +28,12 @@ export function VisitRow({ visit, today }: VisitProps) {
   return (
     <View style={[cardStyles.card, styles.card]}>
       <ListRow
-        title={visit.date === today ? 'Today' : formatDate(visit.date, 'longWeekday')}
-        subtitle={formatVisitTimes(visit)}
+        title={formatVisitTimes(visit)}
+        subtitle={
+          visit.checkOut === null ? undefined : formatDuration(differenceInMinutes(visit.checkOut, visit.checkIn))
+        }
         leading={<DateTile date={visit.date} />}
-        trailing={<VisitOutcome visit={visit} today={today} />}
+        trailing={visit.checkOut === null && <OpenVisitChip visit={visit} today={today} />}
       />
     </View>
   );

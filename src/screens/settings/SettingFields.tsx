@@ -108,9 +108,15 @@ export function BankDetailFields() {
   return (
     <>
       <TextField control={control} name="bankAccountName" label="Name on the account" autoCapitalize="words" />
-      <FieldRow>
-        <TextField control={control} name="bankSortCode" label="Sort code" inputMode="numeric" />
-        <TextField control={control} name="bankAccountNumber" label="Account number" inputMode="numeric" />
+      <FieldRow minFieldWidth={150}>
+        <TextField control={control} name="bankSortCode" label="Sort code" hint="6 digits." inputMode="numeric" />
+        <TextField
+          control={control}
+          name="bankAccountNumber"
+          label="Account number"
+          hint="8 digits."
+          inputMode="numeric"
+        />
       </FieldRow>
     </>
   );

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
-import { DividedList } from '@/components/DividedList';
 import { ToggleRow } from '@/components/form/ToggleField';
+import { Column } from '@/components/layout/Stack';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { Dialog } from '@/components/overlay/Dialog';
 import { DialogActions } from '@/components/overlay/DialogActions';
@@ -98,7 +98,7 @@ export function AssignCreditDialog({ match, unpaidInvoices, onConfirm, onSkip, o
       {invoices.length === 0 ? (
         <Notice variant="info" message="No invoice is waiting to be paid. Send one first, then match this payment." />
       ) : (
-        <DividedList>{invoices.map(renderInvoice)}</DividedList>
+        <Column gap="xs">{invoices.map(renderInvoice)}</Column>
       )}
       {proposedIds.length > 0 && <Button label="It isn’t for an invoice" variant="text" onPress={skipCredit} />}
     </Dialog>

@@ -24,7 +24,7 @@ export function RecordChangeCard({ title, detail, tone, children, buttons }: Rec
       <Row gap="md" align="flex-start">
         <IconTile icon="cloud-offline" tone={tone} size={44} />
         <View style={styles.text}>
-          <Text variant="bodyStrong" role="heading">
+          <Text variant="label" role="heading">
             {title}
           </Text>
           {detail ? (

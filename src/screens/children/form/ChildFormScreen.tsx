@@ -64,15 +64,6 @@ function ChildForm({ stored, otherChildren, defaultRatePence, hasRetainedRecords
           description="Turn on once a parent has agreed to photos in observations and messages."
         />
       </Card>
-      <Card variant="form" title="Fees">
-        <MoneyField
-          control={control}
-          name="ratePenceOverride"
-          label="Their own hourly rate (optional)"
-          suffix="an hour"
-          hint={`Leave blank to use your usual ${formatPence(defaultRatePence)}. Enter 0 for a free place.`}
-        />
-      </Card>
       {child && (
         <FieldRow>
           {!child.archived && (
@@ -128,6 +119,15 @@ function ChildForm({ stored, otherChildren, defaultRatePence, hasRetainedRecords
       )}
       <BookingFields control={control} />
       <FamilyFields control={control} otherChildren={otherChildren} />
+      <Card variant="form" title="Fees">
+        <MoneyField
+          control={control}
+          name="ratePenceOverride"
+          label="Their own hourly rate (optional)"
+          suffix="an hour"
+          hint={`Leave blank to use your usual ${formatPence(defaultRatePence)}. Enter 0 for a free place.`}
+        />
+      </Card>
       {termsDialog}
     </Screen>
   );
