@@ -16,6 +16,11 @@ test('signed out', async ({ openDevice, capture }) => {
   await page.getByRole('button', { name: 'Create account' }).click();
   await capture(page, 'sign-up-invalid');
 
+  await page.getByRole('button', { name: 'What Wellies stores' }).click();
+  await expect(page.getByText('Who can see it')).toBeVisible();
+  await capture(page, 'sign-up-privacy');
+  await page.getByRole('button', { name: 'Back' }).click();
+
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: /I’m a parent or carer/ }).click();
   await capture(page, 'join-as-parent');
@@ -33,4 +38,12 @@ test('setting setup', async ({ api, openDevice, capture }) => {
   const { page } = await openDevice({ account: await signUp(api, buildUniqueEmail('maya')) });
   await expect(page.getByText('Set up your setting')).toBeVisible();
   await capture(page, 'setting-setup');
+
+  await page.getByRole('button', { name: 'Save and start' }).click();
+  await expect(page.getByText('Enter your setting’s name.')).toBeVisible();
+  await capture(page, 'setting-setup-invalid');
+
+  await page.getByRole('button', { name: 'I have an invitation code' }).click();
+  await expect(page.getByText('Join your childminder')).toBeVisible();
+  await capture(page, 'invitation-code');
 });

@@ -1,5 +1,5 @@
 import type { ChangedRecords } from '@/types/api';
-import { createFamily } from '../../dev/api/accounts';
+import { createFamily, createParent } from '../../dev/api/accounts';
 import { buildMessage } from '../../dev/factories/messages';
 import { DEFAULT_NOW } from '../../dev/testTime';
 import { getComposer, openThread, sendMessage } from '../support/messageActions';
@@ -16,7 +16,7 @@ test('inbox and thread', async ({ demo, openDevice, capture }) => {
 
   await openThread(page, 'Amara Okafor');
   await getComposer(page).waitFor();
-  await capture(page, 'messages-split-view', ['landscape']);
+  await capture(page, 'messages-thread', ['landscape']);
 
   await pressButton(page, 'Message all families');
   await pressButton(page, 'Send message');
@@ -33,8 +33,15 @@ test('inbox and thread', async ({ demo, openDevice, capture }) => {
   await capture(page, 'child-messages', ['landscape']);
 });
 
-test('child messages on one pane', async ({ demo, openDevice, capture }) => {
+test('threads on one pane', async ({ demo, openDevice, capture }) => {
   const { page } = await openDevice({ account: demo.childminder, size: 'phone' });
+  for (const [stateName, childName] of Object.entries({ thread: 'Amara Okafor', 'not-joined': 'Zara Hussain' })) {
+    await openThread(page, childName);
+    await getComposer(page).waitFor();
+    await capture(page, `messages-${stateName}`, ['portrait', 'phone']);
+    await pressButton(page, 'Back');
+  }
+
   await openTab(page, 'Children');
   await page.getByRole('button', { name: /^Amara Okafor/ }).click();
   await page.getByRole('tab', { name: 'Messages', exact: true }).click();
@@ -61,7 +68,10 @@ test('parent screens', async ({ demo, openDevice, capture }) => {
   const device = await openDevice({ account: demo.parents.ngozi, size: 'phone' });
   const { page } = device;
   await page.getByRole('heading', { name: 'Amara' }).waitFor();
+  await page.getByText(/^Ate .* of breakfast/).waitFor();
   await capture(page, 'parent-home');
+  await page.getByRole('heading', { name: 'Latest from Maya' }).evaluate((heading) => heading.scrollIntoView());
+  await capture(page, 'parent-home-observations', ['phone']);
 
   await pressButton(page, 'Attendance for Amara');
   await capture(page, 'parent-attendance');
@@ -69,12 +79,27 @@ test('parent screens', async ({ demo, openDevice, capture }) => {
 
   await openTab(page, 'Messages');
   await page.getByRole('img', { name: 'Photo', exact: true }).waitFor();
-  await capture(page, 'parent-thread-permission', ['phone']);
+  await capture(page, 'parent-thread-permission');
 
   await pressButton(page, 'Turn on message alerts');
   await device.goOffline();
   await sendMessage(page, 'Lovely, thank you!');
   await capture(page, 'parent-thread-offline');
+});
+
+test('parent screens before the first day', async ({ childminder, inbox, openDevice, capture }) => {
+  const { guardian } = await createFamily(childminder);
+  const { page } = await openDevice({ account: await createParent(childminder, guardian, inbox) });
+  await page.getByText('Nothing shared yet').waitFor();
+  await capture(page, 'parent-home-empty');
+
+  await pressButton(page, 'Attendance for Amara');
+  await page.getByText('No days yet').waitFor();
+  await capture(page, 'parent-attendance-empty');
+
+  await openTab(page, 'Messages');
+  await page.getByText('No messages yet').waitFor();
+  await capture(page, 'parent-thread-empty');
 });
 
 test('invitations', async ({ demo, openDevice, capture }) => {
@@ -84,11 +109,11 @@ test('invitations', async ({ demo, openDevice, capture }) => {
   await capture(page, 'invitations');
 
   await pressButton(page, 'Remove access for Ngozi Okafor');
-  await capture(page, 'invitations-revoke', ['landscape', 'phone']);
+  await capture(page, 'invitations-revoke');
   await pressButton(page, 'Cancel');
 
   await device.goOffline();
-  await capture(page, 'invitations-offline', ['landscape', 'phone']);
+  await capture(page, 'invitations-offline');
   await device.goOnline();
 
   await pressButton(page, 'Back');

@@ -2,7 +2,7 @@ import { createFamily } from '../../dev/api/accounts';
 import { buildObservation, createObservation } from '../../dev/factories/observations';
 import { STORAGE_KEYS } from '../../dev/standIns/storageKeys';
 import { VIEWPORTS } from '../support/Device';
-import { choosePictures, openNewObservation, openObservationsTab, writeNote } from '../support/observationActions';
+import { choosePictures, openObservationsTab, writeNote } from '../support/observationActions';
 import { expect, test } from '../support/screenFixtures';
 
 const ALL_SIZES = ['landscape', 'portrait', 'phone'] as const;
@@ -54,8 +54,7 @@ test('Observation editor', async ({ demo, openDevice, capture }) => {
   await page.getByRole('button', { name: 'Camera: take a photo of Amara' }).click();
   for (const size of ALL_SIZES) {
     await page.setViewportSize(VIEWPORTS[size]);
-    // A change of layout remounts the side panel.
-    await expect(() => page.getByRole('button', { name: 'Open settings' }).scrollIntoViewIfNeeded()).toPass();
+    await page.getByRole('button', { name: 'Open settings' }).scrollIntoViewIfNeeded();
     await capture(page, 'observation-editor-access-denied', [size]);
   }
 });
@@ -76,29 +75,31 @@ test('Observations, for a parent', async ({ demo, openDevice, capture }) => {
   await capture(page, 'photo-viewer');
 });
 
-test('Observations with nothing, a failed upload and withdrawn consent', async ({
-  childminder,
-  openDevice,
-  capture,
-}) => {
-  const { child } = await createFamily(childminder, { firstName: 'Amara', photoConsent: true });
-  const { page } = await openDevice({ account: childminder });
-  await openObservationsTab(page, 'Amara');
-  await expect(page.getByText('No observations yet')).toBeVisible();
-  await capture(page, 'observations-tab-empty', ['landscape']);
+for (const size of ALL_SIZES) {
+  test(`No observations, a failed upload and withdrawn consent, ${size}`, async ({
+    childminder,
+    openDevice,
+    capture,
+  }) => {
+    const { child } = await createFamily(childminder, { firstName: 'Amara', photoConsent: true });
+    const { page } = await openDevice({ account: childminder, size });
+    await openObservationsTab(page, 'Amara');
+    await expect(page.getByText('No observations yet')).toBeVisible();
+    await capture(page, 'observations-tab-empty', [size]);
 
-  await page.route(/\/photos\?/, (route) => route.abort());
-  await openNewObservation(page, 'Amara');
-  await writeNote(page, 'Amara painted a rainbow and named every colour. '.repeat(100));
-  await choosePictures(page, 'Amara', ['rainbow']);
-  await expect(page.getByRole('button', { name: 'View photo' })).toBeVisible();
-  await page.getByRole('button', { name: 'Share with parents' }).click();
-  await expect(page.getByRole('button', { name: /^Shared observation/ })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Retry photo upload' })).toHaveCount(1);
-  await capture(page, 'observations-tab-upload-failed', ['landscape']);
+    await page.route(/\/photos\?/, (route) => route.abort());
+    await page.getByRole('button', { name: 'New observation' }).click();
+    await writeNote(page, 'Amara painted a rainbow and named every colour. '.repeat(100));
+    await choosePictures(page, 'Amara', ['rainbow']);
+    await expect(page.getByRole('button', { name: 'View photo' })).toBeVisible();
+    await page.getByRole('button', { name: 'Share with parents' }).click();
+    await expect(page.getByRole('button', { name: /^Shared observation/ })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Retry photo upload' })).toHaveCount(1);
+    await capture(page, 'observations-tab-upload-failed', [size]);
 
-  await createObservation(childminder.api, buildObservation(child), ['blocks']);
-  await childminder.api.update('child', child.id, { photoConsent: false });
-  await page.getByRole('button', { name: 'Delete photos' }).waitFor();
-  await capture(page, 'observations-tab-consent-withdrawn', ['landscape']);
-});
+    await createObservation(childminder.api, buildObservation(child), ['blocks']);
+    await childminder.api.update('child', child.id, { photoConsent: false });
+    await page.getByRole('button', { name: 'Delete photos' }).waitFor();
+    await capture(page, 'observations-tab-consent-withdrawn', [size]);
+  });
+}

@@ -16,15 +16,15 @@ test('today', async ({ demo, openDevice, capture }) => {
   await pressButton(page, 'Cancel');
 
   await pressButton(page, 'More for Amara Okafor');
-  await capture(page, 'today-child-menu', ['landscape', 'phone']);
+  await capture(page, 'today-child-menu');
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Check in another child');
-  await capture(page, 'today-another-child', ['landscape', 'phone']);
+  await capture(page, 'today-another-child');
   await pressButton(page, 'Cancel');
 
   await page.getByRole('button', { name: /^Missing check-out/ }).click();
-  await capture(page, 'today-missing-check-out', ['landscape', 'phone']);
+  await capture(page, 'today-missing-check-out');
 });
 
 test('late check-out while offline', async ({ demo, clock, openDevice, capture }) => {
@@ -34,7 +34,7 @@ test('late check-out while offline', async ({ demo, clock, openDevice, capture }
   await getRegisterCard(page, 'Theo').waitFor();
   await device.goOffline();
   await checkInOrOut(page, 'Noah', '09:04');
-  await capture(page, 'today-offline', ['landscape', 'phone']);
+  await capture(page, 'today-offline');
 
   await getRegisterCard(page, 'Theo').click();
   await page.getByRole('textbox', { name: 'Check-out time' }).fill('13:20');
@@ -48,11 +48,11 @@ test('today and children before the first child', async ({ childminder, openDevi
   await capture(page, 'today-empty');
 
   await openTab(page, 'Children');
-  await capture(page, 'children-empty', ['landscape', 'phone']);
+  await capture(page, 'children-empty');
 
   await pressButton(page, 'Add a child');
   await pressButton(page, 'Save');
-  await capture(page, 'child-form-invalid', ['landscape', 'phone']);
+  await capture(page, 'child-form-invalid');
 });
 
 test('twelve children, long content and the capacity warning', async ({ api, openDevice, capture }) => {
@@ -78,12 +78,12 @@ test('twelve children, long content and the capacity warning', async ({ api, ope
   await capture(page, 'today-long-content');
 
   await checkInOrOut(page, 'Alexandrina');
-  await capture(page, 'today-capacity-warning', ['landscape', 'phone']);
+  await capture(page, 'today-capacity-warning');
   await pressButton(page, 'Check in anyway');
 
   await page.getByRole('button', { name: /^More for Alexandrina/ }).click();
   await pressButton(page, 'View profile');
-  await capture(page, 'child-detail-long-content', ['landscape', 'phone']);
+  await capture(page, 'child-detail-long-content');
 });
 
 test('children', async ({ demo, openDevice, capture }) => {
@@ -91,6 +91,9 @@ test('children', async ({ demo, openDevice, capture }) => {
   await openTab(page, 'Children');
   await page.getByRole('button', { name: 'Add attendance' }).waitFor();
   await capture(page, 'children');
+  await page.getByLabel('Search children').fill('Xavier');
+  await page.getByText('Nobody by that name').waitFor();
+  await capture(page, 'children-no-match');
 
   await openTab(page, 'Today');
   await pressButton(page, 'More for Amara Okafor');
@@ -98,13 +101,13 @@ test('children', async ({ demo, openDevice, capture }) => {
   await page.getByText('Other contacts and collectors').waitFor();
   await capture(page, 'child-detail-profile');
   await page.getByRole('tab', { name: 'Attendance' }).click();
-  await capture(page, 'child-detail-attendance', ['portrait', 'phone']);
+  await capture(page, 'child-detail-attendance');
 
   await pressButton(page, 'Edit');
   await page.getByRole('textbox', { name: 'First name' }).waitFor();
   await capture(page, 'child-form');
   await page.getByRole('textbox', { name: 'Email' }).first().focus();
-  await capture(page, 'child-form-family', ['landscape']);
+  await capture(page, 'child-form-family');
 });
 
 test('a new rate for a child without a contract', async ({ demo, openDevice, capture }) => {
@@ -116,10 +119,36 @@ test('a new rate for a child without a contract', async ({ demo, openDevice, cap
 
   await device.goOffline();
   await page.getByRole('textbox', { name: /hourly rate/ }).fill('7.50');
-  await capture(page, 'child-form-end', ['landscape']);
+  await capture(page, 'child-form-end');
   await pressButton(page, 'Save');
   await page.getByRole('dialog').waitFor();
-  await capture(page, 'child-form-apply-terms', ['landscape', 'phone']);
+  await capture(page, 'child-form-apply-terms');
+});
+
+test('archiving a child', async ({ childminder, openDevice, capture }) => {
+  await createFamily(childminder);
+  const { page } = await openDevice({ account: childminder });
+  await pressButton(page, 'More for Amara Okafor');
+  await pressButton(page, 'View profile');
+  await page.getByRole('tab', { name: 'Attendance' }).click();
+  await capture(page, 'child-detail-attendance-empty');
+
+  await pressButton(page, 'Edit');
+  await pressButton(page, 'Archive Amara');
+  await capture(page, 'child-archive');
+
+  await pressButton(page, 'Archive');
+  await openTab(page, 'Children');
+  await page.getByRole('radio', { name: 'Archived (1)' }).click();
+  await page.getByText('Amara is archived. Their records are kept.').waitFor();
+  await capture(page, 'children-archived');
+});
+
+test('the More menu', async ({ childminder, openDevice, capture }) => {
+  const { page } = await openDevice({ account: childminder, size: 'phone' });
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('dialog').waitFor();
+  await capture(page, 'more-menu', ['phone']);
 });
 
 test('two devices record one visit', async ({ childminder, openDevice, capture }) => {
@@ -134,5 +163,5 @@ test('two devices record one visit', async ({ childminder, openDevice, capture }
 
   await page.getByRole('button', { name: /needs a look/ }).click();
   await page.getByRole('button', { name: 'Merge' }).waitFor();
-  await capture(page, 'attendance-merge', ['landscape', 'phone']);
+  await capture(page, 'attendance-merge');
 });

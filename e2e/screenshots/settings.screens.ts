@@ -46,6 +46,27 @@ test('settings dialogs', async ({ childminder, openDevice, capture }) => {
   await capture(page, 'settings-form-discard');
 });
 
+test('rates and bank details', async ({ childminder, openDevice, capture }) => {
+  const { page } = await openDevice({ account: childminder });
+  await openSettingsSection(page, 'Rates and terms');
+  await pressButton(page, 'Edit standard rates');
+  await capture(page, 'settings-rates-form');
+  await pressButton(page, 'Cancel');
+
+  await openSettingsSection(page, 'Getting paid');
+  await pressButton(page, 'Add bank details');
+  await capture(page, 'settings-bank-form');
+});
+
+test('a failed export', async ({ childminder, openDevice, capture }) => {
+  const { page } = await openDevice({ account: childminder, size: 'phone' });
+  await page.route('**/export.zip', (route) => route.abort());
+  await openSettingsSection(page, 'Export');
+  await pressButton(page, 'Export everything');
+  await page.getByText('Export not completed').waitFor();
+  await capture(page, 'settings-export-failed');
+});
+
 test('audit log', async ({ childminder, openDevice, capture }) => {
   const { child } = await createFamily(childminder);
   const visit = await childminder.api.create(

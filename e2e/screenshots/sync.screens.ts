@@ -1,5 +1,7 @@
+import type { ErrorBody } from '@/types/api';
 import { createFamily } from '../../dev/api/accounts';
 import { getEnvironment } from '../support/environment';
+import { checkInOrOut } from '../support/registerActions';
 import { expect, test } from '../support/screenFixtures';
 
 test('first sync', async ({ childminder, openDevice, capture }) => {
@@ -10,6 +12,30 @@ test('first sync', async ({ childminder, openDevice, capture }) => {
   await page.getByRole('button', { name: 'Sign in' }).click();
   await expect(page.getByText('Connect to the internet to finish.')).toBeVisible();
   await capture(page, 'first-sync-offline');
+});
+
+test('first sync in progress', async ({ childminder, openDevice, capture }) => {
+  const { page } = await openDevice({
+    account: childminder,
+    // A request without a handler's reply stays pending.
+    beforeStart: async (newPage) => {
+      await newPage.route(`${getEnvironment().apiUrl}/sync*`, () => undefined);
+    },
+  });
+  await expect(page.getByRole('progressbar', { name: 'Fetching your records' })).toBeVisible();
+  await capture(page, 'first-sync');
+});
+
+test('a server error', async ({ childminder, openDevice, capture }) => {
+  await createFamily(childminder);
+  const { page } = await openDevice({ account: childminder });
+  await expect(page.getByText('Amara O.')).toBeVisible();
+  const headers = { 'Access-Control-Allow-Origin': '*' };
+  const json: ErrorBody = { code: 'internal_error', message: 'Internal server error' };
+  await page.route(`${getEnvironment().apiUrl}/sync*`, (route) => route.fulfill({ status: 500, json, headers }));
+  await checkInOrOut(page, 'Amara');
+  await expect(page.getByText('Can’t update just now – 1 change waiting')).toBeVisible();
+  await capture(page, 'sync-failed');
 });
 
 test('refused changes', async ({ childminder, openDevice, capture }) => {

@@ -47,6 +47,12 @@ async function waitUntilStable(page: Page): Promise<void> {
     .toBe(true);
 }
 
+/** Resolves once no skeleton and no toast from an earlier step is on screen. */
+async function waitForContent(page: Page): Promise<void> {
+  const skeletons = page.getByRole('progressbar', { name: 'Loading', exact: true });
+  await expect(skeletons.or(page.getByRole('status')), 'skeletons and toasts').toHaveCount(0);
+}
+
 async function saveScreenshot(page: Page, screenName: string): Promise<void> {
   await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, `${screenName}.png`), animations: 'disabled' });
 }
@@ -90,6 +96,7 @@ export const test = deviceTest.extend<TestFixtures, WorkerFixtures>({
     provide(async (page, stateName, sizes = ALL_SIZES) => {
       const originalViewport = page.viewportSize() ?? VIEWPORTS.landscape;
       await page.mouse.move(0, 0);
+      await waitForContent(page);
       await (inspection === 'accessibility' ? checkAccessibility : saveScreenshots)(page, stateName, sizes);
       await page.setViewportSize(originalViewport);
     }),
