@@ -15,7 +15,7 @@ import type { Random } from './Random';
 
 class NoRecordError extends Error {}
 
-export interface DeviceOptions {
+interface DeviceOptions {
   name: string;
   apiUrl: string;
   account: Account;

@@ -14,7 +14,7 @@ import { SimulatedDevice } from './SimulatedDevice';
 /** Grows with the features, so that each keeps its share of a run. */
 const STEP_COUNT = 40 * FEATURES.length;
 
-export interface SimulationEnvironment {
+interface SimulationEnvironment {
   apiUrl: string;
   api: ApiClient;
   inbox: Inbox;

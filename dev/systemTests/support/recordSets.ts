@@ -2,7 +2,7 @@ import type { Database } from '@/database/Database';
 import type { RecordFields, SyncRecord } from '@/types/api';
 
 /** Maps "<entity> <id>" to a record, so that an assertion's diff names the records that differ. */
-export type RecordSet = Record<string, RecordFields>;
+type RecordSet = Record<string, RecordFields>;
 
 export function toRecordSet(records: Pick<SyncRecord, 'entity' | 'id' | 'fields'>[]): RecordSet {
   return Object.fromEntries(records.flatMap(({ entity, id, fields }) => (fields ? [[`${entity} ${id}`, fields]] : [])));
