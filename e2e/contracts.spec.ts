@@ -9,6 +9,7 @@ import { expect, test } from './support/fixtures';
 import { getLine, getSendButton, startInvoice } from './support/invoiceActions';
 import { openTab } from './support/openTab';
 import { readPdfText } from './support/readPdfText';
+import { getRegisterCard } from './support/registerActions';
 
 const STRETCHED_TERMS = {
   startsOn: '2027-02-01',
@@ -208,4 +209,21 @@ test('a parent sees the hours and the calendar in the app and in the PDF', async
   const pdfText = readPdfText(new Uint8Array(await pdf.arrayBuffer()));
   expect(pdfText).toMatch(/Childcare\s+4 days\s+19 h\s+£6\.50\s+£123\.50/);
   expect(pdfText).toContain('4.75 h funded');
+});
+
+test('a child who keeps attending after their contract is expected on Today', async ({ childminder, openDevice }) => {
+  const { child } = await createFamily(childminder, { bookings: buildBookings('09:00', '15:00', [2]) });
+  await childminder.api.create('contract', buildContract(child));
+  const { page } = await openDevice({ account: childminder });
+  await openContractTab(page);
+  await page.getByRole('button', { name: 'Change contract' }).click();
+  await page.getByRole('button', { name: /^Set a last day/ }).click();
+
+  await fillFields(page, { 'Last day': '8.1.2027' });
+  await page.getByRole('switch', { name: 'Still coming afterwards' }).click();
+  await page.getByRole('button', { name: 'Set last day' }).click();
+  await expect.poll(() => childminder.api.list('contract')).toMatchObject([{ keepsAttending: true }]);
+  await openTab(page, 'Today');
+
+  await expect(getRegisterCard(page, 'Amara')).toContainText('09:00–15:00');
 });

@@ -1168,6 +1168,9 @@ components:
           maximum: 100000000
           nullable: true
           description: The agreed total of a year that is billed in 12 equal payments.
+        keepsAttending:
+          type: boolean
+          description: If true, the child's own bookings apply again after endsOn. Otherwise nothing is booked.
     ParentContract:
       type: object
       additionalProperties: false
@@ -1178,6 +1181,7 @@ components:
         startsOn: { $ref: '#/components/schemas/LocalDate' }
         endsOn: { allOf: [{ $ref: '#/components/schemas/LocalDate' }], nullable: true }
         bookings: { type: array, items: { $ref: '#/components/schemas/ContractBooking' } }
+        keepsAttending: { type: boolean }
     CouncilPayment:
       type: object
       description: 'date is the day the money was received, and termStart the first day of the funding term that it pays for.'

@@ -36,6 +36,7 @@ func publishContract(_ *entity.Tx, record oapi.Contract) (entity.Publication, er
 		Audience: changelog.ForFamily(record.ChildID),
 		ParentRecord: oapi.ParentContract{
 			ID: record.ID, ChildID: record.ChildID, StartsOn: record.StartsOn, EndsOn: record.EndsOn, Bookings: record.Bookings,
+			KeepsAttending: record.KeepsAttending,
 		},
 	}, nil
 }

@@ -45,6 +45,16 @@ func TestUpdateContract_RejectsEndBeforeStart(t *testing.T) {
 	childminder.Update("contract", record.ID, apitest.Fields{"endsOn": "2026-12-31"}).RequireRejected(oapi.ErrorCodeEndBeforeStart)
 }
 
+func TestUpdateContract_PublishesKeepsAttendingToParent(t *testing.T) {
+	childminder, childID := newChildminder(t)
+	parent := childminder.CreateParent(childID)
+	record := childminder.CreateContract(childID)
+
+	childminder.Update("contract", record.ID, apitest.Fields{"endsOn": "2027-03-01", "keepsAttending": true}).RequireApplied()
+
+	assert.Equal(t, new(true), apitest.GetRecord[oapi.ParentContract](parent, "contract", record.ID).KeepsAttending)
+}
+
 func TestUpdateContract_RemovesFunding(t *testing.T) {
 	childminder, childID := newChildminder(t)
 	record := childminder.CreateContract(childID)

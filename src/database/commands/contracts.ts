@@ -86,10 +86,15 @@ export async function changeContract(writer: RecordWriter, previousId: Id, terms
   return createContract(writer, previous.childId, terms);
 }
 
-export async function endContract(writer: RecordWriter, contractId: Id, endsOn: LocalDate): Promise<void> {
+export async function endContract(
+  writer: RecordWriter,
+  contractId: Id,
+  endsOn: LocalDate,
+  keepsAttending = false,
+): Promise<void> {
   const { childId, startsOn } = await getContract(writer, contractId);
   await validateDates(writer, childId, { startsOn, endsOn }, contractId);
-  await writer.update('contract', contractId, { endsOn });
+  await writer.update('contract', contractId, { endsOn, keepsAttending });
 }
 
 export async function setReconfirmationDate(

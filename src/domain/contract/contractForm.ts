@@ -21,7 +21,7 @@ export type HolidayPattern = 'same' | 'different' | 'none';
 export type SchemeHours = 0 | 15 | 30;
 
 /** What the form edits. The command prices equal payments. */
-export type ContractTerms = Omit<Contract, 'id' | 'childId' | 'equalPaymentsAnnualPence'> & {
+export type ContractTerms = Omit<Contract, 'id' | 'childId' | 'equalPaymentsAnnualPence' | 'keepsAttending'> & {
   hasEqualPayments: boolean;
 };
 

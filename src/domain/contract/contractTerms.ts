@@ -16,7 +16,8 @@ export class ContractDateError extends UserFacingError {
   }
 }
 
-export function toContractTerms({ id, childId, equalPaymentsAnnualPence, ...terms }: Contract): ContractTerms {
+export function toContractTerms(contract: Contract): ContractTerms {
+  const { id, childId, equalPaymentsAnnualPence, keepsAttending, ...terms } = contract;
   return { ...terms, hasEqualPayments: equalPaymentsAnnualPence !== null };
 }
 

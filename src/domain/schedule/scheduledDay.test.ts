@@ -32,6 +32,21 @@ test('books nothing after the last contract has ended', () => {
   expect(getDay({ contracts: [{ ...contract, endsOn: '2027-01-31' }] }).bookings).toEqual([]);
 });
 
+test('follows the child’s own pattern after a contract with keepsAttending', () => {
+  const contracts = [{ ...contract, endsOn: '2027-01-31', keepsAttending: true }];
+
+  expect(getDay({ contracts }).bookings).toEqual([{ start: '08:00', end: '13:00' }]);
+});
+
+test('ignores keepsAttending of a contract that a later one follows', () => {
+  const contracts = [
+    { ...contract, startsOn: '2027-01-18', endsOn: '2027-01-31' },
+    { ...contract, endsOn: '2027-01-10', keepsAttending: true },
+  ];
+
+  expect(getDay({ contracts }).bookings).toEqual([]);
+});
+
 test('merges an extra booking with the booking that it overlaps', () => {
   const extraBookings = [buildExtraBooking(child, MONDAY, '12:00', '15:00')];
 

@@ -58,14 +58,29 @@ export function findContract<ContractType extends ParentContract>(
   return contracts.find((contract) => contract.childId === childId && coversDate(contract, date));
 }
 
-/** Returns the weekly pattern in force on date. A child whose contract has ended has none until another starts. */
+/** Returns the child's last contract that starts on or before date. */
+function findLatestContract(
+  contracts: readonly ParentContract[],
+  childId: Id,
+  date: LocalDate,
+): ParentContract | undefined {
+  return contracts
+    .filter((contract) => contract.childId === childId && contract.startsOn <= date)
+    .sort((first, second) => (first.startsOn < second.startsOn ? -1 : 1))
+    .pop();
+}
+
+/** Returns the weekly pattern in force on date. After a contract has ended there is none, unless it has keepsAttending. */
 export function listWeeklyBookings(
   contracts: readonly ParentContract[],
   child: ScheduledChild,
   date: LocalDate,
 ): (Booking & { weeks?: BookingWeeks })[] {
-  const hasHadContract = contracts.some(({ childId, startsOn }) => childId === child.id && startsOn <= date);
-  return hasHadContract ? (findContract(contracts, child.id, date)?.bookings ?? []) : child.bookings;
+  const latestContract = findLatestContract(contracts, child.id, date);
+  if (latestContract && coversDate(latestContract, date)) {
+    return latestContract.bookings;
+  }
+  return !latestContract || latestContract.keepsAttending ? child.bookings : [];
 }
 
 function mergeTimeRanges(ranges: readonly TimeRange[]): TimeRange[] {

@@ -3,6 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { DateField } from '@/components/form/DateField';
 import { FormDialog } from '@/components/form/FormDialog';
+import { ToggleField } from '@/components/form/ToggleField';
 import { Notice } from '@/components/Notice';
 import { showToast } from '@/components/overlay/toast';
 import { endContract } from '@/database/commands/contracts';
@@ -10,10 +11,10 @@ import type { RecordWriter } from '@/database/RecordWriter';
 import { formatDate } from '@/domain/time/formatDate';
 import { dateSchema } from '@/domain/validation/fieldSchemas';
 import { useWorkspace } from '@/hooks/useWorkspace';
-import type { Child, Contract, LocalDate } from '@/types/api';
+import type { Child, Contract } from '@/types/api';
 import { AdjustmentLimitNotice } from './AdjustmentLimitNotice';
 
-const endSchema = z.object({ endsOn: dateSchema });
+const endSchema = z.object({ endsOn: dateSchema, keepsAttending: z.boolean() });
 
 interface EndContractDialogProps {
   child: Child;
@@ -25,13 +26,18 @@ interface EndContractDialogProps {
 
 export function EndContractDialog({ child, contract, nextContract, onClose }: EndContractDialogProps) {
   const { database } = useWorkspace();
-  const form = useForm({ resolver: zodResolver(endSchema), defaultValues: { endsOn: contract.endsOn ?? '' } });
-  const typedDate = useWatch({ control: form.control, name: 'endsOn' });
+  const form = useForm({
+    resolver: zodResolver(endSchema),
+    defaultValues: { endsOn: contract.endsOn ?? '', keepsAttending: contract.keepsAttending ?? false },
+  });
+  const [typedDate, isStillComing] = useWatch({ control: form.control, name: ['endsOn', 'keepsAttending'] });
 
-  async function saveEnd({ endsOn }: { endsOn: LocalDate }) {
-    await database.write((writer: RecordWriter) => endContract(writer, contract.id, endsOn));
+  async function saveEnd({ endsOn, keepsAttending }: z.output<typeof endSchema>) {
+    await database.write((writer: RecordWriter) => endContract(writer, contract.id, endsOn, keepsAttending));
     onClose();
-    showToast({ message: `${child.firstName}’s last day is ${formatDate(endsOn)}` });
+    showToast({
+      message: `${child.firstName}’s ${keepsAttending ? 'contract ends on' : 'last day is'} ${formatDate(endsOn)}`,
+    });
   }
 
   return (
@@ -47,8 +53,18 @@ export function EndContractDialog({ child, contract, nextContract, onClose }: En
         control={form.control}
         name="endsOn"
         label="Last day"
-        hint="Nothing is booked after this day. Any later visit is billed from the register, with no late fee."
+        hint={
+          isStillComing
+            ? undefined
+            : 'Nothing is booked after this day. Any later visit is billed from the register, with no late fee.'
+        }
         minDate={contract.startsOn}
+      />
+      <ToggleField
+        control={form.control}
+        name="keepsAttending"
+        label="Still coming afterwards"
+        description={`Books the usual week in ${child.firstName}’s details again, and bills it from the register.`}
       />
       {nextContract && (
         <Notice
