@@ -107,6 +107,28 @@ test('a childminder deletes her account', async ({ api, childminder, openDevice 
   await expect(logIn(api, childminder.credentials)).rejects.toThrow('invalid_credentials');
 });
 
+test('a parent whose access was revoked signs in and rejoins with a new code', async ({
+  childminder,
+  inbox,
+  openDevice,
+}) => {
+  const { guardian } = await createFamily(childminder);
+  const parent = await createParent(childminder, guardian, inbox);
+  const usedCode = await inbox.waitForCode(guardian.email);
+  await childminder.api.post('/auth/revoke-invite', { body: { guardianId: guardian.id } });
+  await childminder.api.post('/auth/invite', { body: { guardianId: guardian.id } });
+  await expect.poll(() => inbox.waitForCode(guardian.email)).not.toBe(usedCode);
+  const { page } = await openDevice({ size: 'phone' });
+
+  await signIn(page, parent.credentials.email, parent.credentials.password);
+  await expect(page.getByText(/your access has ended/)).toBeVisible();
+  await page.getByRole('button', { name: /^I’m a parent or carer/ }).click();
+  await page.getByRole('textbox', { name: 'Invitation code' }).fill(await inbox.waitForCode(guardian.email));
+  await pressButton(page, 'Join');
+
+  await expect(page.getByText('Hello, Ngozi')).toBeVisible();
+});
+
 test('a parent whose access was revoked deletes their account', async ({ api, childminder, inbox, openDevice }) => {
   const { guardian } = await createFamily(childminder);
   const parent = await createParent(childminder, guardian, inbox);

@@ -36,7 +36,11 @@ test('signed out', async ({ openDevice, capture }) => {
 
 test('setting setup', async ({ api, openDevice, capture }) => {
   const { page } = await openDevice({ account: await signUp(api, buildUniqueEmail('maya')) });
-  await expect(page.getByText('Set up your setting')).toBeVisible();
+  await expect(page.getByText('Your account isn’t linked')).toBeVisible();
+  await capture(page, 'no-membership');
+
+  await page.getByRole('button', { name: /^I’m a childminder/ }).click();
+  await expect(page.getByText('About your setting')).toBeVisible();
   await capture(page, 'setting-setup');
 
   await page.getByRole('button', { name: 'Save and start' }).click();

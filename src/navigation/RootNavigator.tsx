@@ -25,7 +25,7 @@ function RoleNavigator({ role }: { role: Role }) {
 
 /** Selects the navigator for the session: signed out, without a membership, or in a role. */
 export function RootNavigator() {
-  const { session, active, restoreError, restoreSession } = useAuth();
+  const { session, active, isNewChildminder, restoreError, restoreSession } = useAuth();
 
   if (restoreError) {
     return <ErrorState message={getErrorMessage(restoreError)} onRetry={restoreSession} />;
@@ -37,7 +37,10 @@ export function RootNavigator() {
           <RoleNavigator role={active.workspace.membership.role} />
         </FirstSyncGate>
       ) : (
-        <ScreenStack screens={session ? ONBOARDING_SCREENS : AUTH_SCREENS} />
+        <ScreenStack
+          screens={session ? ONBOARDING_SCREENS : AUTH_SCREENS}
+          initialRouteName={isNewChildminder ? 'SettingSetup' : undefined}
+        />
       )}
     </NavigationContainer>
   );

@@ -9,11 +9,12 @@ import type { ScreenRegistry } from './routes';
 
 const Stack = createStackNavigator();
 
-/** A stack of `screens` whose initial route is the first entry. Screens render their own headers. */
-export function ScreenStack({ screens }: { screens: ScreenRegistry }) {
+/** A stack of `screens` whose initial route defaults to the first entry. Screens render their own headers. */
+export function ScreenStack({ screens, initialRouteName }: { screens: ScreenRegistry; initialRouteName?: string }) {
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
+      initialRouteName={initialRouteName}
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       screenOptions={{ animation: isMotionReduced ? 'none' : undefined, cardStyle: styles.card, headerShown: false }}
     >

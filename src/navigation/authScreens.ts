@@ -1,6 +1,7 @@
 import { PrivacyScreen } from '@/screens/account/PrivacyScreen';
 import { InvitationCodeScreen } from '@/screens/auth/InvitationCodeScreen';
 import { JoinAsParentScreen } from '@/screens/auth/JoinAsParentScreen';
+import { NoMembershipScreen } from '@/screens/auth/NoMembershipScreen';
 import { RequestPasswordResetScreen } from '@/screens/auth/RequestPasswordResetScreen';
 import { ResetPasswordScreen } from '@/screens/auth/ResetPasswordScreen';
 import { SettingSetupScreen } from '@/screens/auth/SettingSetupScreen';
@@ -19,6 +20,7 @@ export const AUTH_SCREENS = {
 
 /** The screens of a signed-in user without a membership. The first is the initial route. */
 export const ONBOARDING_SCREENS = {
+  NoMembership: NoMembershipScreen,
   SettingSetup: SettingSetupScreen,
   InvitationCode: InvitationCodeScreen,
 };

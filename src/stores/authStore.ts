@@ -10,7 +10,12 @@ import { eraseRevokedWorkspaces, eraseWorkspaces, openWorkspaceDatabase } from '
 import type { Session } from '@/types/api';
 import { createSyncStore, type SyncStore } from './syncStore';
 
-export interface AuthState {
+export interface SessionOptions {
+  /** True if the session comes from the childminder's sign-up form, so that setup can open without asking her role. */
+  isNewChildminder?: boolean;
+}
+
+export interface AuthState extends SessionOptions {
   /** True until the stored session has been read. */
   isRestoring: boolean;
   session: Session | null;
@@ -25,7 +30,7 @@ export interface AuthState {
   /** Opens the stored session, unless one is open. Needs no connection. */
   restoreSession(): Promise<void>;
   /** Stores and opens a session that the server returned, in place of the current one. */
-  startSession(session: Session): Promise<void>;
+  startSession(session: Session, options?: SessionOptions): Promise<void>;
   /** Revokes the token and erases the user's records and files from this device, unsent changes included. */
   signOut(): Promise<void>;
 }
@@ -34,7 +39,13 @@ type AuthStore = StoreApi<AuthState>;
 
 function createAuthStore(adapters: Adapters): AuthStore {
   const transitions = new TaskQueue();
-  const signedOutState = { session: null, active: null, api: new ApiClient(adapters.apiUrl), restoreError: null };
+  const signedOutState = {
+    session: null,
+    active: null,
+    api: new ApiClient(adapters.apiUrl),
+    restoreError: null,
+    isNewChildminder: false,
+  };
 
   return createStore<AuthState>((set, get) => {
     function createApiClient(session: Session): ApiClient {
@@ -49,7 +60,7 @@ function createAuthStore(adapters: Adapters): AuthStore {
       return api;
     }
 
-    async function openSession(session: Session): Promise<void> {
+    async function openSession(session: Session, { isNewChildminder = false }: SessionOptions = {}): Promise<void> {
       const api = createApiClient(session);
       let active: AuthState['active'] = null;
       if (session.membership) {
@@ -57,7 +68,7 @@ function createAuthStore(adapters: Adapters): AuthStore {
         const workspace = new Workspace(adapters, api, database, session.user, session.membership);
         active = { workspace, syncStore: await createSyncStore(workspace) };
       }
-      set({ session, api, active, isRestoring: false, refusal: null, restoreError: null });
+      set({ session, api, active, isNewChildminder, isRestoring: false, refusal: null, restoreError: null });
       active?.workspace.start();
     }
 
@@ -95,13 +106,13 @@ function createAuthStore(adapters: Adapters): AuthStore {
       set({ isRestoring: false });
     }
 
-    async function startSession(session: Session): Promise<void> {
+    async function startSession(session: Session, options?: SessionOptions): Promise<void> {
       await writeStoredSession(adapters, session);
       if (get().active) {
         await closeSession({ isRestoring: true });
       }
       await eraseRevokedWorkspaces(adapters, session)
-        .then(() => openSession(session))
+        .then(() => openSession(session, options))
         .catch((restoreError: unknown) => set({ restoreError, isRestoring: false }));
     }
 
@@ -121,7 +132,7 @@ function createAuthStore(adapters: Adapters): AuthStore {
       isRestoring: true,
       refusal: null,
       restoreSession: () => transitions.run(restoreSession),
-      startSession: (session) => transitions.run(() => startSession(session)),
+      startSession: (session, options) => transitions.run(() => startSession(session, options)),
       signOut: () => transitions.run(signOut),
     };
   });

@@ -11,13 +11,11 @@ import { Row } from '@/components/layout/Stack';
 import { ratesSchema, settingDetailsSchema } from '@/domain/setting/settingSchemas';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useAuth } from '@/hooks/useAuth';
 import { useLayout } from '@/hooks/useLayout';
-import { DeleteAccountDialog } from '@/screens/account/DeleteAccountDialog';
 import { RateFields, SettingDetailFields } from '@/screens/settings/SettingFields';
 import { createSetting } from '@/services/api/authApi';
 import { colors } from '@/styles/tokens';
+import { AccountExitButtons } from './AccountExitButtons';
 import { BrandPanel } from './BrandPanel';
 import { SubmitButton } from './SubmitButton';
 import { useSessionAction } from './useSessionAction';
@@ -40,9 +38,6 @@ export function SettingSetupScreen() {
   const { hasTwoPanes } = useLayout();
   // One id for every attempt, so that a retry after a lost reply creates no second setting.
   const [settingId] = useState(useAdapters().createId);
-  const { session, signOut } = useAuth();
-  const signOutAction = useAsyncAction(signOut);
-  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
   const save = useSessionAction(createSetting);
   const form = useForm({ resolver: zodResolver(setupSchema), defaultValues: DEFAULT_VALUES });
   const submit = form.handleSubmit((values) => save.run({ ...values, id: settingId }));
@@ -51,6 +46,7 @@ export function SettingSetupScreen() {
     <ScreenHeader
       title="Set up your setting"
       subtitle="You can change any of this later."
+      onBack={navigation.canGoBack() ? navigation.goBack : undefined}
       leading={hasTwoPanes ? undefined : <Logo width={48} />}
     />
   );
@@ -76,12 +72,8 @@ export function SettingSetupScreen() {
               variant="text"
               onPress={() => navigation.navigate('InvitationCode')}
             />
-            <Button label="Sign out" variant="muted" onPress={signOutAction.run} />
-            <Button label="Delete account" variant="muted" onPress={() => setIsDeleteDialogOpen(true)} />
+            <AccountExitButtons />
           </Row>
-          {isDeleteDialogOpen && session && (
-            <DeleteAccountDialog session={session} onClose={() => setIsDeleteDialogOpen(false)} />
-          )}
         </Screen>
       </View>
     </FormProvider>

@@ -2,12 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { DividedList } from '@/components/DividedList';
 import { PasswordField } from '@/components/form/PasswordField';
 import { EmailField } from '@/components/form/TextField';
-import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { signInSchema } from '@/domain/auth/authSchemas';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -16,6 +12,7 @@ import { logIn } from '@/services/api/authApi';
 import { getErrorMessage } from '@/services/api/errorMessages';
 import { spacing } from '@/styles/tokens';
 import { AuthLayout } from './AuthLayout';
+import { RoleChoices } from './RoleChoices';
 import { SubmitButton } from './SubmitButton';
 import { useSessionAction } from './useSessionAction';
 
@@ -54,27 +51,15 @@ export function SignInScreen() {
         style={styles.resetLink}
       />
       <SubmitButton label="Sign in" action={signIn} onPress={submit} />
-      <Card variant="list" style={styles.alternatives}>
-        <DividedList>
-          <ListRow
-            title="I’m a childminder"
-            subtitle="Create an account"
-            leading={<IconTile icon="home" tone="teal" size={42} />}
-            onPress={() => navigation.navigate('SignUp')}
-          />
-          <ListRow
-            title="I’m a parent or carer"
-            subtitle="Enter your invitation code"
-            leading={<IconTile icon="heart" tone="purple" size={42} />}
-            onPress={() => navigation.navigate('JoinAsParent')}
-          />
-        </DividedList>
-      </Card>
+      <RoleChoices
+        childminderSubtitle="Create an account"
+        onChooseChildminder={() => navigation.navigate('SignUp')}
+        onChooseParent={() => navigation.navigate('JoinAsParent')}
+      />
     </AuthLayout>
   );
 }
 
 const styles = StyleSheet.create({
   resetLink: { alignSelf: 'flex-end', marginRight: -spacing.md, marginVertical: -spacing.md },
-  alternatives: { marginTop: spacing.lg },
 });

@@ -12,7 +12,7 @@ import { useSessionAction } from './useSessionAction';
 
 export function SignUpScreen() {
   const navigation = useAppNavigation();
-  const createAccount = useSessionAction(signUp);
+  const createAccount = useSessionAction(signUp, { isNewChildminder: true });
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(signUpSchema),
     defaultValues: { email: '', password: '' },
