@@ -139,3 +139,16 @@ test('scrolling a child’s attendance loads the older visits', async ({ childmi
     expect(await oldestVisit.count()).toBe(1);
   }).toPass();
 });
+
+test('a child who is added from the list opens in the detail pane', async ({ childminder, openDevice }) => {
+  await createFamily(childminder);
+  const { page } = await openDevice({ account: childminder });
+  await openTab(page, 'Children');
+
+  await pressButton(page, 'Add a child');
+  await fillFields(page, { 'First name': 'Theo', 'Last name': 'Bell', 'Date of birth': '3/12/23' });
+  await fillFields(page, { 'Full name': 'Sam Bell', Email: 'sam@example.com' });
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('heading', { name: 'Theo Bell' })).toBeVisible();
+});

@@ -29,9 +29,13 @@ export function ChildrenScreen() {
   const unreadCounts = useUnreadCounts();
   const list = useChildList();
   const { children, selectedChild, searchText, archivedCount } = list;
-  const openForm = () => navigation.navigate('ChildForm', {});
   const openImport = () => navigation.navigate('ChildImport');
   const importProps = { icon: 'download-outline', label: 'Import from a spreadsheet', onPress: openImport } as const;
+
+  function openForm() {
+    list.selectNextAddedChild();
+    navigation.navigate('ChildForm', {});
+  }
 
   function renderChild(child: Child) {
     const rowProps = { child, today, unreadCount: unreadCounts[child.id] };
@@ -39,7 +43,7 @@ export function ChildrenScreen() {
       <ChildListRow
         {...rowProps}
         isSelected={child.id === selectedChild?.id}
-        onPress={() => list.setSelectedId(child.id)}
+        onPress={() => list.selectChild(child.id)}
       />
     ) : (
       <View style={[cardStyles.card, cardStyles.row]}>

@@ -23,10 +23,12 @@ export function useChildList() {
   const [searchText, setSearchText] = useState('');
   const [isArchiveRequested, setIsArchiveRequested] = useState(false);
   const [selectedId, setSelectedId] = useState<Id>();
+  const [idsBeforeAdding, setIdsBeforeAdding] = useState<Id[]>();
 
   const archivedCount = allChildren?.filter((child) => child.archived).length ?? 0;
   const isArchiveShown = isArchiveRequested && archivedCount > 0;
   const searchedChildren = allChildren?.filter((child) => child.archived === isArchiveShown);
+  const addedChild = idsBeforeAdding && searchedChildren?.find(({ id }) => !idsBeforeAdding.includes(id));
 
   return {
     error,
@@ -37,7 +39,15 @@ export function useChildList() {
     isArchiveShown,
     setIsArchiveRequested,
     children: searchedChildren?.filter((child) => matchesChildName(child, searchText)),
-    selectedChild: searchedChildren?.find(({ id }) => id === selectedId) ?? searchedChildren?.[0],
-    setSelectedId,
+    selectedChild: addedChild ?? searchedChildren?.find(({ id }) => id === selectedId) ?? searchedChildren?.[0],
+    selectChild(childId: Id) {
+      setSelectedId(childId);
+      setIdsBeforeAdding(undefined);
+    },
+    /** Selects the next child who is added, so that a contract or contact goes to them and not to the last selection. */
+    selectNextAddedChild() {
+      setSelectedId(addedChild?.id ?? selectedId);
+      setIdsBeforeAdding(allChildren?.map(({ id }) => id));
+    },
   };
 }
