@@ -2,11 +2,13 @@ import { buildDraft } from '@/domain/billing/buildDraft';
 import { createChildminder, createFamily, type Childminder } from '../dev/api/accounts';
 import { buildInvoice, createSentInvoice, sendDraft } from '../dev/factories/invoices';
 import { buildAttendance, buildChild } from '../dev/factories/records';
+import { openBillingRun } from './support/contractActions';
 import { getEnvironment } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { addManualLine, getLine, getSendButton, startInvoice } from './support/invoiceActions';
 import { openTab } from './support/openTab';
 import { readPdfText } from './support/readPdfText';
+import { pressButton } from './support/settingsActions';
 
 /** Creates a child who is booked until 13:00, with one visit on Monday 11 January from 08:00 to end. */
 async function createFamilyWithVisit(childminder: Childminder, end: string) {
@@ -193,4 +195,32 @@ test('resending mails the invoice again', async ({ childminder, inbox, openDevic
   await page.getByRole('dialog').getByRole('button', { name: 'Resend' }).click();
 
   await expect.poll(() => inbox.listMail(guardian.email)).toHaveLength(2);
+});
+
+test('a missing check-out is corrected from the billing run', async ({ childminder, clock, openDevice }) => {
+  const { child } = await createFamily(childminder);
+  await childminder.api.create('attendance', buildAttendance(child, { date: '2027-01-11', start: '08:00' }));
+  await clock.setTime('2027-01-31', '19:00');
+  const { page } = await openDevice({ account: childminder });
+  await openBillingRun(page);
+
+  await pressButton(page, 'Open register for Amara');
+  await page.getByRole('button', { name: /^Mon 11 Jan/ }).click();
+  await pressButton(page, 'Save attendance');
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('button', { name: 'Send 1 invoice' })).toBeEnabled();
+});
+
+test('bank details are added from the builder without losing its lines', async ({ childminder, openDevice }) => {
+  await createFamily(childminder);
+  const { page } = await openDevice({ account: childminder });
+  await startInvoice(page);
+  await addManualLine(page, 'Add meals', { 'Price each': '4' });
+
+  await page.getByRole('button', { name: /^No bank details on it/ }).click();
+  await expect(page.getByRole('button', { name: 'Add bank details' })).toBeVisible();
+  await pressButton(page, 'Back');
+
+  await expect(getLine(page, 'Meals')).toBeVisible();
 });

@@ -235,3 +235,17 @@ test('deleting a draft removes it with its photo', async ({ childminder, openDev
   await expect(page.getByText('No observations yet')).toBeVisible();
   await expect.poll(() => childminder.api.list('photo')).toEqual([]);
 });
+
+test('the error about choosing a child goes as soon as one is chosen', async ({ childminder, openDevice }) => {
+  await createFamily(childminder);
+  await createFamily(childminder, { firstName: 'Theo' });
+  const { page } = await openDevice({ account: childminder });
+  await page.getByRole('button', { name: 'Observation', exact: true }).click();
+  await page.getByRole('button', { name: 'Share with parents' }).click();
+  await expect(page.getByText('Choose at least one child.')).toBeVisible();
+
+  await page.getByRole('checkbox', { name: /^Theo/ }).click();
+
+  // Shorter than an error toast's duration.
+  await expect(page.getByText('Choose at least one child.')).toBeHidden({ timeout: 5000 });
+});

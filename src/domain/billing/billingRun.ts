@@ -26,6 +26,8 @@ export interface RunWarning {
   message: string;
   /** True if the invoice may be wrong, so that it is sent only when the childminder selects it. */
   needsReview: boolean;
+  /** True if the cause is corrected in the child's attendance. */
+  isAboutAttendance?: boolean;
 }
 
 /** One child in a run. */
@@ -77,6 +79,7 @@ function listWarnings(
     openVisitCount > 0 && {
       message: `${formatCount(openVisitCount, 'visit')} with no check-out yet`,
       needsReview: false,
+      isAboutAttendance: true,
     },
     hasLines &&
       records.recipients.length === 0 && { message: 'Nobody to email: share the PDF yourself', needsReview: false },

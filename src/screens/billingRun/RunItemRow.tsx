@@ -12,7 +12,7 @@ import type { RunItem } from '@/domain/billing/billingRun';
 import { getChildName } from '@/domain/child/childName';
 import { summarizeLines } from '@/domain/invoice/invoiceLines';
 import { formatPence } from '@/domain/money/pence';
-import { formatDate } from '@/domain/time/formatDate';
+import { formatDate, formatDateRange } from '@/domain/time/formatDate';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { ChildAvatar } from '@/screens/children/ChildAvatar';
@@ -50,7 +50,7 @@ function DraftRow({ item, run }: RunItemRowProps) {
   const { isPhone } = useLayout();
   const { child, fields, savedDraft } = item;
   const period = { start: fields.periodStart, end: fields.periodEnd };
-  const startText = period.start === run.period?.start ? '' : `From ${formatDate(period.start, 'dayMonth')} · `;
+  const periodText = period.start === run.period?.start ? '' : `${formatDateRange(period)} · `;
 
   return (
     <Row gap={isPhone ? 'sm' : 'md'}>
@@ -58,7 +58,7 @@ function DraftRow({ item, run }: RunItemRowProps) {
         <ToggleRow
           role="checkbox"
           label={getChildName(child)}
-          description={startText + summarizeLines(fields.lines)}
+          description={periodText + summarizeLines(fields.lines)}
           leading={!isPhone && <ChildAvatar child={child} size={44} />}
           value={run.isSelected(item)}
           onChange={(value) => run.setSelected(child.id, value)}
@@ -93,12 +93,21 @@ function SkippedRow({ item: { child, state, issuedInvoice, fields } }: Pick<RunI
 }
 
 export function RunItemRow({ item, run }: RunItemRowProps) {
+  const navigation = useAppNavigation();
   const { child, state, warnings, earliestUnbilledDate } = item;
+  const registerButton = (
+    <Button
+      label="Open register"
+      aria-label={`Open register for ${child.firstName}`}
+      variant="surface"
+      onPress={() => navigation.push('ChildDetail', { childId: child.id })}
+    />
+  );
   return (
     <View style={(state === 'ready' || warnings.length > 0 || earliestUnbilledDate !== undefined) && styles.draft}>
       {state === 'ready' ? <DraftRow item={item} run={run} /> : <SkippedRow item={item} />}
       {warnings.map((warning) => (
-        <WarningRow key={warning.message} {...warning} />
+        <WarningRow key={warning.message} {...warning} action={warning.isAboutAttendance && registerButton} />
       ))}
       {earliestUnbilledDate && (
         <WarningRow
