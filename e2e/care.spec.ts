@@ -198,12 +198,12 @@ test('the signature dialog stays open when the tablet is rotated', async ({ chil
   await childminder.api.create('accident', buildAccident(child));
   const { page } = await openDevice({ account: childminder });
   await page.getByRole('button', { name: /^Injury record to be signed/ }).click();
-  await pressButton(page, 'Sign on this tablet');
+  await pressButton(page, 'Sign on this device');
   await page.getByRole('radio', { name: /^Sam/ }).click();
 
   await page.setViewportSize(VIEWPORTS.portrait);
   await expect
-    .poll(async () => (await page.getByText('Sign on this tablet').boundingBox())?.x)
+    .poll(async () => (await page.getByText('Sign on this device').boundingBox())?.x)
     .toBeLessThan(VIEWPORTS.portrait.width / 2);
 
   await expect(page.getByRole('radio', { name: /^Sam/ })).toBeChecked();

@@ -1,4 +1,5 @@
 import { chooseReceipt, openTaxYearSummary } from '../support/bookkeepingActions';
+import { captureScrolled } from '../support/captureScrolled';
 import { openTab } from '../support/openTab';
 import { expect, test } from '../support/screenFixtures';
 
@@ -7,9 +8,7 @@ test('Accounts and the tax year summary', async ({ demo, openDevice, capture }) 
   await openTab(page, 'Accounts');
   await expect(page.getByText('Poster paints')).toBeVisible();
   await capture(page, 'accounts');
-  await page.setViewportSize({ width: 390, height: 844 });
-  await page.getByRole('button', { name: /^Expenses in Jan/ }).scrollIntoViewIfNeeded();
-  await capture(page, 'accounts-chart', ['phone']);
+  await captureScrolled(capture, page.getByRole('button', { name: /^Expenses in Jan/ }), 'accounts-chart');
 
   await page.getByRole('button', { name: 'See all' }).click();
   await expect(page.getByRole('button', { name: /^Poster paints/ })).toBeVisible();
@@ -19,11 +18,12 @@ test('Accounts and the tax year summary', async ({ demo, openDevice, capture }) 
   await page.getByRole('button', { name: 'Tax year summary' }).click();
   await expect(page.getByText('Quarter by quarter')).toBeVisible();
   await capture(page, 'tax-year');
-  await page.setViewportSize({ width: 390, height: 844 });
-  await page.getByRole('button', { name: /^Wear and tear, Actual costs/ }).scrollIntoViewIfNeeded();
-  await capture(page, 'tax-year-methods', ['phone']);
-  await page.getByRole('button', { name: /^Quarter 4, Profit/ }).scrollIntoViewIfNeeded();
-  await capture(page, 'tax-year-quarters');
+  await captureScrolled(
+    capture,
+    page.getByRole('button', { name: /^Wear and tear, Actual costs/ }),
+    'tax-year-methods',
+  );
+  await captureScrolled(capture, page.getByRole('button', { name: /^Quarter 4, Profit/ }), 'tax-year-quarters');
 
   await page.getByRole('button', { name: /hours a week/ }).click();
   await expect(page.getByText('Average week')).toBeVisible();
@@ -41,10 +41,15 @@ test('tax year choices', async ({ demo, openDevice, capture }) => {
 
   await page.getByRole('button', { name: 'Add income from elsewhere' }).click();
   await page.getByRole('textbox', { name: '2024/25' }).fill('52,000');
+  await page.getByRole('textbox', { name: '2024/25' }).blur();
   await capture(page, 'tax-year-outside-income');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByText('From 6 April 2026')).toBeVisible();
-  await capture(page, 'tax-year-making-tax-digital-offline');
+  await captureScrolled(
+    capture,
+    page.getByRole('button', { name: 'Add income from elsewhere' }),
+    'tax-year-making-tax-digital-offline',
+  );
 });
 
 test('recording an expense, mileage and income', async ({ childminder, openDevice, capture }) => {
@@ -70,4 +75,8 @@ test('recording an expense, mileage and income', async ({ childminder, openDevic
   await page.getByRole('textbox', { name: 'Business share' }).fill('25');
   await chooseReceipt(page);
   await capture(page, 'expense');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
+  await capture(page, 'expense-discard');
 });

@@ -1,4 +1,7 @@
+import { createFamily } from '../../dev/api/accounts';
+import { captureScrolled } from '../support/captureScrolled';
 import { drawSignature, fillAccidentForm } from '../support/careActions';
+import { LONG_NAME } from '../support/longName';
 import { openChildTab, PANE_LAYOUTS } from '../support/paneLayouts';
 import { getRegisterCard } from '../support/registerActions';
 import { expect, test } from '../support/screenFixtures';
@@ -78,8 +81,7 @@ for (const { name, size, sizes } of PANE_LAYOUTS) {
     await openChildTab(page, 'Amara Okafor', 'Care');
     await expect(page.getByText('Last dose')).toBeVisible();
     await capture(page, 'care-tab', sizes);
-    await page.getByText('Progress check at age two', { exact: true }).scrollIntoViewIfNeeded();
-    await capture(page, 'care-tab-end', sizes);
+    await captureScrolled(capture, page.getByText('Progress check at age two', { exact: true }), 'care-tab-end', sizes);
   });
 }
 
@@ -91,8 +93,7 @@ for (const { name, size, sizes } of PANE_LAYOUTS) {
     await capture(page, 'care-tab-empty', sizes);
 
     await page.getByRole('tab', { name: 'Profile' }).click();
-    await page.getByText('Vegetarian, dairy-free').scrollIntoViewIfNeeded();
-    await capture(page, 'child-record', sizes);
+    await captureScrolled(capture, page.getByText('Vegetarian, dairy-free'), 'child-record', sizes);
     await page.getByRole('button', { name: /^Harjit Kaur/ }).click();
     await capture(page, 'contact-form', sizes);
     await pressButton(page, 'Remove contact');
@@ -100,6 +101,22 @@ for (const { name, size, sizes } of PANE_LAYOUTS) {
     await capture(page, 'contact-removal', sizes);
   });
 }
+
+test('Care screens of a child with a long name and no records', async ({ childminder, openDevice, capture }) => {
+  await createFamily(childminder, LONG_NAME);
+  const { page } = await openDevice({ account: childminder });
+  await pressButton(page, 'Emergency');
+  await expect(page.getByText('Not checked in')).toBeVisible();
+  await capture(page, 'emergency-nobody-in');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Medicine');
+  await expect(page.getByText('No bumps, no doses')).toBeVisible();
+  await capture(page, 'medicines-empty');
+  await pressButton(page, 'Full history');
+  await expect(page.getByText(/^Every accident and every dose/)).toBeVisible();
+  await capture(page, 'care-history-empty');
+});
 
 test('Accidents and medicines, for a parent', async ({ demo, openDevice, capture }) => {
   const device = await openDevice({ account: demo.parents.ngozi, size: 'phone' });

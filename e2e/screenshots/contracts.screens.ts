@@ -5,6 +5,7 @@ import { buildAbsence, buildClosure, buildContract, buildFunding } from '../../d
 import { billPeriod } from '../../dev/testing/billPeriod';
 import { fillFields, openBillingRun, openContractTab } from '../support/contractActions';
 import { getLine } from '../support/invoiceActions';
+import { captureScrolled } from '../support/captureScrolled';
 import { openTab } from '../support/openTab';
 import { openChildTab, PANE_LAYOUTS } from '../support/paneLayouts';
 import { test } from '../support/screenFixtures';
@@ -28,7 +29,27 @@ test('contract form', async ({ demo, openDevice, capture }) => {
   await page.getByRole('switch', { name: 'Equal monthly payments' }).click();
   await fillFields(page, { '11-digit code (optional)': '5001' });
   await page.getByRole('button', { name: 'Save contract' }).click();
-  await capture(page, 'contract-form-invalid');
+  await captureScrolled(capture, page.getByText('Enter the 11 digits of the code.'), 'contract-form-invalid');
+});
+
+test('a child without a contract', async ({ childminder, openDevice, capture }) => {
+  await createFamily(childminder);
+  const { page } = await openDevice({ account: childminder, size: 'portrait' });
+  await openChildTab(page, 'Amara Okafor', 'Contract');
+  await page.getByText('Billed from the register').waitFor();
+  await capture(page, 'contract-tab-empty');
+});
+
+test('billing run and funding without children', async ({ childminder, openDevice, capture }) => {
+  const { page } = await openDevice({ account: childminder });
+  await openBillingRun(page);
+  await page.getByText('Nobody to invoice yet').waitFor();
+  await capture(page, 'billing-run-empty');
+
+  await openTab(page, 'Accounts');
+  await page.getByRole('button', { name: 'Funding' }).click();
+  await page.getByText('No funded hours this term').waitFor();
+  await capture(page, 'funding-empty');
 });
 
 test('billing run and funding', async ({ demo, openDevice, capture }) => {
@@ -80,6 +101,5 @@ test('billing run results and an adjusted invoice', async ({ childminder, inbox,
     .getByRole('button', { name: /INV-0002/ })
     .last()
     .click();
-  await getLine(parentPage, 'Wed 27 Jan').scrollIntoViewIfNeeded();
-  await capture(parentPage, 'parent-invoice-calendar');
+  await captureScrolled(capture, getLine(parentPage, 'Wed 27 Jan'), 'parent-invoice-calendar');
 });

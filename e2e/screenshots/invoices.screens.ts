@@ -1,4 +1,7 @@
+import { createFamily } from '../../dev/api/accounts';
+import { buildInvoice, sendDraft } from '../../dev/factories/invoices';
 import { addManualLine, getLine, startInvoice } from '../support/invoiceActions';
+import { LONG_NAME } from '../support/longName';
 import { openTab } from '../support/openTab';
 import { openChildTab, PANE_LAYOUTS } from '../support/paneLayouts';
 import { test } from '../support/screenFixtures';
@@ -47,6 +50,7 @@ test('invoice builder', async ({ demo, openDevice, capture }) => {
   await page.getByRole('dialog').getByRole('button', { name: 'Zara Hussain' }).click();
   await page.getByRole('textbox', { name: 'From' }).fill('8.1.2027');
   await page.getByRole('textbox', { name: 'To', exact: true }).fill('12.1.2027');
+  await page.getByRole('textbox', { name: 'To', exact: true }).blur();
   await capture(page, 'invoice-builder-warnings');
 });
 
@@ -58,6 +62,31 @@ for (const { name, size, sizes } of PANE_LAYOUTS) {
     await capture(page, 'child-invoices', sizes);
   });
 }
+
+test('voiding the invoice of a child with a long name', async ({ childminder, openDevice, capture }) => {
+  const { child } = await createFamily(childminder, LONG_NAME);
+  await sendDraft(childminder.api, buildInvoice(child));
+  const { page } = await openDevice({ account: childminder, size: 'portrait' });
+  await openTab(page, 'Invoices');
+  const row = page.getByRole('button', { name: /INV-0001/ });
+  await row.waitFor();
+  await capture(page, 'invoices-long-name');
+
+  await row.click();
+  await page.getByRole('button', { name: 'Void', exact: true }).click();
+  await capture(page, 'invoice-void-confirmation');
+  await page.getByRole('button', { name: 'Void invoice' }).click();
+  await page.getByRole('button', { name: 'Resend' }).waitFor({ state: 'hidden' });
+  await capture(page, 'invoice-void');
+});
+
+test('a new invoice while offline', async ({ demo, openDevice, capture }) => {
+  const device = await openDevice({ account: demo.childminder });
+  await startInvoice(device.page);
+  await device.page.getByRole('button', { name: 'Child, Choose a child' }).waitFor();
+  await device.goOffline();
+  await capture(device.page, 'invoice-builder-empty-offline');
+});
 
 test('no invoices', async ({ childminder, openDevice, capture }) => {
   const { page } = await openDevice({ account: childminder });

@@ -54,7 +54,7 @@ test('invoices of a parent', async ({ demo, openDevice, capture }) => {
     .first()
     .click();
   const paymentPage = await openPaymentPage(page);
-  await capture(paymentPage, 'card-provider-page', ['phone']);
+  await capture(paymentPage, 'card-provider-page');
   await submitCard(paymentPage, TEST_CARDS.declined);
   await expect(page.getByText('Payment not completed')).toBeVisible();
   await capture(page, 'parent-invoice-not-completed');

@@ -2,6 +2,8 @@ import { createFamily } from '../../dev/api/accounts';
 import { buildAttendance, buildBookings, buildChild } from '../../dev/factories/records';
 import { buildAbsence } from '../../dev/factories/schedule';
 import { TODAY } from '../../dev/testTime';
+import { captureScrolled } from '../support/captureScrolled';
+import { LONG_NAME } from '../support/longName';
 import { openTab } from '../support/openTab';
 import { PANE_LAYOUTS } from '../support/paneLayouts';
 import { enterEnquiry, openAddDialog } from '../support/plannerActions';
@@ -54,10 +56,22 @@ test('planner day and enquiry on a phone', async ({ demo, openDevice, capture })
   await pressButton(page, 'Done');
 
   await enterEnquiry(page, '20.11.2024', ['Mon', 'Tue']);
-  await capture(page, 'enquiry');
   await pressButton(page, 'Find a space');
   await page.getByText(/a week$/).waitFor();
-  await capture(page, 'enquiry-answer');
+  await capture(page, 'enquiry-answer', ['phone']);
+});
+
+test('enquiry on a tablet', async ({ demo, openDevice, capture }) => {
+  const { page } = await openDevice({ account: demo.childminder });
+  await openTab(page, 'Planner');
+  await pressButton(page, 'Can I take this child?');
+  await page.getByText('Let’s find a space').waitFor();
+  await capture(page, 'enquiry');
+  await pressButton(page, 'Back');
+
+  await enterEnquiry(page, '20.11.2024', ['Mon', 'Tue']);
+  await page.getByText(/a week$/).waitFor();
+  await capture(page, 'enquiry-answer', ['landscape', 'portrait']);
 });
 
 test('planner without bookings', async ({ childminder, openDevice, capture }) => {
@@ -65,6 +79,25 @@ test('planner without bookings', async ({ childminder, openDevice, capture }) =>
   await openTab(page, 'Planner');
   await page.getByText('Nobody’s booked this week').waitFor();
   await capture(page, 'planner-empty');
+
+  await pressButton(page, 'Terms, closures and bank holidays');
+  await page.getByText(/^No closures coming up/).waitFor();
+  await capture(page, 'planner-terms-empty');
+});
+
+test('planner with 12 children and a long name', async ({ childminder, openDevice, capture }) => {
+  const firstNames = 'Ava Ben Cleo Dev Esme Finn Gia Hugo Ivy Jude Kit'.split(' ');
+  await childminder.api.createAll('child', [
+    buildChild(LONG_NAME),
+    ...firstNames.map((firstName) => buildChild({ firstName })),
+  ]);
+  const { page } = await openDevice({ account: childminder });
+  await openTab(page, 'Planner');
+  await page.getByText('Most children at once').waitFor();
+  await capture(page, 'planner-week-full');
+  await page.getByRole('radio', { name: 'Month' }).click();
+  await page.getByRole('button', { name: /^Friday 29 January/ }).waitFor();
+  await capture(page, 'planner-month-full');
 });
 
 test('absence, late arrival and ratio warning', async ({ childminder, openDevice, capture }) => {
@@ -78,8 +111,7 @@ test('absence, late arrival and ratio warning', async ({ childminder, openDevice
     presentChildren.map((child) => buildAttendance(child, { date: TODAY, start: '08:00' })),
   );
   const { page } = await openDevice({ account: childminder });
-  await page.getByText('Amara hasn’t arrived').scrollIntoViewIfNeeded();
-  await capture(page, 'today-late-arrival');
+  await captureScrolled(capture, page.getByText('Amara hasn’t arrived'), 'today-late-arrival');
 
   await checkInOrOut(page, 'Amara');
   await page.getByRole('radio', { name: 'Siblings' }).click();
@@ -88,8 +120,7 @@ test('absence, late arrival and ratio warning', async ({ childminder, openDevice
 
 test('parent days off', async ({ demo, openDevice, capture }) => {
   const { page } = await openDevice({ account: demo.parents.ngozi, size: 'phone' });
-  await page.getByRole('button', { name: 'Report an absence' }).scrollIntoViewIfNeeded();
-  await capture(page, 'parent-days-off');
+  await captureScrolled(capture, page.getByRole('button', { name: 'Report an absence' }), 'parent-days-off');
   await pressButton(page, 'Report an absence');
   await capture(page, 'parent-report-absence');
 });

@@ -39,6 +39,13 @@ for (const { name, size, sizes } of PANE_LAYOUTS) {
   });
 }
 
+test('Reports of a new setting', async ({ childminder, openDevice, capture }) => {
+  const { page } = await openDevice({ account: childminder });
+  await openTab(page, 'Reports');
+  await expect(page.getByText('Safeguarding training')).toBeVisible();
+  await capture(page, 'reports-empty');
+});
+
 test('Progress check', async ({ demo, openDevice, capture }) => {
   const device = await openDevice({ account: demo.childminder });
   const { page } = device;

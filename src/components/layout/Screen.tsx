@@ -22,8 +22,11 @@ interface ScreenProps {
   sidePanel?: ReactNode;
   /** Starts the side panel beside the header instead of under it. */
   isSidePanelFullHeight?: boolean;
-  /** `scroll` and `form` scroll, and `form` limits the width. `fixed` suits a PagedList; `bare` also has no padding. */
-  variant?: 'scroll' | 'form' | 'fixed' | 'bare';
+  /**
+   * `scroll` and `form` scroll. `fixed` and `narrowFixed` suit a PagedList, and `bare` also has no padding. `form` and
+   * `narrowFixed` limit the width.
+   */
+  variant?: 'scroll' | 'form' | 'fixed' | 'narrowFixed' | 'bare';
 }
 
 /** The content, the side panel and the footer keep their position in the tree at every width, and so their state. */
@@ -49,8 +52,8 @@ export function Screen({
   const footerHeight = footer ? measuredFooterHeight : 0;
   const sideColumnWidth = sizes.sidePanel + gutter;
   const paddingTop = isPhone || !header ? gutter : spacing.xs;
-  const formStyle = variant === 'form' && styles.form;
-  const contentStyle = [styles.content, { paddingHorizontal: gutter, paddingTop }, formStyle];
+  const widthStyle = (variant === 'form' || variant === 'narrowFixed') && styles.narrow;
+  const contentStyle = [styles.content, { paddingHorizontal: gutter, paddingTop }, widthStyle];
   const sideContentStyle = hasSideColumn
     ? { paddingRight: gutter, paddingTop: isHeaderInMainColumn ? gutter : paddingTop }
     : { paddingHorizontal: gutter };
@@ -70,7 +73,7 @@ export function Screen({
           </ScrollArea>
         ) : (
           <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.fill}>
-            <View style={[styles.fill, variant === 'fixed' && contentStyle]}>{children}</View>
+            <View style={[styles.fill, variant !== 'bare' && contentStyle]}>{children}</View>
           </KeyboardAvoidingView>
         )}
       </View>
@@ -90,7 +93,7 @@ export function Screen({
 
   return (
     <View style={[styles.fill, { backgroundColor, paddingBottom: insets.bottom }]}>
-      {!isHeaderInMainColumn && <View style={formStyle}>{header}</View>}
+      {!isHeaderInMainColumn && <View style={widthStyle}>{header}</View>}
       <View style={styles.fill}>
         {isScrolling && sidePanel !== undefined ? (
           <ScrollArea
@@ -117,7 +120,7 @@ export function Screen({
               style={[
                 styles.footer,
                 { paddingBottom: isPhone ? spacing.md : spacing.xl },
-                hasSideColumn ? { paddingRight: gutter } : [{ paddingHorizontal: gutter }, formStyle],
+                hasSideColumn ? { paddingRight: gutter } : [{ paddingHorizontal: gutter }, widthStyle],
               ]}
             >
               {footer}
@@ -133,7 +136,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   columns: { flex: 1, flexDirection: 'row' },
   content: { flexGrow: 1, gap: spacing.lg },
-  form: { alignSelf: 'center', maxWidth: sizes.form + 2 * spacing.xl, width: '100%' },
+  narrow: { alignSelf: 'center', maxWidth: sizes.form + 2 * spacing.xl, width: '100%' },
   footer: { gap: spacing.md, paddingTop: spacing.md },
   mainFooter: { borderTopColor: colors.border, borderTopWidth: 1 },
   sideFooter: { bottom: 0, position: 'absolute', right: 0 },

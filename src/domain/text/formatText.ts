@@ -11,3 +11,8 @@ export function formatList(items: readonly string[]): string {
 export function getFirstName(fullName: string): string {
   return fullName.trim().split(/\s+/)[0] ?? '';
 }
+
+/** Replaces each space in text with a no-break space. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}

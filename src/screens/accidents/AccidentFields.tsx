@@ -66,7 +66,7 @@ export function AccidentFields({ control, childList }: { control: AccidentContro
             control={control}
             name="location"
             label="Where it happened"
-            placeholder={isAccident ? 'Garden' : 'At home'}
+            placeholder={isAccident ? 'Garden, park…' : 'At home, school…'}
           />
         </FieldRow>
         <TextField

@@ -4,16 +4,27 @@ import { useController } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { MultiChoiceChips } from '@/components/ChoiceChips';
+import { Column } from '@/components/layout/Stack';
 import { Dialog } from '@/components/overlay/Dialog';
 import { Text } from '@/components/Text';
-import { BODY_AREA_KEYS, BODY_AREAS, formatBodyAreas } from '@/domain/accident/bodyAreas';
+import { BODY_AREA_KEYS, BODY_AREAS, formatBodyAreas, type BodyRegion } from '@/domain/accident/bodyAreas';
 import { colors } from '@/styles/tokens';
 import type { BodyArea } from '@/types/api';
 
 import { BodyMap } from './BodyMap';
 import type { AccidentControl } from './useAccidentForm';
 
-const AREA_OPTIONS = BODY_AREA_KEYS.map((value) => ({ value, label: BODY_AREAS[value].label }));
+const REGIONS: { region: BodyRegion; label: string }[] = [
+  { region: 'head', label: 'Head and neck' },
+  { region: 'torso', label: 'Body' },
+  { region: 'arms', label: 'Arms and hands' },
+  { region: 'legs', label: 'Legs and feet' },
+];
+
+function listAreaOptions(region: BodyRegion) {
+  const regionAreas = BODY_AREA_KEYS.filter((area) => BODY_AREAS[area].region === region);
+  return regionAreas.map((value) => ({ value, label: BODY_AREAS[value].label }));
+}
 
 export function BodyAreasCard({ control }: { control: AccidentControl }) {
   const {
@@ -46,7 +57,12 @@ export function BodyAreasCard({ control }: { control: AccidentControl }) {
           onClose={closeList}
           footer={<Button label="Done" size="large" onPress={closeList} />}
         >
-          <MultiChoiceChips label="Parts of the body" options={AREA_OPTIONS} values={areas} onChange={onChange} />
+          {REGIONS.map(({ region, label }) => (
+            <Column key={region} gap="xs">
+              <Text variant="eyebrow">{label}</Text>
+              <MultiChoiceChips label={label} options={listAreaOptions(region)} values={areas} onChange={onChange} />
+            </Column>
+          ))}
         </Dialog>
       )}
     </Card>

@@ -1,5 +1,4 @@
-import { Button } from '@/components/Button';
-import { FieldRow } from '@/components/form/FieldRow';
+import { FooterButton } from '@/components/layout/FooterButtons';
 import { requestConfirmation } from '@/components/overlay/confirmation';
 import { deleteAccident } from '@/database/commands/accidents';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -24,14 +23,15 @@ export function UnsignedAccidentButtons({ accident: { id, childId, injury } }: {
   });
 
   return (
-    <FieldRow minFieldWidth={120}>
-      <Button
+    <>
+      <FooterButton
+        isCompact
         label="Edit"
         icon="create-outline"
         variant="outline"
         onPress={() => navigation.navigate('AccidentForm', { childId, accidentId: id })}
       />
-      <Button label="Delete" icon="trash-outline" variant="dangerSoft" onPress={remove.run} />
-    </FieldRow>
+      <FooterButton isCompact label="Delete" icon="trash-outline" variant="dangerSoft" onPress={remove.run} />
+    </>
   );
 }

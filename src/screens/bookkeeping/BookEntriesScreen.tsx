@@ -3,6 +3,7 @@ import { Card } from '@/components/Card';
 import { ChoiceChips } from '@/components/ChoiceChips';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
+import { CardRow } from '@/components/layout/CardRow';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -74,10 +75,14 @@ export function BookEntriesScreen({ route }: ScreenProps<FigureScope & { taxYear
       <PagedList
         items={error ? [] : entries}
         getKey={getEntryKey}
-        renderItem={(entry) => <BookEntryRow entry={entry} onPress={openEntry} />}
+        renderItem={(entry, index) => (
+          <CardRow index={index} rowCount={entries?.length ?? 0}>
+            <BookEntryRow entry={entry} onPress={openEntry} />
+          </CardRow>
+        )}
         onEndReached={loadMore}
         separator="divider"
-        header={listHeader}
+        header={hasFilter || !hasTwoPanes ? listHeader : undefined}
         emptyState={
           error ? <ErrorState onRetry={retry} /> : <EmptyState isCompact title="Nothing recorded for these dates" />
         }

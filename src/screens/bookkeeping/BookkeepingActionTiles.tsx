@@ -14,7 +14,7 @@ export function BookkeepingActionTiles() {
     { label: 'Expense', icon: 'cart', color: 'pink', onPress: () => navigation.navigate('ExpenseEditor', {}) },
     { label: 'Mileage', icon: 'car', color: 'lime', onPress: () => setDialog('journey') },
     { label: 'Other income', icon: 'cash', color: 'yellow', onPress: () => setDialog('otherIncome') },
-    { label: 'Funding', icon: 'business', color: 'purple', onPress: () => navigation.navigate('Funding', {}) },
+    { label: 'Funding', icon: 'school', color: 'purple', onPress: () => navigation.navigate('Funding', {}) },
     {
       label: 'Bank statement',
       icon: 'git-compare',
@@ -37,5 +37,5 @@ export function BookkeepingActionTiles() {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexBasis: 108, flexGrow: 1 },
+  tile: { flexGrow: 1, minWidth: 96 },
 });

@@ -41,7 +41,7 @@ function BusinessShareCard({ form: { control } }: { form: ExpenseForm }) {
 
 function ExpenseEditor({ expense, recoveredValues }: { expense: Expense | null; recoveredValues?: ExpenseFormValues }) {
   const navigation = useAppNavigation();
-  const { hasTwoPanes } = useLayout();
+  const { isPhone } = useLayout();
   const form = useExpenseForm(expense, recoveredValues);
   const deleteButton = expense && (
     <IconButton
@@ -63,7 +63,7 @@ function ExpenseEditor({ expense, recoveredValues }: { expense: Expense | null; 
       }
       sidePanel={
         <Column>
-          {hasTwoPanes && <BusinessShareCard form={form} />}
+          {!isPhone && <BusinessShareCard form={form} />}
           <ReceiptCard form={form} />
         </Column>
       }

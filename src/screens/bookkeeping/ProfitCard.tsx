@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
+import { FieldRow } from '@/components/form/FieldRow';
 import { Touchable } from '@/components/Touchable';
 import type { Books } from '@/domain/bookkeeping/books';
 import { getTaxYear } from '@/domain/tax/taxYear';
@@ -15,13 +16,15 @@ export function ProfitCard({ books, children }: { books: Books; children?: React
   const profit = getLink('profit');
   return (
     <Card variant="lead" eyebrow={label}>
-      <Touchable aria-label={`${label}, ${profit.amount}`} onPress={profit.open}>
-        <LeadAmount amount={profit.amount} />
-      </Touchable>
-      <DividedList>
-        <FigureRow label="Income" link={getLink('income')} />
-        <FigureRow label="Expenses" link={getLink('expenses')} />
-      </DividedList>
+      <FieldRow minFieldWidth={260}>
+        <Touchable aria-label={`${label}, ${profit.amount}`} onPress={profit.open}>
+          <LeadAmount amount={profit.amount} />
+        </Touchable>
+        <DividedList>
+          <FigureRow label="Income" link={getLink('income')} />
+          <FigureRow label="Expenses" link={getLink('expenses')} />
+        </DividedList>
+      </FieldRow>
       {children}
     </Card>
   );

@@ -62,6 +62,6 @@ export function ReceiptCard({ form: { control, pickReceipt, removeReceipt, denie
 }
 
 const styles = StyleSheet.create({
-  photo: { height: 220 },
+  photo: { height: 220, maxWidth: 330 },
   button: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

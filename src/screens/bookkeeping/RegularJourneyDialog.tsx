@@ -35,7 +35,13 @@ export function RegularJourneyDialog({ journey, onClose }: { journey?: RegularJo
       onSubmit={save}
       onClose={onClose}
     >
-      <TextField control={form.control} name="name" label="Journey" placeholder="School run" autoFocus={!journey} />
+      <TextField
+        control={form.control}
+        name="name"
+        label="Journey"
+        placeholder="School run, toddler group…"
+        autoFocus={!journey}
+      />
       <TextField
         control={form.control}
         name="milesHundredths"

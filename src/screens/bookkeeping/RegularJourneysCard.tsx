@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { DividedList } from '@/components/DividedList';
+import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { showToast } from '@/components/overlay/toast';
 import { QueryFallback } from '@/components/QueryFallback';
@@ -47,13 +48,15 @@ export function RegularJourneysCard({ onEdit }: { onEdit: (journey?: RegularJour
             title={journey.name}
             subtitle={describeJourney(journey)}
             aria-label={`Edit ${journey.name}, ${describeJourney(journey)}`}
+            leading={<IconTile icon="car" tone="lime" />}
             trailing={<SyncMark recordId={journey.id} />}
             onPress={() => onEdit(journey)}
             action={
               <Button
                 label="Log"
                 aria-label={`Log ${journey.name} for today`}
-                variant="soft"
+                icon="add"
+                variant="text"
                 onPress={() => logJourney.run(journey)}
               />
             }

@@ -22,7 +22,7 @@ export function WorkedHoursCard({ books }: { books: Books }) {
   return (
     <Card
       title="Hours and household bills"
-      action={<Button label="Change" aria-label="Change hours" variant="text" onPress={() => setIsEditing(true)} />}
+      action={<Button label="Change" aria-label="Change hours" variant="soft" onPress={() => setIsEditing(true)} />}
     >
       <ListRow
         title={`${formatCount(weeklyHours, 'hour')} a week`}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
+import { CardRow } from '@/components/layout/CardRow';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -12,7 +13,7 @@ import type { Books } from '@/domain/bookkeeping/books';
 import { getShortWeekdayName } from '@/domain/child/bookings';
 import { formatTaxYear, type TaxYear } from '@/domain/tax/taxYear';
 import { listAveragedWeeks, type WorkedWeek } from '@/domain/tax/workedHours';
-import { formatCount } from '@/domain/text/formatText';
+import { formatCount, preventLineBreaks } from '@/domain/text/formatText';
 import { formatDateRange, formatDuration } from '@/domain/time/formatDate';
 import { getWeekday } from '@/domain/time/localDate';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -22,8 +23,6 @@ import { colors } from '@/styles/tokens';
 import { BooksLoader } from './BooksLoader';
 import { LeadAmount } from './LeadAmount';
 
-const NO_BREAK_SPACE = '\u00A0';
-
 function WorkedWeekRow({ week, isAveraged }: { week: WorkedWeek; isAveraged: boolean }) {
   const days = week.days.map(
     (day) => `${getShortWeekdayName(getWeekday(day.date))} ${formatDuration(day.minuteCount)}`,
@@ -31,7 +30,7 @@ function WorkedWeekRow({ week, isAveraged }: { week: WorkedWeek; isAveraged: boo
   return (
     <ListRow
       title={formatDateRange(week.range)}
-      subtitle={days.map((text) => text.replaceAll(' ', NO_BREAK_SPACE)).join(' · ')}
+      subtitle={days.map(preventLineBreaks).join(' · ')}
       trailing={
         <Column gap="xs" align="flex-end">
           <Text variant="label">{formatDuration(week.minuteCount)}</Text>
@@ -78,7 +77,11 @@ export function WorkedHoursScreen({ route: { params } }: ScreenProps<{ taxYear: 
       <PagedList
         items={[...workedWeeks].reverse()}
         getKey={(week) => week.range.start}
-        renderItem={(week) => <WorkedWeekRow week={week} isAveraged={averagedWeeks.includes(week)} />}
+        renderItem={(week, index) => (
+          <CardRow index={index} rowCount={workedWeeks.length}>
+            <WorkedWeekRow week={week} isAveraged={averagedWeeks.includes(week)} />
+          </CardRow>
+        )}
         separator="divider"
         header={hasTwoPanes ? undefined : averageCard}
       />,

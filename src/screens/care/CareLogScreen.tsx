@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
+import { CardRow } from '@/components/layout/CardRow';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -28,6 +29,11 @@ const VIEW_OPTIONS = [
 
 type LogView = (typeof VIEW_OPTIONS)[number]['value'];
 
+const EMPTY_STATES: Record<LogView, { title: string; message: string }> = {
+  events: { title: 'No bumps, no doses', message: 'Every accident and every dose of medicine is kept here.' },
+  permissions: { title: 'No past permissions', message: 'A permission moves here when it ends or is withdrawn.' },
+};
+
 function listLogRecords(
   reader: RecordReader,
   { view, childId, today }: { view: LogView; childId: Id; today: LocalDate },
@@ -47,7 +53,7 @@ export function CareLogScreen({ route: { params } }: ScreenProps<{ childId: Id }
 
   return (
     <Screen
-      variant="fixed"
+      variant="narrowFixed"
       header={
         <ScreenHeader eyebrow={child ? getChildName(child) : undefined} title="History" onBack={navigation.goBack} />
       }
@@ -59,10 +65,14 @@ export function CareLogScreen({ route: { params } }: ScreenProps<{ childId: Id }
         <PagedList
           items={log.data}
           getKey={({ record }) => record.id}
-          renderItem={(careRecord) => <CareRecordRow careRecord={careRecord} />}
+          renderItem={(careRecord, index) => (
+            <CardRow index={index} rowCount={log.data?.length ?? 0}>
+              <CareRecordRow careRecord={careRecord} />
+            </CardRow>
+          )}
           separator="divider"
           onEndReached={log.loadMore}
-          emptyState={<EmptyState isCompact title="Nothing here" message="Past records are kept here." />}
+          emptyState={<EmptyState isCompact {...EMPTY_STATES[view]} />}
         />
       )}
     </Screen>

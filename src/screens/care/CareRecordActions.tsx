@@ -1,19 +1,17 @@
 import { useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { Column } from '@/components/layout/Stack';
+import { FooterButton, FooterButtons } from '@/components/layout/FooterButtons';
 import { showToast } from '@/components/overlay/toast';
 import { signRecords } from '@/database/commands/careRecords';
 import { isSigned, type CareRecord } from '@/domain/care/careRecord';
-import { getPermissionStatus } from '@/domain/medicine/permission';
+import { canWithdraw, getPermissionStatus } from '@/domain/medicine/permission';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useToday } from '@/hooks/useNow';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { UnsignedAccidentButtons } from '@/screens/accidents/UnsignedAccidentButtons';
 import { DoseDialog } from '@/screens/medicines/DoseDialog';
 import { WithdrawButton } from '@/screens/medicines/WithdrawButton';
-import type { Child } from '@/types/api';
+import type { Child, LocalDate } from '@/types/api';
 
 import { CorrectionDialog } from './CorrectionDialog';
 import { SignatureDialog } from './SignatureDialog';
@@ -28,7 +26,7 @@ function ConfirmButton({ careRecord }: { careRecord: CareRecord }) {
     showToast({ message: isPermission ? 'Permission saved' : 'Thank you for confirming' });
   });
   return (
-    <Button
+    <FooterButton
       label={isPermission ? 'I give permission' : 'I have read this'}
       icon="checkmark"
       size="large"
@@ -37,29 +35,70 @@ function ConfirmButton({ careRecord }: { careRecord: CareRecord }) {
   );
 }
 
+type CareAction = 'confirm' | 'sign' | 'recordDose' | 'withdraw' | 'edit' | 'correct';
+
+export function listCareActions(careRecord: CareRecord, isParent: boolean, today: LocalDate): CareAction[] {
+  const actions: CareAction[] = [];
+  const signAction = isParent ? 'confirm' : 'sign';
+  if (careRecord.entity === 'medicinePermission') {
+    const status = getPermissionStatus(careRecord, today);
+    if (status === 'unsigned') {
+      actions.push(signAction);
+    }
+    if (!isParent && isSigned(careRecord)) {
+      actions.push('recordDose');
+    }
+    if (canWithdraw(status)) {
+      actions.push('withdraw');
+    }
+    return actions;
+  }
+  if (!isSigned(careRecord)) {
+    actions.push(signAction);
+  }
+  if (!isParent) {
+    actions.push(careRecord.entity === 'accident' && !isSigned(careRecord) ? 'edit' : 'correct');
+  }
+  return actions;
+}
+
+interface CareRecordActionsProps {
+  child: Child;
+  careRecord: CareRecord;
+  actions: readonly CareAction[];
+}
+
 /** The buttons of a record's screen, for either role. */
-export function CareRecordActions({ child, careRecord }: { child: Child; careRecord: CareRecord }) {
-  const isParent = useWorkspace().membership.role === 'parent';
-  const today = useToday();
+export function CareRecordActions({ child, careRecord, actions }: CareRecordActionsProps) {
   const [openDialog, setOpenDialog] = useState<'signature' | 'correction' | 'dose'>();
   const isPermission = careRecord.entity === 'medicinePermission';
-  const canSign = isPermission ? getPermissionStatus(careRecord, today) === 'unsigned' : !isSigned(careRecord);
-  const isEditable = careRecord.entity === 'accident' && canSign;
   const closeDialog = () => setOpenDialog(undefined);
 
   return (
-    <Column gap="sm">
-      {canSign && isParent && <ConfirmButton careRecord={careRecord} />}
-      {canSign && !isParent && (
-        <Button label="Sign on this tablet" icon="create" size="large" onPress={() => setOpenDialog('signature')} />
+    <FooterButtons>
+      {actions.includes('confirm') && <ConfirmButton careRecord={careRecord} />}
+      {actions.includes('sign') && (
+        <FooterButton
+          label="Sign on this device"
+          icon="create"
+          size="large"
+          onPress={() => setOpenDialog('signature')}
+        />
       )}
-      {!isParent && isPermission && isSigned(careRecord) && (
-        <Button label="Record a dose" icon="medkit" variant="outline" onPress={() => setOpenDialog('dose')} />
+      {actions.includes('recordDose') && (
+        <FooterButton label="Record a dose" icon="medkit" variant="outline" onPress={() => setOpenDialog('dose')} />
       )}
-      {isPermission && <WithdrawButton permission={careRecord} />}
-      {!isParent && isEditable && <UnsignedAccidentButtons accident={careRecord.record} />}
-      {!isParent && !isEditable && !isPermission && (
-        <Button label="Add a correction" icon="add" variant="outline" onPress={() => setOpenDialog('correction')} />
+      {actions.includes('withdraw') && isPermission && <WithdrawButton permission={careRecord} />}
+      {actions.includes('edit') && careRecord.entity === 'accident' && (
+        <UnsignedAccidentButtons accident={careRecord.record} />
+      )}
+      {actions.includes('correct') && (
+        <FooterButton
+          label="Add a correction"
+          icon="add"
+          variant="outline"
+          onPress={() => setOpenDialog('correction')}
+        />
       )}
       {openDialog === 'signature' && <SignatureDialog child={child} careRecords={[careRecord]} onClose={closeDialog} />}
       {openDialog === 'correction' && <CorrectionDialog careRecord={careRecord} onClose={closeDialog} />}
@@ -71,6 +110,6 @@ export function CareRecordActions({ child, careRecord }: { child: Child; careRec
           onClose={closeDialog}
         />
       )}
-    </Column>
+    </FooterButtons>
   );
 }

@@ -20,6 +20,7 @@ import { getCareTitle, getKindLabel, listCareDetails } from '@/domain/care/descr
 import { getChildName } from '@/domain/child/childName';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { useToday } from '@/hooks/useNow';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { ScreenProps } from '@/navigation/routes';
 import { BodyMap } from '@/screens/accidents/BodyMap';
@@ -30,7 +31,7 @@ import { SyncMark } from '@/screens/sync/SyncMark';
 import type { Id, SignableEntity } from '@/types/api';
 
 import { CARE_ICONS } from './careIcons';
-import { CareRecordActions } from './CareRecordActions';
+import { CareRecordActions, listCareActions } from './CareRecordActions';
 import { CareStatusChip } from './CareStatusChip';
 import { DetailList } from './DetailList';
 import { CorrectionsCard, SignaturesCard } from './SignatureCards';
@@ -70,6 +71,7 @@ function DetailsCard({ careRecord }: { careRecord: CareRecord }) {
 export function CareRecordScreen({ route: { params } }: ScreenProps<{ entity: SignableEntity; recordId: Id }>) {
   const navigation = useAppNavigation();
   const isParent = useWorkspace().membership.role === 'parent';
+  const today = useToday();
   const { data, error, retry } = useLiveQuery(findRecordWithChild, params.entity, params.recordId);
 
   if (!data) {
@@ -86,6 +88,7 @@ export function CareRecordScreen({ route: { params } }: ScreenProps<{ entity: Si
   }
 
   const { child, careRecord } = data;
+  const actions = listCareActions(careRecord, isParent, today);
   return (
     <Screen
       header={
@@ -93,11 +96,11 @@ export function CareRecordScreen({ route: { params } }: ScreenProps<{ entity: Si
       }
       sidePanel={
         <>
-          <SignaturesCard signatures={careRecord.signatures} />
+          <SignaturesCard signatures={careRecord.signatures} isParent={isParent} />
           {careRecord.entity === 'accident' && !isParent && <RegulatorCard accident={careRecord.record} />}
         </>
       }
-      footer={<CareRecordActions child={child} careRecord={careRecord} />}
+      footer={actions.length > 0 && <CareRecordActions child={child} careRecord={careRecord} actions={actions} />}
     >
       {careRecord.entity === 'medicineDose' && <DoseWarnings dose={careRecord.record} />}
       {careRecord.entity === 'medicinePermission' && <WithdrawalNotice permission={careRecord.record} />}

@@ -3,6 +3,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { QueryFallback } from '@/components/QueryFallback';
 import { findChild } from '@/database/queries/children';
+import { getChildName } from '@/domain/child/childName';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import type { ScreenProps } from '@/navigation/routes';
@@ -17,7 +18,13 @@ export function ParentCareScreen({ route: { params } }: ScreenProps<{ childId: I
   return (
     <Screen
       variant="form"
-      header={<ScreenHeader eyebrow={child?.firstName} title="Medicines and accidents" onBack={navigation.goBack} />}
+      header={
+        <ScreenHeader
+          eyebrow={child ? getChildName(child) : undefined}
+          title="Medicines and accidents"
+          onBack={navigation.goBack}
+        />
+      }
     >
       {child === undefined && <QueryFallback error={error} onRetry={retry} />}
       {child === null && <EmptyState title="This child’s records are no longer shared with you" />}

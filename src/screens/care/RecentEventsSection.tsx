@@ -9,6 +9,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { SkeletonList } from '@/components/Skeleton';
 import { listCareEvents } from '@/database/queries/careRecords';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useLayout } from '@/hooks/useLayout';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { Child } from '@/types/api';
@@ -19,6 +20,7 @@ const RECENT_EVENT_COUNT = 4;
 
 export function RecentEventsSection({ child }: { child: Child }) {
   const navigation = useAppNavigation();
+  const { isPhone } = useLayout();
   const canRecord = useWorkspace().membership.role === 'childminder' && !child.archived;
   const { data: events, error, retry } = useLiveQuery(listCareEvents, { childId: child.id }, RECENT_EVENT_COUNT);
 
@@ -29,7 +31,8 @@ export function RecentEventsSection({ child }: { child: Child }) {
         action={
           canRecord && (
             <Button
-              label="Record an accident"
+              label={isPhone ? 'Accident' : 'Record an accident'}
+              aria-label="Record an accident"
               icon="add"
               variant="soft"
               onPress={() => navigation.navigate('AccidentForm', { childId: child.id })}

@@ -12,13 +12,17 @@ import type { Correction, Signature } from '@/types/api';
 
 import { SignatureDrawing } from './SignaturePad';
 
-export function SignaturesCard({ signatures }: { signatures: readonly Signature[] }) {
+export function SignaturesCard({ signatures, isParent }: { signatures: readonly Signature[]; isParent: boolean }) {
   return (
     <Card variant="list" title={signatures.length > 1 ? 'Signatures' : 'Signature'}>
       {signatures.length === 0 && (
         <ListRow
           title="Not signed"
-          subtitle="A parent can sign in their own app, or on the tablet at the door."
+          subtitle={
+            isParent
+              ? 'You can confirm here, or sign at pick-up.'
+              : 'A parent can sign in their own app, or here at pick-up.'
+          }
           leading={<IconTile icon="create" tone="yellow" />}
         />
       )}

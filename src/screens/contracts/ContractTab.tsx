@@ -138,5 +138,5 @@ export function ContractTab({ child }: { child: Child }) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingBottom: spacing.lg },
-  heading: { flexShrink: 1 },
+  heading: { flexBasis: 160, flexGrow: 1, flexShrink: 1, rowGap: spacing.xs },
 });

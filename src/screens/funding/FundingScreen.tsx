@@ -17,6 +17,7 @@ import { getFundingSummary, type ChildFunding, type FundingSummary } from '@/dat
 import { getChildName } from '@/domain/child/childName';
 import { getFundingTerm } from '@/domain/contract/funding';
 import { formatHundredths, formatPence, sumBy } from '@/domain/money/pence';
+import { preventLineBreaks } from '@/domain/text/formatText';
 import { formatDate, formatDateRange } from '@/domain/time/formatDate';
 import { addDays } from '@/domain/time/localDate';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -59,7 +60,7 @@ function ChildFundingRow({ child, funding, fundedHundredths, expectedPence }: Ch
   return (
     <ListRow
       title={getChildName(child)}
-      subtitle={`${formatHundredths(fundedHundredths)} h ${funding.weeks === 'term' ? 'in term time' : 'stretched'} · ${rateText}`}
+      subtitle={`${formatHundredths(fundedHundredths)} h ${funding.weeks === 'term' ? 'in term time' : 'stretched'} · ${preventLineBreaks(rateText)}`}
       leading={<ChildAvatar child={child} size={44} />}
       trailing={<Text variant="label">{formatPence(expectedPence)}</Text>}
       onPress={() => navigation.push('ChildDetail', { childId: child.id, tab: 'Contract' })}
@@ -100,13 +101,17 @@ function FundingLists({
               key={payment.id}
               title={formatPence(payment.amountPence)}
               subtitle={[formatDate(payment.date, 'year'), payment.reference].filter(Boolean).join(' · ')}
-              leading={<IconTile icon="business" tone="lime" size={44} />}
+              leading={<IconTile icon="business" tone="purple" size={44} />}
               action={<SyncMark recordId={payment.id} />}
               onPress={() => onEditPayment(payment)}
             />
           ))}
           {summary.payments.length === 0 && (
-            <ListRow title="None yet" subtitle="Record each one as it reaches your bank." />
+            <ListRow
+              title="None yet"
+              subtitle="Record each one as it reaches your bank."
+              leading={<IconTile icon="business" tone="grey" size={44} />}
+            />
           )}
         </DividedList>
       </Card>
@@ -125,7 +130,7 @@ export function FundingScreen({ route }: ScreenProps<{ date?: LocalDate }>) {
   return (
     <Screen
       header={<ScreenHeader title="Funding" onBack={navigation.goBack} />}
-      sidePanel={summary ? <TermTotalsCard summary={summary} /> : <Skeleton height={220} />}
+      sidePanel={summary ? <TermTotalsCard summary={summary} /> : !error && <Skeleton height={220} />}
       footer={<Button label="Record a payment" icon="add" size="large" onPress={() => setEditor({})} />}
     >
       <Card>

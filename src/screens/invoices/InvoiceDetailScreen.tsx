@@ -28,7 +28,7 @@ export function InvoicePane({ invoiceId, onBack }: { invoiceId: Id; onBack?: () 
 
   if (!invoice) {
     return (
-      <Screen header={<ScreenHeader title="Invoice" onBack={onBack} />}>
+      <Screen variant="form" header={<ScreenHeader title="Invoice" onBack={onBack} />}>
         {invoice === null && <EmptyState title="This draft was deleted" />}
         {invoice === undefined && <QueryFallback error={error} onRetry={retry} />}
       </Screen>
@@ -39,6 +39,7 @@ export function InvoicePane({ invoiceId, onBack }: { invoiceId: Id; onBack?: () 
   const undeliveredNames = listUndeliveredNames(invoice);
   return (
     <Screen
+      variant="form"
       header={
         <ScreenHeader
           eyebrow={invoice.number ?? 'No number yet'}
@@ -64,13 +65,13 @@ export function InvoicePane({ invoiceId, onBack }: { invoiceId: Id; onBack?: () 
       <InvoiceSummaryCard invoice={invoice} today={today} onDeleted={onBack} />
       <LeaverRefundNotice invoice={invoice} />
       <InvoicePayments invoice={invoice} />
-      {events.length > 0 && <InvoiceHistoryCard events={events} today={today} />}
       {lines.length > 0 && (
-        <Card title="Lines">
+        <Card variant="list" title="Lines">
           <InvoiceLineList lines={lines} />
         </Card>
       )}
       <InvoiceCalendarCard calendar={invoice.calendar} />
+      {events.length > 0 && <InvoiceHistoryCard events={events} today={today} />}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { formatQuantity } from '@/domain/invoice/invoiceLines';
 import { formatPence } from '@/domain/money/pence';
+import { preventLineBreaks } from '@/domain/text/formatText';
 import { useLayout } from '@/hooks/useLayout';
 import { colors, spacing, type Tone } from '@/styles/tokens';
 import type { InvoiceLine, InvoiceLineCategory } from '@/types/api';
@@ -46,7 +47,9 @@ function InvoiceLineRow({ line, isCompact }: { line: InvoiceLine; isCompact: boo
   const amount = formatPence(line.amountPence);
   const calculation = `${quantity} × ${unitPrice}`;
   const isSingleItem = line.unit === 'items' && line.quantityHundredths === 100;
-  const subtitle = [line.detail, isCompact && !isSingleItem && calculation].filter(Boolean).join(' · ');
+  const subtitle = [line.detail, isCompact && !isSingleItem && preventLineBreaks(calculation)]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <Row

@@ -97,7 +97,7 @@ export function DoseDialog({ child, permission, onRequestSignature, onClose }: D
         <>
           <ErrorNotice message={save.errorMessage} />
           {status === 'unsigned' && (
-            <Button label="Sign on this tablet" icon="create" size="large" onPress={onRequestSignature} />
+            <Button label="Sign on this device" icon="create" size="large" onPress={onRequestSignature} />
           )}
           {hasTime ? (
             <DialogActions

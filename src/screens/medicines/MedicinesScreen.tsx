@@ -30,7 +30,10 @@ function ChildMedicines({ childList, suggestedChild }: { childList: Child[]; sug
   const [childId, setChildId] = useState(suggestedChild.id);
   const child = childList.find(({ id }) => id === childId) ?? suggestedChild;
   return (
-    <Screen header={<ScreenHeader eyebrow="Medicine" title={getChildName(child)} onBack={navigation.goBack} />}>
+    <Screen
+      variant="form"
+      header={<ScreenHeader eyebrow={getChildName(child)} title="Medicines and accidents" onBack={navigation.goBack} />}
+    >
       {childList.length > 1 && (
         <ChoiceChips label="Child" options={childList.map(toChildOption)} value={child.id} onChange={setChildId} />
       )}
@@ -47,7 +50,7 @@ export function MedicinesScreen() {
     return <ChildMedicines childList={data.childList} suggestedChild={data.suggestedChild} />;
   }
   return (
-    <Screen header={<ScreenHeader title="Medicine" onBack={navigation.goBack} />}>
+    <Screen variant="form" header={<ScreenHeader title="Medicines and accidents" onBack={navigation.goBack} />}>
       {!data && <QueryFallback error={error} onRetry={retry} />}
       {data && <EmptyState title="No children yet" message="Add a child before recording a medicine." />}
     </Screen>

@@ -18,7 +18,7 @@ import type { Child, MedicinePermission } from '@/types/api';
 import { SCHEMA_LIMITS } from '@/types/schemaLimits';
 
 const SIGNING_OPTIONS = [
-  { value: false, label: 'On this tablet' },
+  { value: false, label: 'On this device' },
   { value: true, label: 'In their app' },
 ];
 
@@ -98,7 +98,7 @@ export function PermissionDialog({ child, onSaved, onClose }: PermissionDialogPr
           limits={SCHEMA_LIMITS.MedicinePermission.minIntervalHours}
         />
       </FieldRow>
-      <FieldRow>
+      <FieldRow minFieldWidth={160}>
         <DateField control={control} name="startDate" label="First day" />
         <DateField
           control={control}

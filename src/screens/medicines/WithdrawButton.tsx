@@ -1,17 +1,14 @@
-import { Button } from '@/components/Button';
+import { FooterButton } from '@/components/layout/FooterButtons';
 import { requestConfirmation } from '@/components/overlay/confirmation';
 import { withdrawPermission } from '@/database/commands/medicines';
 import { isSigned, type PermissionRecord } from '@/domain/care/careRecord';
-import { canWithdraw, getPermissionStatus } from '@/domain/medicine/permission';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useToday } from '@/hooks/useNow';
 import { useWorkspace } from '@/hooks/useWorkspace';
 
 export function WithdrawButton({ permission }: { permission: PermissionRecord }) {
   const { database, membership } = useWorkspace();
   const { clock } = useAdapters();
-  const today = useToday();
   const isParent = membership.role === 'parent';
   const unsignedLabel = isParent ? 'Don’t give it' : 'Cancel the request';
   const label = isSigned(permission) ? 'Withdraw permission' : unsignedLabel;
@@ -31,9 +28,5 @@ export function WithdrawButton({ permission }: { permission: PermissionRecord })
     }
   });
 
-  return (
-    canWithdraw(getPermissionStatus(permission, today)) && (
-      <Button label={label} icon="close-circle-outline" variant="dangerSoft" onPress={withdraw.run} />
-    )
-  );
+  return <FooterButton label={label} icon="close-circle-outline" variant="dangerSoft" onPress={withdraw.run} />;
 }

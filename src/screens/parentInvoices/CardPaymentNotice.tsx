@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { usePane } from '@/components/layout/SplitView';
 import { Notice } from '@/components/Notice';
+import { useLayout } from '@/hooks/useLayout';
 import { spacing } from '@/styles/tokens';
 import type { CardPaymentState } from './useCardPayment';
 
@@ -45,10 +46,13 @@ function getNoticeProps({
 /** Belongs in the screen's header, so that it is visible however far the invoice was scrolled. */
 export function CardPaymentNotice(props: CardPaymentNoticeProps) {
   const { gutter } = usePane();
+  const { isPhone } = useLayout();
   const noticeProps = getNoticeProps(props);
   return (
     noticeProps && (
-      <View style={{ paddingHorizontal: gutter, paddingTop: spacing.md, paddingBottom: spacing.sm }}>
+      <View
+        style={[{ paddingHorizontal: gutter }, isPhone ? { paddingTop: spacing.lg } : { paddingBottom: spacing.md }]}
+      >
         <Notice {...noticeProps} />
       </View>
     )

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
+import { FooterButton, FooterButtons } from '@/components/layout/FooterButtons';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { QueryFallback } from '@/components/QueryFallback';
@@ -32,9 +32,9 @@ function InvoiceContent({ details, onBack }: { details: ParentInvoiceDetails; on
   const hasBalance = getBalancePence(invoice) > 0;
 
   const paymentButtons = (
-    <>
+    <FooterButtons>
       {setting.acceptsCards && (
-        <Button
+        <FooterButton
           label={isOnline ? 'Pay by card' : 'Connect to send'}
           icon={isOnline ? 'card' : 'cloud-offline'}
           size="large"
@@ -43,12 +43,12 @@ function InvoiceContent({ details, onBack }: { details: ParentInvoiceDetails; on
           onPress={cardPayment.pay}
         />
       )}
-      <Button
+      <FooterButton
         label="Bank transfer or Tax-Free Childcare"
         variant={setting.acceptsCards ? 'outline' : 'primary'}
         onPress={() => setIsBankDialogOpen(true)}
       />
-    </>
+    </FooterButtons>
   );
 
   return (

@@ -101,7 +101,7 @@ export function ClosureDialog({ date, closure, onClose }: ClosureDialogProps) {
         control={control}
         name="reason"
         label="Reason (optional)"
-        placeholder="First aid training"
+        placeholder="Holiday, training day…"
         hint="All your families see this."
       />
       <AdjustmentLimitNotice childId={null} dates={[closure?.start, closure?.end, start, end]} />

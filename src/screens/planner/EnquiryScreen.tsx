@@ -27,12 +27,12 @@ import type { Pence } from '@/types/api';
 import { EnquiryResult } from './EnquiryResult';
 
 function EnquiryHeader() {
-  return <ScreenHeader title="Can I take this child?" onBack={useAppNavigation().goBack} />;
+  return <ScreenHeader eyebrow="Planner" title="Can I take this child?" onBack={useAppNavigation().goBack} />;
 }
 
-/** With two panes the answer follows the form as it changes. With one, it opens over the form. */
+/** On a tablet the answer follows the form as it changes. On a phone, it opens over the form. */
 function EnquiryForm({ defaultRatePence }: { defaultRatePence: Pence }) {
-  const { hasTwoPanes } = useLayout();
+  const { isPhone } = useLayout();
   const today = useToday();
   const schema = createEnquirySchema(today);
   const defaultValues: EnquiryValues = {
@@ -50,14 +50,14 @@ function EnquiryForm({ defaultRatePence }: { defaultRatePence: Pence }) {
 
   const submit = handleSubmit(() => {
     Keyboard.dismiss();
-    setIsAnswerOpen(!hasTwoPanes);
+    setIsAnswerOpen(isPhone);
   });
 
   return (
     <Screen
       header={<EnquiryHeader />}
       sidePanel={
-        hasTwoPanes && (
+        !isPhone && (
           <Card variant="lead">
             {result ?? (
               <EmptyState
@@ -69,7 +69,7 @@ function EnquiryForm({ defaultRatePence }: { defaultRatePence: Pence }) {
           </Card>
         )
       }
-      footer={!(hasTwoPanes && enquiry) && <Button label="Find a space" icon="search" size="large" onPress={submit} />}
+      footer={(isPhone || !enquiry) && <Button label="Find a space" icon="search" size="large" onPress={submit} />}
     >
       <Card title="About them">
         <FieldRow>
@@ -82,7 +82,7 @@ function EnquiryForm({ defaultRatePence }: { defaultRatePence: Pence }) {
         <WeeklyTimesFields control={control} />
         <MoneyField control={control} name="ratePence" label="Hourly rate" suffix="an hour" />
       </Card>
-      {isAnswerOpen && !hasTwoPanes && (
+      {isAnswerOpen && isPhone && (
         <Dialog
           title="Your answer"
           onClose={closeAnswer}

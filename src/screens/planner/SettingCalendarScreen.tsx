@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { DividedList } from '@/components/DividedList';
+import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -13,6 +14,7 @@ import { Text } from '@/components/Text';
 import { ValueRow } from '@/components/ValueRow';
 import { getSettingCalendar } from '@/database/queries/planner';
 import { NATION_NAMES } from '@/domain/setting/nations';
+import { preventLineBreaks } from '@/domain/text/formatText';
 import { formatDate, formatDateRange } from '@/domain/time/formatDate';
 import { isInRange } from '@/domain/time/localDate';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -42,7 +44,7 @@ export function SettingCalendarScreen() {
   const openTerm = (term?: Term) => setDialog(<TermDialog term={term} onClose={closeDialog} />);
   const openClosure = (closure?: Closure) =>
     setDialog(<ClosureDialog date={today} closure={closure} onClose={closeDialog} />);
-  const header = <ScreenHeader title="Terms and closures" onBack={navigation.goBack} />;
+  const header = <ScreenHeader eyebrow="Planner" title="Terms and closures" onBack={navigation.goBack} />;
 
   if (!calendar) {
     return (
@@ -59,7 +61,7 @@ export function SettingCalendarScreen() {
         <Card title={`Bank holidays in ${NATION_NAMES[nation]}`}>
           <Explanation>Nobody is expected on these, unless you add an extra day.</Explanation>
           {bankHolidays.map(({ date, name }) => (
-            <ValueRow key={date} label={name} value={formatDate(date).replace(/ /g, '\u00a0')} />
+            <ValueRow key={date} label={name} value={preventLineBreaks(formatDate(date))} />
           ))}
         </Card>
       }
@@ -81,8 +83,13 @@ export function SettingCalendarScreen() {
                 key={closure.id}
                 title={formatDateRange(closure)}
                 subtitle={closure.reason}
-                leading={<IconTile icon="lock-closed" tone="purple" />}
-                trailing={<SyncMark recordId={closure.id} />}
+                leading={<IconTile icon="lock-closed" tone="grey" />}
+                trailing={
+                  <>
+                    <SyncMark recordId={closure.id} />
+                    <Icon name="chevron-forward" size={18} color={colors.textMuted} />
+                  </>
+                }
                 onPress={() => openClosure(closure)}
               />
             ))}
@@ -109,6 +116,7 @@ export function SettingCalendarScreen() {
                   <>
                     <SyncMark recordId={term.id} />
                     {isInRange(today, term) && <Chip label="Now" tone="teal" icon="time" />}
+                    <Icon name="chevron-forward" size={18} color={colors.textMuted} />
                   </>
                 }
                 onPress={() => openTerm(term)}

@@ -40,7 +40,7 @@ export function TermDialog({ term, onClose }: { term?: Term; onClose: () => void
       onSubmit={save}
       onClose={onClose}
     >
-      <TextField control={control} name="name" label="Name" placeholder="Spring 1" />
+      <TextField control={control} name="name" label="Name" placeholder="Spring 1, Summer 2…" />
       <FieldRow>
         <DateField control={control} name="start" label="First day" />
         <DateField control={control} name="end" label="Last day" />

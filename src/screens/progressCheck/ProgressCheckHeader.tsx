@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { getChildName } from '@/domain/child/childName';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Child } from '@/types/api';
 
@@ -9,8 +8,8 @@ export function ProgressCheckHeader({ child, actions }: { child?: Child; actions
   const navigation = useAppNavigation();
   return (
     <ScreenHeader
+      eyebrow={child && `${child.firstName} at age two`}
       title="Progress check"
-      subtitle={child && `${getChildName(child)} at age two`}
       actions={actions}
       onBack={navigation.goBack}
     />

@@ -57,9 +57,11 @@ export function RenewalDialog({ renewal: { id, name = '', dueDate = '' }, onClos
         control={form.control}
         name="dueDate"
         label="Next due"
-        hint={`It appears on Today ${REMINDER_DAY_COUNT} days before`}
+        hint={`Today reminds you ${REMINDER_DAY_COUNT} days before.`}
       />
-      {id && <Button label="Remove this renewal" icon="trash" variant="dangerSoft" onPress={() => remove.run(id)} />}
+      {id && (
+        <Button label="Remove this renewal" icon="trash-outline" variant="dangerSoft" onPress={() => remove.run(id)} />
+      )}
     </FormDialog>
   );
 }

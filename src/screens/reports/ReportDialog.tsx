@@ -87,7 +87,7 @@ export function ReportDialog({ kind, onClose }: { kind: ReportKind; onClose: () 
         value={presetNames.find((name) => presetRanges[name].start === start && presetRanges[name].end === end)}
         onChange={(name) => form.reset({ childId: form.getValues('childId'), ...presetRanges[name] })}
       />
-      <FieldRow>
+      <FieldRow minFieldWidth={160}>
         <DateField control={control} name="start" label="From" maxDate={today} />
         <DateField control={control} name="end" label="To" maxDate={today} />
       </FieldRow>
