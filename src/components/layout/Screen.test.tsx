@@ -28,3 +28,13 @@ test.each(['content', 'side panel', 'footer'])('keeps the state of the %s on rot
 
   expect(screen.getByRole('button', { name: `${name} 1` })).toBeOnTheScreen();
 });
+
+test('keeps the state of the content when a side panel appears', async () => {
+  const content = <PressCounter name="content" />;
+  render(<Screen sidePanel={undefined}>{content}</Screen>, { wrapper: UiProvider });
+  await userEvent.press(await screen.findByRole('button', { name: 'content 0' }));
+
+  screen.rerender(<Screen sidePanel={<PressCounter name="side panel" />}>{content}</Screen>);
+
+  expect(screen.getByRole('button', { name: 'content 1' })).toBeOnTheScreen();
+});

@@ -15,10 +15,7 @@ interface ScreenProps {
   header?: ReactNode;
   /** The main actions, pinned to the bottom and above the keyboard; under the side panel with two panes. */
   footer?: ReactNode;
-  /**
-   * Beside the content with two panes, and after it in a scrolling variant otherwise. Pass `false` while it is empty,
-   * because a change from or to `undefined` remounts the content.
-   */
+  /** Beside the content with two panes, and after it in a scrolling variant otherwise. */
   sidePanel?: ReactNode;
   /** Starts the side panel beside the header instead of under it. */
   isSidePanelFullHeight?: boolean;
@@ -30,14 +27,8 @@ interface ScreenProps {
 }
 
 /** The content, the side panel and the footer keep their position in the tree at every width, and so their state. */
-export function Screen({
-  children,
-  header,
-  footer,
-  sidePanel,
-  isSidePanelFullHeight,
-  variant = 'scroll',
-}: ScreenProps) {
+export function Screen(props: ScreenProps) {
+  const { children, header, footer, sidePanel, isSidePanelFullHeight, variant = 'scroll' } = props;
   const { isPhone, hasTwoPanes } = useLayout();
   const { backgroundColor, gutter } = usePane();
   const insets = useSafeAreaInsets();
@@ -46,8 +37,10 @@ export function Screen({
   const measureFooter = (event: LayoutChangeEvent) => setMeasuredFooterHeight(event.nativeEvent.layout.height);
 
   const isScrolling = variant === 'scroll' || variant === 'form';
+  // Tests the key and not the value, so that a side panel that appears after loading does not remount the content.
+  const canStack = isScrolling && 'sidePanel' in props;
   const hasSideColumn = hasTwoPanes && Boolean(sidePanel);
-  const isStacked = isScrolling && !hasTwoPanes && Boolean(sidePanel);
+  const isStacked = canStack && !hasTwoPanes && Boolean(sidePanel);
   const isHeaderInMainColumn = hasSideColumn && isSidePanelFullHeight;
   const footerHeight = footer ? measuredFooterHeight : 0;
   const sideColumnWidth = sizes.sidePanel + gutter;
@@ -95,7 +88,7 @@ export function Screen({
     <View style={[styles.fill, { backgroundColor, paddingBottom: insets.bottom }]}>
       {!isHeaderInMainColumn && <View style={widthStyle}>{header}</View>}
       <View style={styles.fill}>
-        {isScrolling && sidePanel !== undefined ? (
+        {canStack ? (
           <ScrollArea
             isEnabled={isStacked}
             isContentBounded={!isStacked}

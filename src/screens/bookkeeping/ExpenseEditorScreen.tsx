@@ -2,10 +2,10 @@ import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { FieldRow } from '@/components/form/FieldRow';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { Column } from '@/components/layout/Stack';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Skeleton } from '@/components/Skeleton';
 import { findExpense } from '@/database/queries/bookEntries';
@@ -62,10 +62,10 @@ function ExpenseEditor({ expense, recoveredValues }: { expense: Expense | null; 
         />
       }
       sidePanel={
-        <Column>
+        <FieldRow minFieldWidth={300}>
           {!isPhone && <BusinessShareCard form={form} />}
           <ReceiptCard form={form} />
-        </Column>
+        </FieldRow>
       }
       footer={
         <Button

@@ -19,9 +19,7 @@ export function SignaturesCard({ signatures, isParent }: { signatures: readonly 
         <ListRow
           title="Not signed"
           subtitle={
-            isParent
-              ? 'You can confirm here, or sign at pick-up.'
-              : 'A parent can sign in their own app, or here at pick-up.'
+            isParent ? 'Confirm here, or sign in person.' : 'A parent can sign in their own app, or on this device.'
           }
           leading={<IconTile icon="create" tone="yellow" />}
         />

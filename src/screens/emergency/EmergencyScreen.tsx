@@ -60,7 +60,9 @@ export function EmergencyScreen() {
       header={
         <ScreenHeader
           title="Emergency"
-          subtitle={list && `${formatCount(presentCount, 'child', 'children')} checked in`}
+          subtitle={
+            list && `${presentCount === 0 ? 'Nobody' : formatCount(presentCount, 'child', 'children')} checked in`
+          }
           onBack={navigation.goBack}
           actions={
             <Button label="Call 999" icon="call" variant="danger" onPress={() => callContact(EMERGENCY_SERVICES)} />

@@ -25,10 +25,11 @@ import { LeaverRefundNotice } from './LeaverRefundNotice';
 export function InvoicePane({ invoiceId, onBack }: { invoiceId: Id; onBack?: () => void }) {
   const today = useToday();
   const { data: invoice, error, retry } = useLiveQuery(findInvoice, invoiceId);
+  const variant = onBack ? 'form' : 'scroll';
 
   if (!invoice) {
     return (
-      <Screen variant="form" header={<ScreenHeader title="Invoice" onBack={onBack} />}>
+      <Screen variant={variant} header={<ScreenHeader title="Invoice" onBack={onBack} />}>
         {invoice === null && <EmptyState title="This draft was deleted" />}
         {invoice === undefined && <QueryFallback error={error} onRetry={retry} />}
       </Screen>
@@ -39,7 +40,7 @@ export function InvoicePane({ invoiceId, onBack }: { invoiceId: Id; onBack?: () 
   const undeliveredNames = listUndeliveredNames(invoice);
   return (
     <Screen
-      variant="form"
+      variant={variant}
       header={
         <ScreenHeader
           eyebrow={invoice.number ?? 'No number yet'}

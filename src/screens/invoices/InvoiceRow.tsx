@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { cardStyles } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Column, Row } from '@/components/layout/Stack';
@@ -12,6 +12,9 @@ import type { Invoice, LocalDate } from '@/types/api';
 import { getStatusChipProps } from './InvoiceStatusChip';
 
 export const INVOICE_CARD_HEIGHT = 92;
+
+/** The width below which the total moves under the title, at the default font scale. */
+const MIN_TITLE_WIDTH = 100;
 
 export function formatInvoicePeriod({ periodStart, periodEnd }: Invoice): string {
   return formatDateRange({ start: periodStart, end: periodEnd });
@@ -31,6 +34,7 @@ interface InvoiceRowProps {
 
 export function InvoiceRow(props: InvoiceRowProps) {
   const { invoice, title, subtitle, leading, isSelected, onPress } = props;
+  const { fontScale } = useWindowDimensions();
   const total = formatPence(invoice.totalPence);
   const statusChip = getStatusChipProps(props);
 
@@ -43,7 +47,7 @@ export function InvoiceRow(props: InvoiceRowProps) {
       {leading}
       <Column gap="xs" style={styles.fill}>
         <Row isWrapping justify="space-between" style={styles.titleRow}>
-          <Text variant="label" numberOfLines={1} style={styles.title}>
+          <Text variant="label" numberOfLines={1} style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
             {title}
           </Text>
           <Text variant="label" style={invoice.status === 'void' && styles.voidTotal}>
@@ -65,7 +69,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
   titleRow: { rowGap: 0 },
-  title: { flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   paneRow: { borderRadius: radii.tile, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   selected: { backgroundColor: colors.primarySoft },
   voidTotal: { color: colors.textMuted, textDecorationLine: 'line-through' },

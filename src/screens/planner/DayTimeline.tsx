@@ -110,7 +110,7 @@ export function DayTimeline({ day, onPressEntry }: { day: PlannerDay; onPressEnt
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, minHeight: sizes.touchTarget },
   content: { flex: 1, gap: 2 },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flex: 1, minWidth: 64 },
   times: { flexShrink: 1 },
   track: { backgroundColor: colors.background, borderRadius: radii.pill, height: 10 },
   bar: { borderRadius: radii.pill, height: '100%', position: 'absolute' },
