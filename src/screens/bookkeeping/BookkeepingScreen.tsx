@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Column } from '@/components/layout/Stack';
+import { Skeleton } from '@/components/Skeleton';
 import { hasEntries, type Books } from '@/domain/bookkeeping/books';
 import { EARLIEST_TAX_YEAR, formatTaxYear, getTaxYear, getTaxYearRange } from '@/domain/tax/taxYear';
 import { formatDateRange } from '@/domain/time/formatDate';
@@ -72,6 +73,11 @@ export function BookkeepingScreen() {
     );
   }
 
+  /** Reserves the side column, so that the tiles do not move under a press when the figures load. */
+  function renderFallback(state: ReactNode) {
+    return renderScreen(state, hasTwoPanes && <Skeleton height={290} />);
+  }
+
   function renderBooks(books: Books) {
     const chart = hasEntries(books) ? <MonthlyChartCard books={books} /> : <EmptyYearCard books={books} />;
     const latestEntries = hasEntries(books) && <LatestEntriesCard taxYear={taxYear} />;
@@ -105,7 +111,7 @@ export function BookkeepingScreen() {
   }
 
   return (
-    <BooksLoader taxYear={taxYear} renderFallback={renderScreen}>
+    <BooksLoader taxYear={taxYear} renderFallback={renderFallback}>
       {renderBooks}
     </BooksLoader>
   );

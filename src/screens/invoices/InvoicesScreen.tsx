@@ -6,7 +6,6 @@ import { Button } from '@/components/Button';
 import { ChoiceChips } from '@/components/ChoiceChips';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
-import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -27,7 +26,7 @@ import { useToday } from '@/hooks/useNow';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { spacing } from '@/styles/tokens';
 import { InvoicePane } from './InvoiceDetailScreen';
-import { FundingButton, InvoiceListActions } from './InvoiceListActions';
+import { FundingButton, InvoiceListActions, StatementButton } from './InvoiceListActions';
 import { formatInvoicePeriod, InvoiceRow } from './InvoiceRow';
 import { InvoiceTotalsRow } from './InvoiceTotalsRow';
 import { useInvoiceSelection } from './useInvoiceSelection';
@@ -99,7 +98,7 @@ export function InvoicesScreen() {
   }
 
   const filters = (
-    <Column gap="sm">
+    <Column gap={hasTwoPanes ? 'sm' : 'md'}>
       {!hasTwoPanes && <InvoiceTotalsRow totals={totals} onSelect={setStatus} />}
       <SearchField
         label="Search invoices"
@@ -111,7 +110,7 @@ export function InvoicesScreen() {
     </Column>
   );
   const noMatches = (
-    <EmptyState isCompact={!hasTwoPanes} title="No invoices match">
+    <EmptyState isCompact={!hasTwoPanes} title="No invoices match" message="Try another name, number or status.">
       <Button label="Show all" variant="soft" onPress={clearFilters} />
     </EmptyState>
   );
@@ -128,17 +127,13 @@ export function InvoicesScreen() {
               actions={
                 <>
                   <FundingButton />
-                  <IconButton
-                    icon="git-compare-outline"
-                    label="Match a bank statement"
-                    variant="soft"
-                    onPress={() => navigation.navigate('StatementImport')}
-                  />
+                  <StatementButton />
                 </>
               }
             />
           }
-          footer={<InvoiceListActions onNewInvoice={startInvoice} />}
+          // While loading, the empty state may still replace these buttons and drop a press.
+          footer={(invoices !== undefined || Boolean(error)) && <InvoiceListActions onNewInvoice={startInvoice} />}
         >
           <PagedList
             items={error ? [] : invoices}
