@@ -16,7 +16,7 @@ import { formatDate, formatDateRange } from '@/domain/time/formatDate';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLayout } from '@/hooks/useLayout';
 import { ChildAvatar } from '@/screens/children/ChildAvatar';
-import { radii, spacing, tones } from '@/styles/tokens';
+import { colors, radii, spacing, tones } from '@/styles/tokens';
 import type { BillingRunState } from './useBillingRun';
 
 interface RunItemRowProps {
@@ -77,7 +77,15 @@ function DraftRow({ item, run }: RunItemRowProps) {
 
 function SkippedRow({ item: { child, state, issuedInvoice, fields } }: Pick<RunItemRowProps, 'item'>) {
   const navigation = useAppNavigation();
-  const rowProps = { title: getChildName(child), leading: <ChildAvatar child={child} size={44} /> };
+  const { isPhone } = useLayout();
+  // The icon takes the position of a DraftRow's checkbox, so that the names line up.
+  const leading = (
+    <>
+      <Icon name="remove" size={26} color={colors.inputBorder} />
+      {!isPhone && <ChildAvatar child={child} size={44} />}
+    </>
+  );
+  const rowProps = { title: getChildName(child), leading };
   if (state !== 'billed' || !issuedInvoice) {
     return <ListRow {...rowProps} subtitle="Nothing to bill for these dates" />;
   }
