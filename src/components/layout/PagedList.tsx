@@ -7,7 +7,7 @@ import { Divider } from '../DividedList';
 import { SkeletonList } from '../Skeleton';
 import { VirtualList } from './VirtualList';
 
-const LIST_ROW_HEIGHT = 64;
+const LIST_ROW_HEIGHT = 61;
 
 const SEPARATORS = {
   divider: Divider,
