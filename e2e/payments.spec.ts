@@ -166,3 +166,13 @@ test('an invoice that is marked paid under a filter stays in the detail pane', a
   await expect(page.getByRole('button', { name: /^Aoife O’Neil, INV-0004/ })).toBeHidden();
   await expect(page.getByRole('heading', { name: 'Aoife O’Neil' })).toBeVisible();
 });
+
+test('the row of an overdue, part-paid invoice shows its balance', async ({ childminder, openDevice }) => {
+  await createInvoicedFamilies(childminder);
+  const { page } = await openDevice({ account: childminder });
+  await openTab(page, 'Invoices');
+
+  await recordPayment(page, '20', 'Cash');
+
+  await expect(page.getByRole('button', { name: 'Aoife O’Neil, INV-0004, £400.00 left, Overdue' })).toBeVisible();
+});

@@ -5,6 +5,7 @@ import { Chip } from '@/components/Chip';
 import { Column, Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { getBalancePence } from '@/domain/invoice/invoiceStatus';
 import { formatPence } from '@/domain/money/pence';
 import { formatDateRange } from '@/domain/time/formatDate';
 import { colors, radii, spacing } from '@/styles/tokens';
@@ -18,6 +19,13 @@ const MIN_TITLE_WIDTH = 100;
 
 export function formatInvoicePeriod({ periodStart, periodEnd }: Invoice): string {
   return formatDateRange({ start: periodStart, end: periodEnd });
+}
+
+/** A part-paid invoice shows its balance, because its chip may say only "Overdue". */
+function formatAmount(invoice: Invoice): string {
+  const balancePence = getBalancePence(invoice);
+  const isPartPaid = balancePence > 0 && balancePence < invoice.totalPence;
+  return isPartPaid ? `${formatPence(balancePence)} left` : formatPence(invoice.totalPence);
 }
 
 interface InvoiceRowProps {
@@ -35,12 +43,12 @@ interface InvoiceRowProps {
 export function InvoiceRow(props: InvoiceRowProps) {
   const { invoice, title, subtitle, leading, isSelected, onPress } = props;
   const { fontScale } = useWindowDimensions();
-  const total = formatPence(invoice.totalPence);
+  const amount = formatAmount(invoice);
   const statusChip = getStatusChipProps(props);
 
   return (
     <Touchable
-      aria-label={`${title}, ${subtitle}, ${total}, ${statusChip.label}`}
+      aria-label={`${title}, ${subtitle}, ${amount}, ${statusChip.label}`}
       onPress={onPress}
       style={[isSelected === undefined ? cardStyles.card : styles.paneRow, styles.row, isSelected && styles.selected]}
     >
@@ -51,7 +59,7 @@ export function InvoiceRow(props: InvoiceRowProps) {
             {title}
           </Text>
           <Text variant="label" style={invoice.status === 'void' && styles.voidTotal}>
-            {total}
+            {amount}
           </Text>
         </Row>
         <Row>
