@@ -61,6 +61,22 @@ test('a dose is refused until the parent gives permission', async ({ childminder
   await expect(page.getByRole('button', { name: /^Given at/ })).toBeDisabled();
 });
 
+test('a medicine request made offline says that the family has not been asked', async ({ childminder, openDevice }) => {
+  await createFamily(childminder, THEO, SAM);
+  const device = await openDevice({ account: childminder });
+  const { page } = device;
+  await pressButton(page, 'Medicine');
+  await device.goOffline();
+
+  await pressButton(page, 'Add a medicine');
+  await page.getByRole('textbox', { name: 'Medicine', exact: true }).fill('Paracetamol');
+  await page.getByRole('textbox', { name: 'Dose', exact: true }).fill('5 ml');
+  await page.getByRole('radio', { name: 'In their app' }).click();
+  await pressButton(page, 'Ask the family');
+
+  await expect(page.getByText('Saved. The family won’t be asked until you’re back online.')).toBeVisible();
+});
+
 test('a dose given offline after a withdrawal is stored and flagged', async ({
   childminder,
   inbox,
