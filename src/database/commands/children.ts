@@ -1,22 +1,12 @@
 import { sortBookings } from '@/domain/child/bookings';
 import type { ChildFormOutput, FamilyMemberValues, StoredChild } from '@/domain/child/childForm';
 import type { FamilyMember } from '@/domain/child/family';
+import { pickEditedFields } from '@/domain/pickEditedFields';
 import { UserFacingError } from '@/domain/UserFacingError';
 import type { Child, Guardian, Id, LocalDate } from '@/types/api';
 import { listOpenAttendance } from '../queries/attendance';
 import { getChild, hasRetainedRecords, listFamilyMembers, listGuardians } from '../queries/children';
 import type { RecordWriter } from '../RecordWriter';
-
-/** Returns the fields that differ from loaded, so that a save keeps what another device changed meanwhile. */
-function pickEditedFields<Fields extends object>(
-  fields: Fields,
-  loaded: NoInfer<Partial<Fields>> | undefined,
-): Partial<Fields> {
-  const editedEntries = Object.entries(fields).filter(
-    ([name, value]) => JSON.stringify(value) !== JSON.stringify(loaded?.[name as keyof Fields] ?? null),
-  );
-  return Object.fromEntries(editedEntries) as Partial<Fields>;
-}
 
 /** A guardian whose name and email are typed again, as for a sibling, is the stored one. */
 async function saveGuardian(writer: RecordWriter, values: FamilyMemberValues, loaded?: Guardian): Promise<Guardian> {

@@ -45,7 +45,7 @@ export function JourneyDialog({ journey, onClose }: { journey?: Journey; onClose
   }
 
   async function save(fields: JourneyForm) {
-    await database.write((writer) => saveJourney(writer, { ...fields, id: journey?.id }));
+    await database.write((writer) => saveJourney(writer, fields, journey));
     onClose();
     showToast({ message: `${formatMiles(fields.milesHundredths)} logged` });
   }

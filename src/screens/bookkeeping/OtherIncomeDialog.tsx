@@ -30,7 +30,7 @@ export function OtherIncomeDialog({ income, onClose }: { income?: OtherIncome; o
   });
 
   async function save(fields: Omit<OtherIncome, 'id'>) {
-    await database.write((writer) => saveOtherIncome(writer, { ...fields, id: income?.id }));
+    await database.write((writer) => saveOtherIncome(writer, fields, income));
     onClose();
     showToast({ message: `${formatPence(fields.amountPence)} of income saved` });
   }

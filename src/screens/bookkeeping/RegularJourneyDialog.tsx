@@ -22,7 +22,7 @@ export function RegularJourneyDialog({ journey, onClose }: { journey?: RegularJo
   });
 
   async function save(fields: Omit<RegularJourney, 'id'>) {
-    await database.write((writer) => saveRegularJourney(writer, { ...fields, id: journey?.id }));
+    await database.write((writer) => saveRegularJourney(writer, fields, journey));
     onClose();
   }
 

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { showToast } from '@/components/overlay/toast';
 import { saveExpense } from '@/database/commands/bookkeeping';
@@ -26,6 +27,7 @@ export function useExpenseForm(expense: Expense | null, recoveredValues?: Expens
   const navigation = useAppNavigation();
   const today = useToday();
   const picker = usePhotoPicker();
+  const [loadedExpense] = useState(expense);
   const form = useForm({
     resolver: zodResolver(createExpenseSchema(today)),
     defaultValues: recoveredValues ?? buildExpenseFormValues(expense, today),
@@ -69,7 +71,7 @@ export function useExpenseForm(expense: Expense | null, recoveredValues?: Expens
 
   const save = useAsyncAction(
     form.handleSubmit(async (fields) => {
-      await workspace.database.write((writer) => saveExpense(writer, { ...fields, id: expense?.id }));
+      await workspace.database.write((writer) => saveExpense(writer, fields, loadedExpense));
       closeEditor();
       showToast({ message: `${formatPence(fields.amountPence)} expense saved` });
     }),

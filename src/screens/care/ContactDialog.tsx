@@ -10,6 +10,7 @@ import { requestConfirmation } from '@/components/overlay/confirmation';
 import { addContact } from '@/database/commands/childRecords';
 import type { RecordWriter } from '@/database/RecordWriter';
 import { contactSchema, type ContactDetails } from '@/domain/care/childRecordForms';
+import { pickEditedFields } from '@/domain/pickEditedFields';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useWorkspace } from '@/hooks/useWorkspace';
@@ -25,7 +26,7 @@ const BLANK_CONTACT: ContactDetails = {
 
 interface ContactDialogProps {
   child: Child;
-  /** Null adds a contact. */
+  /** The contact as it was when the dialog opened. Null adds one. */
   contact: Contact | null;
   onClose: () => void;
 }
@@ -39,7 +40,7 @@ export function ContactDialog({ child, contact, onClose }: ContactDialogProps) {
   async function saveContact(details: ContactDetails) {
     await database.write(async (writer: RecordWriter) => {
       await (contact
-        ? writer.update('contact', contact.id, details)
+        ? writer.update('contact', contact.id, pickEditedFields(details, contact))
         : addContact(writer, child.id, details, clock.getNow()));
     });
     onClose();

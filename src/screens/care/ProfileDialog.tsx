@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FieldRow } from '@/components/form/FieldRow';
@@ -6,6 +7,7 @@ import { FormDialog } from '@/components/form/FormDialog';
 import { TextField } from '@/components/form/TextField';
 import { saveProfile } from '@/database/commands/childRecords';
 import { profileSchema, type ProfileDetails } from '@/domain/care/childRecordForms';
+import { pickEditedFields } from '@/domain/pickEditedFields';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import type { Child } from '@/types/api';
 
@@ -17,11 +19,12 @@ interface ProfileDialogProps {
 
 export function ProfileDialog({ child, profile, onClose }: ProfileDialogProps) {
   const { database } = useWorkspace();
-  const form = useForm({ resolver: zodResolver(profileSchema), defaultValues: profile });
+  const [loadedProfile] = useState(profile);
+  const form = useForm({ resolver: zodResolver(profileSchema), defaultValues: loadedProfile });
   const { control } = form;
 
   async function saveDetails(details: ProfileDetails) {
-    await database.write((writer) => saveProfile(writer, child.id, details));
+    await database.write((writer) => saveProfile(writer, child.id, pickEditedFields(details, loadedProfile)));
     onClose();
   }
 

@@ -10,6 +10,7 @@ import type { RecordWriter } from '@/database/RecordWriter';
 import { createCouncilPaymentSchema, type CouncilPaymentDetails } from '@/domain/contract/councilPaymentSchema';
 import type { FundingTerm } from '@/domain/contract/funding';
 import { formatPence, formatPenceAsDecimal } from '@/domain/money/pence';
+import { pickEditedFields } from '@/domain/pickEditedFields';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToday } from '@/hooks/useNow';
 import { useWorkspace } from '@/hooks/useWorkspace';
@@ -37,7 +38,7 @@ export function CouncilPaymentDialog({ term, payment, onClose }: CouncilPaymentD
   async function savePayment(details: CouncilPaymentDetails) {
     await database.write((writer: RecordWriter) =>
       payment
-        ? writer.update('councilPayment', payment.id, details)
+        ? writer.update('councilPayment', payment.id, pickEditedFields(details, payment))
         : writer.create('councilPayment', { ...details, termStart: term.start }),
     );
     onClose();

@@ -8,6 +8,7 @@ import { TextField } from '@/components/form/TextField';
 import { requestConfirmation } from '@/components/overlay/confirmation';
 import { showToast } from '@/components/overlay/toast';
 import type { RecordWriter } from '@/database/RecordWriter';
+import { pickEditedFields } from '@/domain/pickEditedFields';
 import { REMINDER_DAY_COUNT, renewalSchema, type RenewalForm } from '@/domain/renewal/renewal';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useWorkspace } from '@/hooks/useWorkspace';
@@ -25,7 +26,7 @@ export function RenewalDialog({ renewal: { id, name = '', dueDate = '' }, onClos
 
   async function save(values: RenewalForm) {
     await database.write((writer: RecordWriter) =>
-      id ? writer.update('renewal', id, values) : writer.create('renewal', values),
+      id ? writer.update('renewal', id, pickEditedFields(values, { name, dueDate })) : writer.create('renewal', values),
     );
     showToast({ message: 'Renewal date saved' });
     onClose();

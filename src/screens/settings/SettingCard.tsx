@@ -12,6 +12,7 @@ import { Column, Row } from '@/components/layout/Stack';
 import { showToast } from '@/components/overlay/toast';
 import { Text } from '@/components/Text';
 import { ValueRow } from '@/components/ValueRow';
+import { pickEditedFields } from '@/domain/pickEditedFields';
 import { colors, spacing } from '@/styles/tokens';
 import type { Setting } from '@/types/api';
 
@@ -34,10 +35,11 @@ function SettingFormDialog<Values extends FieldValues>({
   onClose,
 }: SettingFormProps<Values> & { onClose: () => void }) {
   const updateSetting = useUpdateSetting();
+  const [loadedFields] = useState(() => schema.safeParse(defaultValues).data);
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
 
-  async function saveChanges(changes: Partial<Setting>) {
-    const setting = await updateSetting(changes);
+  async function saveChanges(values: Partial<Setting>) {
+    const setting = await updateSetting(pickEditedFields(values, loadedFields));
     onClose();
     showToast({ message: `${title} saved` });
     onSaved?.(setting);

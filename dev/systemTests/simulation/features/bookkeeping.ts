@@ -7,26 +7,26 @@ import {
 } from '@/database/commands/bookkeeping';
 import { EXPENSE_CATEGORIES } from '@/domain/bookkeeping/expenseCategories';
 import { getTaxYear } from '@/domain/tax/taxYear';
-import type { Id } from '@/types/api';
+import type { Expense } from '@/types/api';
 import type { ActionContext, Feature } from '../Feature';
 
-function saveRandomExpense({ writer, random, today }: ActionContext, id?: Id): Promise<void> {
-  return saveExpense(writer, {
-    id,
+function saveRandomExpense({ writer, random, today }: ActionContext, loaded?: Expense): Promise<void> {
+  const fields = {
     date: today,
     category: random.pick(EXPENSE_CATEGORIES),
     description: random.createText(),
     amountPence: random.getInteger(1, 20_000),
     businessPercent: random.getInteger(0, 100),
     photoId: null,
-  });
+  };
+  return saveExpense(writer, fields, loaded);
 }
 
 export const FEATURE: Feature = {
   childminderActions: {
     addExpense: (context) => saveRandomExpense(context),
 
-    editExpense: async (context) => saveRandomExpense(context, (await context.pick('expense')).id),
+    editExpense: async (context) => saveRandomExpense(context, await context.pick('expense')),
 
     deleteExpense: async ({ writer, pick }) => writer.delete('expense', (await pick('expense')).id),
 
