@@ -118,7 +118,7 @@ test('a new childminder and a parent go from empty accounts to a paid invoice, t
     await page.getByRole('radio', { name: 'Isla K.' }).click();
     await fillAccidentForm(page);
     await pressButton(page, 'Save and tell the family');
-    await pressButton(page, 'Sign on this tablet');
+    await pressButton(page, 'Sign on this device');
     await page.getByRole('radio', { name: 'Aisha' }).click();
     await drawSignature(page);
     await pressButton(page, 'I have read this');
