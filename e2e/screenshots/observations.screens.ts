@@ -2,6 +2,7 @@ import { createFamily } from '../../dev/api/accounts';
 import { buildObservation, createObservation } from '../../dev/factories/observations';
 import { STORAGE_KEYS } from '../../dev/standIns/storageKeys';
 import { VIEWPORTS } from '../support/Device';
+import { getEnvironment } from '../support/environment';
 import { choosePictures, openObservationsTab, writeNote } from '../support/observationActions';
 import { expect, test } from '../support/screenFixtures';
 
@@ -73,6 +74,18 @@ test('Observations, for a parent', async ({ demo, openDevice, capture }) => {
   await page.getByRole('button', { name: 'Next photo' }).click();
   await expect(page.getByText('2 of 3', { exact: true })).toBeVisible();
   await capture(page, 'photo-viewer');
+});
+
+test('Photos that cannot be downloaded', async ({ demo, openDevice, capture }) => {
+  const { page } = await openDevice({
+    account: demo.parents.ngozi,
+    beforeStart: async (newPage) => {
+      await newPage.route(`${getEnvironment().apiUrl}/photos/**`, (route) => route.abort());
+    },
+  });
+  await page.getByRole('button', { name: /own wellies/ }).click();
+  await expect(page.getByRole('button', { name: 'View photo 3 of 3' })).toContainText('Connect to view');
+  await capture(page, 'observation-photos-unavailable');
 });
 
 for (const size of ALL_SIZES) {

@@ -21,25 +21,31 @@ export function NotificationPrompt() {
     return null;
   }
   return (
-    <View style={styles.prompt}>
-      <Text variant="labelMedium" color={colors.primary} style={styles.text}>
-        Get alerts for new messages
-      </Text>
-      <Button label="Turn on" aria-label="Turn on message alerts" variant="surface" onPress={requestPermission} />
-      <IconButton icon="close" label="Not now" color={colors.primary} onPress={() => useIsDismissed.setState(true)} />
+    <View style={styles.bar}>
+      <View style={styles.prompt}>
+        <Text variant="labelMedium" color={colors.primary} style={styles.text}>
+          Get alerts for new messages
+        </Text>
+        <Button label="Turn on" aria-label="Turn on message alerts" variant="surface" onPress={requestPermission} />
+        <IconButton icon="close" label="Not now" color={colors.primary} onPress={() => useIsDismissed.setState(true)} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  bar: {
+    borderBottomColor: colors.border,
+    borderBottomWidth: 1,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   prompt: {
     alignItems: 'center',
     backgroundColor: colors.primarySoft,
     borderRadius: radii.tile,
     flexDirection: 'row',
     gap: spacing.xs,
-    marginHorizontal: spacing.lg,
-    marginTop: spacing.md,
     padding: spacing.xs + 2,
     paddingLeft: spacing.lg,
   },

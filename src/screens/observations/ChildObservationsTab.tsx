@@ -58,7 +58,7 @@ export function ChildObservationsTab({ child }: { child: Child }) {
     <EmptyState
       isCompact
       title="No observations yet"
-      message={`Note what ${child.firstName} says and does, add a photo, and share it with home.`}
+      message={`Note what ${child.firstName} says and does, and share it with home.`}
     />
   );
 

@@ -27,7 +27,7 @@ export function LatestObservations({ count }: { count: number }) {
   const ownerName = getFirstName(setting.ownerName);
 
   return (
-    <Column gap="sm" style={styles.growing}>
+    <Column gap="sm" style={styles.section}>
       <SectionHeader
         title={`Latest from ${ownerName}`}
         action={
@@ -42,7 +42,7 @@ export function LatestObservations({ count }: { count: number }) {
         }
       />
       {timeline.length === 0 ? (
-        <Card style={styles.growing}>
+        <Card style={styles.emptyCard}>
           <EmptyState
             isCompact
             title="Nothing shared yet"
@@ -61,5 +61,6 @@ export function LatestObservations({ count }: { count: number }) {
 }
 
 const styles = StyleSheet.create({
-  growing: { flexGrow: 1 },
+  section: { flexGrow: 1 },
+  emptyCard: { flexGrow: 1, maxHeight: 680 },
 });

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { cardStyles } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
 import { formatVisitTimes, isOpenOn } from '@/domain/attendance/attendanceStatus';
 import { formatDuration } from '@/domain/time/formatDate';
 import { AttendanceStatusChip } from '@/screens/attendance/AttendanceStatusChip';
 import { DateTile } from '@/screens/attendance/DateTile';
-import { spacing } from '@/styles/tokens';
+import { colors, spacing } from '@/styles/tokens';
 import type { LocalDate, ParentAttendance } from '@/types/api';
 
 interface VisitProps {
@@ -16,7 +17,14 @@ interface VisitProps {
   today: LocalDate;
 }
 
-function OpenVisitChip({ visit, today }: VisitProps) {
+function VisitOutcome({ visit, today }: VisitProps) {
+  if (visit.checkOut !== null) {
+    return (
+      <Text variant="bodySmall" color={colors.textMuted}>
+        {formatDuration(differenceInMinutes(visit.checkOut, visit.checkIn))}
+      </Text>
+    );
+  }
   return isOpenOn(visit, today) ? (
     <AttendanceStatusChip status={{ kind: 'in', since: visit.checkIn }} />
   ) : (
@@ -29,11 +37,8 @@ export function VisitRow({ visit, today }: VisitProps) {
     <View style={[cardStyles.card, styles.card]}>
       <ListRow
         title={formatVisitTimes(visit)}
-        subtitle={
-          visit.checkOut === null ? undefined : formatDuration(differenceInMinutes(visit.checkOut, visit.checkIn))
-        }
         leading={<DateTile date={visit.date} />}
-        trailing={visit.checkOut === null && <OpenVisitChip visit={visit} today={today} />}
+        trailing={<VisitOutcome visit={visit} today={today} />}
       />
     </View>
   );

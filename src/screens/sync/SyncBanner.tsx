@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
+import { usePane } from '@/components/layout/SplitView';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatCount } from '@/domain/text/formatText';
@@ -19,9 +20,14 @@ interface BannerProps {
 
 function Banner({ tone, icon, message, actionIcon, actionLabel, onPress }: BannerProps) {
   const { text, fill } = tones[tone];
+  const { gutter } = usePane();
   return (
     <View aria-live="polite" style={{ backgroundColor: fill }}>
-      <Touchable aria-label={`${message}. ${actionLabel}`} onPress={onPress} style={styles.banner}>
+      <Touchable
+        aria-label={`${message}. ${actionLabel}`}
+        onPress={onPress}
+        style={[styles.banner, { paddingHorizontal: gutter }]}
+      >
         <Icon name={icon} color={text} />
         <Text variant="label" color={text} style={styles.message}>
           {message}
@@ -105,7 +111,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.xl,
     paddingVertical: spacing.xs,
   },
   message: { flex: 1 },
