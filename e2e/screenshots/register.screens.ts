@@ -119,7 +119,9 @@ test('a new rate for a child without a contract', async ({ demo, openDevice, cap
 
   await device.goOffline();
   await page.getByRole('textbox', { name: /hourly rate/ }).fill('7.50');
-  await capture(page, 'child-form-end');
+  await page.getByRole('textbox', { name: /hourly rate/ }).blur();
+  await page.getByRole('heading', { name: 'Fees' }).evaluate((heading) => heading.scrollIntoView());
+  await capture(page, 'child-form-fees');
   await pressButton(page, 'Save');
   await page.getByRole('dialog').waitFor();
   await capture(page, 'child-form-apply-terms');

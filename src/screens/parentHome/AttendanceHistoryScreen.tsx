@@ -45,7 +45,7 @@ export function AttendanceHistoryScreen({ route }: ScreenProps<{ childId: Id }>)
 
   const header = <ScreenHeader title="Attendance" subtitle={child?.firstName} onBack={navigation.goBack} />;
   return (
-    <Screen variant="fixed" header={header}>
+    <Screen variant="narrowFixed" header={header}>
       {error ? (
         <ErrorState onRetry={retry} />
       ) : (

@@ -59,7 +59,13 @@ export function Photo({ photo, label, style }: PhotoProps) {
         <Icon name={hasFailed ? 'cloud-offline-outline' : 'image-outline'} size={24} color={colors.inputBorder} />
       )}
       {hasFailed && (
-        <Text variant="caption" color={colors.textMuted} align="center" style={styles.failure}>
+        <Text
+          variant="caption"
+          color={colors.textMuted}
+          align="center"
+          maxFontSizeMultiplier={1.2}
+          style={styles.failure}
+        >
           Connect to view
         </Text>
       )}
@@ -77,7 +83,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
   },
-  failure: { paddingHorizontal: spacing.sm },
+  failure: { maxWidth: '100%', paddingHorizontal: spacing.sm },
   badge: { borderRadius: radii.pill, bottom: spacing.sm, left: spacing.sm, padding: 6, position: 'absolute' },
   progress: { bottom: spacing.sm, left: spacing.sm, position: 'absolute', right: spacing.sm },
 });
