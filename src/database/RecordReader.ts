@@ -10,7 +10,10 @@ export interface RecordFilter {
   /** Inclusive bounds on the record's `date` field. */
   fromDate?: LocalDate;
   toDate?: LocalDate;
-  /** An SQL condition with `?` placeholders. A field of the record is `data ->> 'name'`. */
+  /**
+   * An SQL condition with `?` placeholders. A field of the record is `data ->> 'name'`. Results are cached by entity, so
+   * use `select` to read another table or a sync column such as `revision`.
+   */
   where?: string;
   parameters?: SqlValue[];
   /** Every other entity that a subquery of `where` reads. */

@@ -1,6 +1,7 @@
 import type { ErrorCode, Id } from '@/types/api';
 import { PHOTO_UPLOAD_TOPIC, type PhotoDimensions } from '../photoUploads';
 import type { RecordReader } from '../RecordReader';
+import { RETAINED_TOPIC } from '../restore/retainedRecords';
 
 export interface VisiblePhoto extends PhotoDimensions {
   id: Id;
@@ -38,12 +39,14 @@ export async function findVisiblePhoto(reader: RecordReader, photoId: Id): Promi
 
 /** Returns the photos among photoIds that can be downloaded again, except the keptCount that changed last. */
 export async function listEvictablePhotoIds(reader: RecordReader, photoIds: Id[], keptCount: number): Promise<Id[]> {
-  const filter = {
-    // After a restore of the server, this device may hold the only copy of a retained or queued photo.
-    where: `id IN (SELECT value FROM json_each(?)) AND retained_data IS NULL AND id NOT IN (SELECT id FROM photo_uploads)`,
-    parameters: [JSON.stringify(photoIds)],
-  };
-  const suffix = `ORDER BY revision DESC LIMIT -1 OFFSET ${keptCount}`;
-  const rows = await reader.selectColumns<{ id: Id }>('photo', 'id', filter, suffix);
+  // After a restore of the server, this device may hold the only copy of a retained or queued photo.
+  const rows = await reader.select<{ id: Id }>(
+    ['photo', RETAINED_TOPIC, PHOTO_UPLOAD_TOPIC],
+    `SELECT id FROM records
+     WHERE entity = 'photo' AND data IS NOT NULL AND id IN (SELECT value FROM json_each(?))
+       AND retained_data IS NULL AND id NOT IN (SELECT id FROM photo_uploads)
+     ORDER BY revision DESC LIMIT -1 OFFSET ${keptCount}`,
+    [JSON.stringify(photoIds)],
+  );
   return rows.map((row) => row.id);
 }
