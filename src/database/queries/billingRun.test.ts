@@ -174,3 +174,22 @@ describe('with one child on a contract and one without', () => {
     ]);
   });
 });
+
+test.each([
+  ['ended, and the child keeps attending', { endsOn: '2027-01-15', keepsAttending: true }, '2027-02-28'],
+  ['ends in March, and the child keeps attending', { endsOn: '2027-03-01', keepsAttending: true }, '2027-03-31'],
+  ['ended, and the child left', { endsOn: '2027-01-15' }, '2027-03-31'],
+  ['starts after March', { startsOn: '2027-04-01' }, '2027-02-28'],
+  ['starts in March', { startsOn: '2027-03-31' }, '2027-03-31'],
+])('March’s run chooses the period of a child whose contract %s', async (_, dates, expectedPeriodEnd) => {
+  const otherChild = buildChild({ firstName: 'Theo' });
+  const database = await openSyncedDatabase({
+    setting: [buildSetting()],
+    child: [child, otherChild],
+    contract: [buildContract(child, { startsOn: '2027-01-01', ...dates }), buildContract(otherChild)],
+  });
+
+  const { items } = await database.read((reader) => loadBillingRun(reader, null, {}, '2027-02-25'));
+
+  expect(items.find((item) => item.child.id === child.id)?.fields.periodEnd).toBe(expectedPeriodEnd);
+});

@@ -1,4 +1,4 @@
-import { buildRunItem, suggestRunMonth, type RunItem } from '@/domain/billing/billingRun';
+import { buildRunItem, isBilledInAdvance, suggestRunMonth, type RunItem } from '@/domain/billing/billingRun';
 import { runsOnOrAfter } from '@/domain/contract/contractDates';
 import type { DateRange } from '@/domain/time/localDate';
 import type { Id, Invoice, LocalDate } from '@/types/api';
@@ -10,7 +10,7 @@ import { listChildDrafts } from './invoices';
 
 export interface BillingRun {
   period: DateRange;
-  /** The period of the children without a contract. It precedes period in a run that bills contracts in advance. */
+  /** The period of the children who are billed from the register. It precedes period in a run that bills in advance. */
   registerPeriod: DateRange;
   items: RunItem[];
 }
@@ -34,14 +34,16 @@ export async function loadBillingRun(
   startsByChildId: Record<Id, LocalDate>,
   today: LocalDate,
 ): Promise<BillingRun> {
-  const hasContracts = (await listContracts(reader)).some((contract) => runsOnOrAfter(contract, today));
+  const contracts = await listContracts(reader);
+  const hasContracts = contracts.some((contract) => runsOnOrAfter(contract, today));
   const suggestedPeriod = suggestRunMonth(today, hasContracts);
   const period = chosenPeriod ?? suggestedPeriod;
   const isSuggested = period.start === suggestedPeriod.start && period.end === suggestedPeriod.end;
   const registerPeriod = isSuggested ? suggestRunMonth(today, false) : period;
   const items: RunItem[] = [];
   for (const { child, contract } of await listBillableChildren(reader, null, today)) {
-    const { start: defaultStart, end } = contract ? period : registerPeriod;
+    const isInAdvance = contract !== undefined && isBilledInAdvance(contracts, child.id, period);
+    const { start: defaultStart, end } = isInAdvance ? period : registerPeriod;
     const savedDraft = (await listChildDrafts(reader, child.id)).find(({ periodEnd }) => periodEnd === end);
     const start = startsByChildId[child.id] ?? savedDraft?.periodStart ?? defaultStart;
     const records = await getBillingRecords(reader, child.id, today, { start, end });

@@ -1,8 +1,9 @@
 import { runsOnOrAfter } from '@/domain/contract/contractDates';
 import { getDraftError } from '@/domain/invoice/draftValidation';
+import { findLatestContract } from '@/domain/schedule/scheduledDay';
 import { formatCount } from '@/domain/text/formatText';
 import { addDays, getMonthRange, getWeekRange, type DateRange } from '@/domain/time/localDate';
-import type { Child, Contract, Invoice, LocalDate } from '@/types/api';
+import type { Child, Contract, Id, Invoice, LocalDate } from '@/types/api';
 import { buildDraftFromRecords, type BillingRecords } from './billingRecords';
 import { getDraftEdits, type DraftFields } from './buildDraft';
 import { getDraftWarnings, type DraftWarnings } from './draftWarnings';
@@ -51,6 +52,15 @@ export function suggestRunMonth(today: LocalDate, hasContracts: boolean): DateRa
     return isMonthEnd ? getMonthRange(addDays(month.end, 1)) : month;
   }
   return isMonthEnd ? month : getMonthRange(addDays(month.start, -1));
+}
+
+/**
+ * Returns false if the child is billed from the register throughout period. A leaver counts as billed in advance,
+ * because the invoice that credits the unused dates must end after them.
+ */
+export function isBilledInAdvance(contracts: readonly Contract[], childId: Id, period: DateRange): boolean {
+  const contract = findLatestContract(contracts, childId, period.end);
+  return contract !== undefined && (runsOnOrAfter(contract, period.start) || !contract.keepsAttending);
 }
 
 function listWarnings(

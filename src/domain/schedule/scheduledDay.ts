@@ -59,7 +59,7 @@ export function findContract<ContractType extends ParentContract>(
 }
 
 /** Returns the child's last contract that starts on or before date. */
-function findLatestContract(
+export function findLatestContract(
   contracts: readonly ParentContract[],
   childId: Id,
   date: LocalDate,
