@@ -123,7 +123,7 @@ function DiaryFormDialog({ candidates: latestCandidates, ...options }: DiaryForm
   );
 }
 
-export interface DiaryDialogProps extends Omit<DiaryFormOptions, 'candidates'> {
+interface DiaryDialogProps extends Omit<DiaryFormOptions, 'candidates'> {
   /** Limits the form to one child. */
   childId?: Id;
 }
