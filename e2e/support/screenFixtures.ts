@@ -61,6 +61,9 @@ async function saveScreenshots(page: Page, stateName: string, sizes: DeviceSize[
   for (const size of sizes) {
     await page.setViewportSize(VIEWPORTS[size]);
     await waitUntilStable(page);
+    // A wider window mounts the detail of a split view, which then loads.
+    await waitForContent(page);
+    await waitUntilStable(page);
     await saveScreenshot(page, `${stateName}.${size}`);
   }
 }
