@@ -67,7 +67,7 @@ export function useChildForm(stored: StoredChild | null) {
   const deleting = useAsyncAction(async (child: Child) => {
     const isConfirmed = await requestConfirmation({
       title: `Delete ${getChildName(child)}?`,
-      message: `Everything you’ve saved about ${child.firstName} will be deleted. This can’t be undone.`,
+      message: `Everything you’ve saved about ${child.firstName} will be deleted, including observations, photos and messages that the family has seen. This can’t be undone.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });
