@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { createFamily } from '../dev/api/accounts';
 import { buildContact, buildProfile } from '../dev/factories/careRecords';
+import { buildAttendance } from '../dev/factories/records';
+import { TODAY } from '../dev/testTime';
 import { fillFields } from './support/contractActions';
 import { expect, test } from './support/fixtures';
 import { openTab } from './support/openTab';
@@ -56,4 +58,23 @@ test('the setting keeps a rate that synced while its form was open', async ({ ch
   await saveAfterSync(page, '£7.25');
 
   await expect.poll(() => api.list('setting')).toMatchObject([{ paymentTermsDays: 14, defaultRatePence: 725 }]);
+});
+
+test('a visit keeps a check-out that synced while its form was open', async ({ childminder, openDevice }) => {
+  const { api } = childminder;
+  const { child } = await createFamily(childminder);
+  const visit = await api.create('attendance', buildAttendance(child, { date: TODAY, start: '08:00' }));
+  const { page } = await openDevice({ account: childminder });
+  await page.getByRole('button', { name: /^More for Amara/ }).click();
+  await page.getByText(/^Edit visit/).click();
+  await page.getByRole('textbox', { name: 'Check-in time' }).fill('08:15');
+
+  const checkOut = `${TODAY}T08:47:00.000Z`;
+  await api.update('attendance', visit.id, { checkOut, collectedBy: 'Dad' });
+  await expect(page.getByText('08:47').first()).toBeAttached();
+  await pressButton(page, 'Save attendance');
+
+  await expect
+    .poll(() => api.list('attendance'))
+    .toMatchObject([{ checkIn: `${TODAY}T08:15:00.000Z`, checkOut, collectedBy: 'Dad' }]);
 });

@@ -41,16 +41,22 @@ export class RecordWriter<Catalog = RecordCatalog> extends Transaction<Catalog> 
     return records as Catalog[Entity][];
   }
 
+  /** Returns the local copy of a record that is about to be updated, and throws if it has been deleted. */
+  async get<Entity extends EntityName<Catalog>>(entity: Entity, id: Id): Promise<Catalog[Entity]> {
+    const record = await this.find(entity, id);
+    if (!record) {
+      throw new UserFacingError('This was removed on another device, so the change wasn’t saved.');
+    }
+    return record;
+  }
+
   /** Uploads only the fields of changes that differ from the local copy, so other devices' edits survive. */
   async update<Entity extends EntityName<Catalog>>(
     entity: Entity,
     id: Id,
     changes: Partial<Catalog[Entity]>,
   ): Promise<Catalog[Entity]> {
-    const current = await this.find(entity, id);
-    if (!current) {
-      throw new UserFacingError('This was removed on another device, so the change wasn’t saved.');
-    }
+    const current = await this.get(entity, id);
     const fields = pickChangedFields(current as RecordFields, changes);
     const record = { ...current, ...fields };
     if (Object.keys(fields).length > 0) {

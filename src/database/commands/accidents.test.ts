@@ -17,7 +17,7 @@ const openDatabase = (signatures: Signature[] = []) =>
   openSyncedDatabase({ accident: [accident], signature: signatures });
 const readAccident = (database: Database) => database.read((reader) => findCareRecord(reader, 'accident', accident.id));
 const editInjury = (database: Database, now = NOW) =>
-  database.write((writer) => editAccident(writer, accident.id, { ...details, injury: 'Cut' }, now));
+  database.write((writer) => editAccident(writer, accident, { ...details, injury: 'Cut' }, now));
 
 test('an edit advances savedAt even if the clock is behind', async () => {
   const database = await openDatabase();
@@ -25,6 +25,14 @@ test('an edit advances savedAt even if the clock is behind', async () => {
   await editInjury(database, new Date('2027-01-12T08:00:00.000Z'));
 
   expect((await readAccident(database))?.record).toMatchObject({ injury: 'Cut', savedAt: '2027-01-12T08:40:00.001Z' });
+});
+
+test('an edit keeps first aid that synced while the form was open', async () => {
+  const database = await openSyncedDatabase({ accident: [{ ...accident, firstAid: 'Plaster' }] });
+
+  await editInjury(database);
+
+  expect((await readAccident(database))?.record).toMatchObject({ injury: 'Cut', firstAid: 'Plaster' });
 });
 
 test('an edit of a signed accident becomes a correction', async () => {

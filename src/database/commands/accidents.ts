@@ -1,6 +1,8 @@
 import type { AccidentDetails } from '@/domain/accident/accidentForm';
 import { describeEdit } from '@/domain/accident/describeEdit';
 import { isSigned, type AccidentRecord } from '@/domain/care/careRecord';
+import { mergeEditedFields } from '@/domain/mergeEditedFields';
+import { toLocalDate } from '@/domain/time/londonTime';
 import { UserFacingError } from '@/domain/UserFacingError';
 import type { Accident, Id } from '@/types/api';
 import { SCHEMA_LIMITS } from '@/types/schemaLimits';
@@ -30,16 +32,18 @@ async function addEditAsCorrection(writer: RecordWriter, signed: AccidentRecord,
   }
 }
 
-/** Overwrites an unsigned accident. If it was signed while the form was open, the edit becomes a correction. */
+/** Applies the details that differ from loaded. If it was signed while the form was open, they become a correction. */
 export async function editAccident(
   writer: RecordWriter,
-  accidentId: Id,
+  loaded: Accident,
   details: AccidentDetails,
   now: Date,
 ): Promise<'updated' | 'corrected'> {
-  const accident = await getAccident(writer, accidentId);
-  const edited = { ...accident.record, ...details };
-  await writer.update('accident', accidentId, { isSerious: details.isSerious });
+  const accident = await getAccident(writer, loaded.id);
+  const merged = mergeEditedFields(accident.record, details, loaded);
+  // The two fields can come from different devices, and must name the same day.
+  const edited = { ...merged, date: toLocalDate(merged.occurredAt) };
+  await writer.update('accident', loaded.id, { isSerious: edited.isSerious });
   if (describeEdit(accident.record, edited) === '') {
     return 'updated';
   }
@@ -49,7 +53,7 @@ export async function editAccident(
   }
   // savedAt names the version, so it must advance even if this device's clock is behind.
   const savedAt = new Date(Math.max(now.getTime(), Date.parse(accident.record.savedAt) + 1)).toISOString();
-  await writer.update('accident', accidentId, { ...details, savedAt });
+  await writer.update('accident', loaded.id, { ...edited, savedAt });
   return 'updated';
 }
 

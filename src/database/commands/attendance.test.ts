@@ -1,5 +1,6 @@
 import { CapacityError } from '@/domain/attendance/capacity';
 import { toTimestamp } from '@/domain/time/londonTime';
+import type { Attendance } from '@/types/api';
 import { buildAttendance, buildBookings, buildChild, buildSetting } from '../../../dev/factories/records';
 import { openSyncedDatabase, storeSyncedRecords } from '../../../dev/testing/syncedRecords';
 import { TODAY } from '../../../dev/testTime';
@@ -134,7 +135,7 @@ describe('changing a record', () => {
     const database = await openSyncedDatabase({ child: [child], attendance: [pastRecord] });
     const sunday = { checkIn: toTimestamp('2027-01-10', '08:00'), checkOut: toTimestamp('2027-01-10', '13:20') };
 
-    const record = await database.write((writer) => editVisit(writer, pastRecord.id, sunday, { now }));
+    const record = await database.write((writer) => editVisit(writer, pastRecord, sunday, { now }));
 
     expect(record).toMatchObject({ date: '2027-01-10', bookings: [], late: false });
   });
@@ -142,7 +143,7 @@ describe('changing a record', () => {
   test('an invoiced record cannot be edited', async () => {
     const database = await openSyncedDatabase({ child: [child], attendance: [invoicedRecord] });
 
-    const result = database.write((writer) => editVisit(writer, invoicedRecord.id, pastRecord, { now }));
+    const result = database.write((writer) => editVisit(writer, invoicedRecord, pastRecord, { now }));
 
     await expect(result).rejects.toThrow('Void the invoice');
   });
@@ -233,5 +234,31 @@ describe('applyTermsChange', () => {
     );
 
     expect(await listAttendance(database)).toMatchObject([{ bookings: [{ end: '13:30' }], late: false }]);
+  });
+});
+
+describe('editing a check-in time while another device changes the visit', () => {
+  const checkedOutRecord = { ...openRecord, checkOut: toTimestamp(TODAY, '12:00'), collectedBy: 'Dad' };
+
+  async function editCheckIn(syncedRecord: Attendance, time: string) {
+    const database = await openSyncedDatabase({ child: [child], attendance: [syncedRecord] });
+    const input = { checkIn: toTimestamp(TODAY, time), checkOut: null, collectedBy: '' };
+    return database.write((writer) => editVisit(writer, openRecord, input, { now }));
+  }
+
+  test('keeps the synced check-out', async () => {
+    const record = await editCheckIn(checkedOutRecord, '08:15');
+
+    expect(record).toEqual({ ...checkedOutRecord, checkIn: toTimestamp(TODAY, '08:15') });
+  });
+
+  test('refuses a check-in after the synced check-out', async () => {
+    await expect(editCheckIn(checkedOutRecord, '12:30')).rejects.toThrow('Check-out can’t be before check-in');
+  });
+
+  test('refuses the edit if the visit moved to another date', async () => {
+    await expect(editCheckIn({ ...pastRecord, id: openRecord.id }, '08:15')).rejects.toThrow(
+      'changed on another device',
+    );
   });
 });

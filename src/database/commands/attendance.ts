@@ -2,6 +2,7 @@ import { buildCheckInFields, buildCheckOutFields, buildTermsFields } from '@/dom
 import { isOpenOn, type VisitTimes } from '@/domain/attendance/attendanceStatus';
 import type { TermsChange } from '@/domain/attendance/termsChange';
 import { validateVisit, VisitError } from '@/domain/attendance/visitValidation';
+import { EditConflictError, mergeEditedFields } from '@/domain/mergeEditedFields';
 import { toLocalDate, toLocalTime, type Instant } from '@/domain/time/londonTime';
 import { UserFacingError } from '@/domain/UserFacingError';
 import type { Attendance, Child, Id, LocalDate } from '@/types/api';
@@ -55,26 +56,31 @@ export async function addVisit(
   return writer.create('attendance', fields);
 }
 
-/** Replaces a record's times. It keeps its terms unless it moves to another date. */
+/** Applies the fields of input that differ from loaded. The record keeps its terms unless it moves to another date. */
 export async function editVisit(
   writer: RecordWriter,
-  recordId: Id,
+  loaded: Attendance,
   input: VisitInput,
   context: WriteContext,
 ): Promise<Attendance> {
-  const record = await getEditableRecord(writer, recordId);
+  const record = await getEditableRecord(writer, loaded.id);
+  // Merging one time of each date would store, and bill, an overnight visit.
+  if (record.date !== loaded.date) {
+    throw new EditConflictError();
+  }
+  const { checkIn, checkOut, collectedBy } = mergeEditedFields<VisitInput>(record, input, loaded);
   const child = await getChild(writer, record.childId);
-  const date = toLocalDate(input.checkIn);
+  const date = toLocalDate(checkIn);
   const terms = date === record.date ? record : await loadCareTerms(writer, child, date);
-  const checkInFields = buildCheckInFields(child.id, input.checkIn, terms);
-  const fields = { ...checkInFields, ...buildCheckOutFields(checkInFields, input.checkOut ?? null, input.collectedBy) };
+  const checkInFields = buildCheckInFields(child.id, checkIn, terms);
+  const fields = { ...checkInFields, ...buildCheckOutFields(checkInFields, checkOut ?? null, collectedBy) };
 
-  await validateAgainstRegister(writer, child, { ...fields, id: recordId }, context.now);
+  await validateAgainstRegister(writer, child, { ...fields, id: record.id }, context.now);
   const today = toLocalDate(context.now);
   if (isOpenOn(fields, today) && !isOpenOn(record, today)) {
     await admitChild(writer, child, context);
   }
-  return writer.update('attendance', recordId, fields);
+  return writer.update('attendance', record.id, fields);
 }
 
 export async function checkOutChild(
@@ -88,7 +94,7 @@ export async function checkOutChild(
     throw new VisitError('checkOut', `This visit was already checked out, at ${toLocalTime(record.checkOut)}.`);
   }
   await endOpenNaps(writer, record.childId, input.checkOut);
-  return editVisit(writer, recordId, { ...input, checkIn: record.checkIn }, { now });
+  return editVisit(writer, record, { ...input, checkIn: record.checkIn }, { now });
 }
 
 /** Reopens a record without a capacity check, because the child never left. */

@@ -2,7 +2,7 @@ import { buildDraft } from '@/domain/billing/buildDraft';
 import { toContractTerms } from '@/domain/contract/contractTerms';
 import type { Contract } from '@/types/api';
 import { buildAttendance, buildChild, buildSetting } from '../../../dev/factories/records';
-import { buildContract } from '../../../dev/factories/schedule';
+import { buildContract, buildFunding } from '../../../dev/factories/schedule';
 import { openTestDatabase } from '../../../dev/testing/openTestDatabase';
 import { getBillingRecords } from '../queries/billing';
 import { listContracts } from '../queries/contracts';
@@ -59,7 +59,7 @@ test('refuses a contract over invoiced attendance', async () => {
       'attendance',
       buildAttendance(child, { date: '2027-01-04', start: '08:00', end: '13:00' }, { invoiceId: 'sent' }),
     );
-    return correctContract(writer, contract.id, buildTerms({ startsOn: '2027-01-04' }));
+    return correctContract(writer, contract, buildTerms({ startsOn: '2027-01-04' }));
   });
 
   await expect(correction).rejects.toThrow('Visits up to 4 Jan 2027 are already invoiced');
@@ -81,4 +81,35 @@ test('bills attendance before a contract from the register, and attendance under
     { source: 'attendance', quantityHundredths: 500 },
     { source: 'contract', quantityHundredths: 950 },
   ]);
+});
+
+describe('a correction while another device changes the contract', () => {
+  function correctAfterSync(loaded: Contract, syncedFields: Partial<Contract>, editedFields: Partial<Contract>) {
+    return runWithContract(async (writer) => {
+      await writer.update('contract', loaded.id, { ...loaded, ...syncedFields });
+      return correctContract(writer, loaded, toContractTerms({ ...loaded, ...editedFields }));
+    });
+  }
+
+  test('keeps the synced last day', async () => {
+    const record = await correctAfterSync(contract, { endsOn: '2027-03-31' }, { ratePence: 700 });
+
+    expect(record).toMatchObject({ endsOn: '2027-03-31', ratePence: 700 });
+  });
+
+  test('keeps the synced reconfirmation date when the council rate is edited', async () => {
+    const { funding } = await correctAfterSync(
+      { ...contract, funding: buildFunding() },
+      { funding: buildFunding({ reconfirmBy: '2027-03-31' }) },
+      { funding: buildFunding({ councilRatePence: 550 }) },
+    );
+
+    expect(funding).toMatchObject({ reconfirmBy: '2027-03-31', councilRatePence: 550 });
+  });
+
+  test('refuses a first day after the synced last day', async () => {
+    const correction = correctAfterSync(contract, { endsOn: '2027-01-31' }, { startsOn: '2027-02-01' });
+
+    await expect(correction).rejects.toThrow('before the first day');
+  });
 });

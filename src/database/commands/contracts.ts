@@ -2,7 +2,13 @@ import { estimateAnnualPence } from '@/domain/billing/contractEstimates';
 import { getContractYear } from '@/domain/billing/equalPayments';
 import { runsOnOrAfter, type ContractDates } from '@/domain/contract/contractDates';
 import type { ContractTerms } from '@/domain/contract/contractForm';
-import { ContractDateError, refuseOverlap, toContract } from '@/domain/contract/contractTerms';
+import {
+  ContractDateError,
+  mergeEditedTerms,
+  refuseOverlap,
+  toContract,
+  toContractTerms,
+} from '@/domain/contract/contractTerms';
 import { formatDate } from '@/domain/time/formatDate';
 import { addDays } from '@/domain/time/localDate';
 import { UserFacingError } from '@/domain/UserFacingError';
@@ -64,11 +70,12 @@ export async function createContract(writer: RecordWriter, childId: Id, terms: C
   return writer.create('contract', await toContractFields(writer, childId, terms));
 }
 
-/** Replaces the terms of every date of the contract, so invoiced dates are adjusted. */
-export async function correctContract(writer: RecordWriter, contractId: Id, terms: ContractTerms): Promise<Contract> {
-  const { childId } = await getContract(writer, contractId);
-  await validateDates(writer, childId, terms, contractId);
-  return writer.update('contract', contractId, await toContractFields(writer, childId, terms));
+/** Applies the terms that differ from loaded to every date of the contract, so invoiced dates are adjusted. */
+export async function correctContract(writer: RecordWriter, loaded: Contract, terms: ContractTerms): Promise<Contract> {
+  const current = await getContract(writer, loaded.id);
+  const mergedTerms = mergeEditedTerms(toContractTerms(current), terms, toContractTerms(loaded));
+  await validateDates(writer, current.childId, mergedTerms, current.id);
+  return writer.update('contract', current.id, await toContractFields(writer, current.childId, mergedTerms));
 }
 
 /** Starts a new contract, and ends the previous one on the day before. */

@@ -6,7 +6,7 @@ import { TODAY } from '../../../dev/testTime';
 import type { Database } from '../Database';
 import { listChildEntries } from '../queries/diary';
 import { checkOutChild, undoCheckOut } from './attendance';
-import { addDiaryEntries, addSleepChecks, editDiaryEntry, endOpenNaps } from './diary';
+import { addDiaryEntries, addSleepChecks, editDiaryEntry, endOpenNaps, reopenNap } from './diary';
 
 const child = buildChild();
 const visit = buildAttendance(child, { date: TODAY, start: '08:00' });
@@ -38,9 +38,46 @@ test('an edit keeps the sleep checks', async () => {
   const database = await openDatabase();
   await database.write((writer) => addSleepChecks(writer, [nap.id], getTime('12:40')));
 
-  await database.write((writer) => editDiaryEntry(writer, nap.id, { ...nap, note: 'In the buggy' }));
+  await database.write((writer) => editDiaryEntry(writer, nap, { ...nap, note: 'In the buggy' }));
 
   expect(await listEntries(database)).toMatchObject([{ note: 'In the buggy', checkTimes: [getTime('12:40')] }]);
+});
+
+test('an edit keeps a waking time that was stored while the form was open', async () => {
+  const database = await openDatabase();
+  await database.write((writer) => endOpenNaps(writer, child.id, getTime('13:00')));
+
+  await database.write((writer) => editDiaryEntry(writer, nap, { ...nap, note: 'In the buggy' }));
+
+  expect(await listEntries(database)).toMatchObject([{ note: 'In the buggy', endedAt: getTime('13:00') }]);
+});
+
+test('refuses a start after a waking time that was stored while the form was open', async () => {
+  const database = await openDatabase();
+  await database.write((writer) => endOpenNaps(writer, child.id, getTime('13:00')));
+
+  const write = database.write((writer) => editDiaryEntry(writer, nap, { ...nap, occurredAt: getTime('13:10') }));
+
+  await expect(write).rejects.toThrow('Waking can’t be before falling asleep.');
+});
+
+test('refuses an edit of a meal that became a bottle while the form was open', async () => {
+  const meal = buildDiaryEntry(child, 'meal', '12:00');
+  const bottle = buildDiaryEntry(child, 'bottle', '12:00', { id: meal.id });
+  const database = await openSyncedDatabase({ child: [child], diaryEntry: [bottle] });
+
+  const write = database.write((writer) => editDiaryEntry(writer, meal, { ...meal, portion: 'some' }));
+
+  await expect(write).rejects.toThrow('changed on another device');
+});
+
+test('reopening a nap clears its waking time', async () => {
+  const database = await openDatabase();
+  await database.write((writer) => endOpenNaps(writer, child.id, getTime('13:00')));
+
+  await database.write((writer) => reopenNap(writer, nap.id));
+
+  expect(await listEntries(database)).toEqual([nap]);
 });
 
 test('a nap never ends before its start', async () => {

@@ -1,5 +1,6 @@
-import type { NewDiaryEntry } from '@/domain/diary/diaryForm';
+import { EARLY_WAKING_MESSAGE, type NewDiaryEntry } from '@/domain/diary/diaryForm';
 import { isOpenNap } from '@/domain/diary/naps';
+import { EditConflictError, mergeEditedFields } from '@/domain/mergeEditedFields';
 import { toLocalDate, truncateToMinute, type Instant } from '@/domain/time/londonTime';
 import { UserFacingError } from '@/domain/UserFacingError';
 import type { DiaryEntry, Id } from '@/types/api';
@@ -23,10 +24,24 @@ export async function addDiaryEntries(writer: RecordWriter, entries: NewDiaryEnt
   return writer.createMany('diaryEntry', entries);
 }
 
-/** Keeps the stored sleep checks. */
-export async function editDiaryEntry(writer: RecordWriter, entryId: Id, entry: NewDiaryEntry): Promise<void> {
-  await refuseSecondOpenNap(writer, entry, entryId);
-  await writer.update('diaryEntry', entryId, { ...entry, checkTimes: undefined });
+/** Applies the fields of entry that differ from loaded. Keeps the stored sleep checks. */
+export async function editDiaryEntry(writer: RecordWriter, loaded: DiaryEntry, entry: NewDiaryEntry): Promise<void> {
+  const current = await writer.get('diaryEntry', loaded.id);
+  // Each kind has its own fields, so an edit of one kind cannot be merged into another.
+  if (current.kind !== loaded.kind) {
+    throw new EditConflictError();
+  }
+  const merged = { ...mergeEditedFields(current, entry, loaded), checkTimes: current.checkTimes };
+  if (merged.endedAt !== null && merged.endedAt < merged.occurredAt) {
+    throw new EditConflictError(EARLY_WAKING_MESSAGE);
+  }
+  await refuseSecondOpenNap(writer, merged, merged.id);
+  await writer.update('diaryEntry', merged.id, merged);
+}
+
+export async function reopenNap(writer: RecordWriter, napId: Id): Promise<void> {
+  const nap = await writer.get('diaryEntry', napId);
+  await editDiaryEntry(writer, nap, { ...nap, endedAt: null });
 }
 
 export async function removeDiaryEntries(writer: RecordWriter, entryIds: readonly Id[]): Promise<void> {

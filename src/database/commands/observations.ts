@@ -1,5 +1,6 @@
 import { deriveId } from '@/domain/deriveId';
-import type { ObservationForm } from '@/domain/observation/observationForm';
+import { mergeEditedFields, validateMergedValues } from '@/domain/mergeEditedFields';
+import { sharedContentSchema, type ObservationForm } from '@/domain/observation/observationForm';
 import { UserFacingError } from '@/domain/UserFacingError';
 import type { Id, Observation, ObservationStatus, Timestamp } from '@/types/api';
 import { attachPhotos } from '../photoUploads';
@@ -11,16 +12,27 @@ export interface Authorship {
   createdAt: Timestamp;
 }
 
-/** Creates or updates one observation for each entry. Without status, a new one is a draft and others keep theirs. */
+/**
+ * Creates one observation for each entry, or updates the fields that differ from loaded: the form as it was opened or
+ * last saved. Without status, a new one is a draft and others keep theirs.
+ */
 export async function saveObservations(
   writer: RecordWriter,
   { entries, ...content }: ObservationForm,
+  loaded: ObservationForm,
   now: Timestamp,
   status?: ObservationStatus,
 ): Promise<void> {
   for (const { observationId: id, childId, photoIds } of entries) {
-    if (await writer.find('observation', id)) {
-      await writer.update('observation', id, { ...content, photoIds, status });
+    const current = await writer.find('observation', id);
+    if (current) {
+      const loadedEntry = loaded.entries.find(({ observationId }) => observationId === id);
+      const loadedFields = loadedEntry && { ...loaded, photoIds: loadedEntry.photoIds };
+      const merged = mergeEditedFields(current, { ...content, photoIds }, loadedFields);
+      if ((status ?? current.status) === 'shared') {
+        validateMergedValues(sharedContentSchema, merged);
+      }
+      await writer.update('observation', id, { ...merged, status });
     } else {
       await writer.create('observation', {
         ...content,

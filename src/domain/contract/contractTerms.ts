@@ -1,6 +1,7 @@
+import { mergeEditedFields } from '@/domain/mergeEditedFields';
 import { addDays, getMonthRange } from '@/domain/time/localDate';
 import { UserFacingError } from '@/domain/UserFacingError';
-import type { ChargePercent, Child, Contract, Id, LocalDate, Pence } from '@/types/api';
+import type { ChargePercent, Child, Contract, Funding, Id, LocalDate, Pence } from '@/types/api';
 import { areOverlapping, formatContractDates, type ContractDates } from './contractDates';
 import type { ContractTerms } from './contractForm';
 
@@ -24,6 +25,27 @@ export function toContractTerms(contract: Contract): ContractTerms {
 /** Returns a contract without equal payments, whose annual total is priced from the result. */
 export function toContract({ hasEqualPayments, ...terms }: ContractTerms, childId: Id, id: Id): Contract {
   return { ...terms, id, childId, equalPaymentsAnnualPence: null };
+}
+
+/** Like mergeEditedFields, and also merges the fields inside chargePercent and funding. */
+export function mergeEditedTerms(current: ContractTerms, terms: ContractTerms, loaded: ContractTerms): ContractTerms {
+  const merged = mergeEditedFields(current, terms, loaded);
+  return {
+    ...merged,
+    chargePercent: mergeEditedFields(current.chargePercent, terms.chargePercent, loaded.chargePercent),
+    funding:
+      current.funding && terms.funding && loaded.funding
+        ? mergeEditedFunding(current.funding, terms.funding, loaded.funding)
+        : merged.funding,
+  };
+}
+
+/** The weekly hours depend on the weeks that they are spread over, so the two count as one field. */
+function mergeEditedFunding(current: Funding, funding: Funding, loaded: Funding): Funding {
+  const areHoursEdited =
+    funding.weeks !== loaded.weeks || funding.weeklyHoursHundredths !== loaded.weeklyHoursHundredths;
+  const { weeks, weeklyHoursHundredths } = areHoursEdited ? funding : current;
+  return { ...mergeEditedFields(current, funding, loaded), weeks, weeklyHoursHundredths };
 }
 
 /** Returns the terms that a child's first contract starts from: their usual week and rate, from today. */

@@ -17,6 +17,8 @@ const MEAL_START_TIMES: readonly [LocalTime, MealType][] = [
   ['09:30', 'snack'],
 ];
 
+export const EARLY_WAKING_MESSAGE = 'Waking can’t be before falling asleep.';
+
 /** One child who can be chosen in the form. */
 export interface DiaryCandidate {
   child: Child;
@@ -112,7 +114,7 @@ function findEndProblem(occurredAt: Timestamp, endedAt: Timestamp | null, latest
     return isToday ? undefined : 'Enter the time they woke.';
   }
   if (endedAt < occurredAt) {
-    return 'Waking can’t be before falling asleep.';
+    return EARLY_WAKING_MESSAGE;
   }
   return endedAt > latestTime ? FUTURE_TIME_MESSAGE : undefined;
 }

@@ -6,6 +6,8 @@ import { dateSchema, freeTextSchema } from '../validation/fieldSchemas';
 export const MAX_PHOTO_COUNT = SCHEMA_LIMITS.Observation.photoIds.maxItems;
 const MAX_AREA_COUNT = SCHEMA_LIMITS.Observation.areas.maxItems;
 
+const areasSchema = z.array(z.string()).max(MAX_AREA_COUNT, `Choose up to ${MAX_AREA_COUNT} areas.`);
+
 const entrySchema = z.object({
   childId: z.string(),
   observationId: z.string(),
@@ -18,17 +20,19 @@ export function createDraftSchema(today: LocalDate) {
     entries: z.array(entrySchema).min(1, 'Choose at least one child.'),
     date: dateSchema.pipe(z.string().refine((date) => date <= today, 'That date hasn’t happened yet.')),
     note: freeTextSchema,
-    areas: z.array(z.string()).max(MAX_AREA_COUNT, `Choose up to ${MAX_AREA_COUNT} areas.`),
+    areas: areasSchema,
     nextStep: freeTextSchema,
   });
 }
 
+/** What a shared observation needs beyond a draft. */
+export const sharedContentSchema = z.object({
+  note: freeTextSchema.min(1, 'Write what you saw before sharing it.'),
+  areas: areasSchema.min(1, 'Choose at least one area before sharing.'),
+});
+
 export function createSharingSchema(today: LocalDate) {
-  const draftSchema = createDraftSchema(today);
-  return draftSchema.extend({
-    note: draftSchema.shape.note.min(1, 'Write what you saw before sharing it.'),
-    areas: draftSchema.shape.areas.min(1, 'Choose at least one area before sharing.'),
-  });
+  return createDraftSchema(today).extend(sharedContentSchema.shape);
 }
 
 /** One note for one or more children. Each entry becomes a separate observation. */

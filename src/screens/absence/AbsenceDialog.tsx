@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { ChoiceField } from '@/components/form/ChoiceField';
@@ -42,6 +43,7 @@ export function AbsenceDialog({ choices, date, absence, onClose }: AbsenceDialog
   const isParent = membership.role === 'parent';
   const earliestDate = isParent ? today : undefined;
   const child = findOnlyChoice(choices);
+  const [loadedAbsence] = useState(absence);
   const form = useForm({
     resolver: zodResolver(createAbsenceSchema(earliestDate)),
     defaultValues: {
@@ -57,9 +59,9 @@ export function AbsenceDialog({ choices, date, absence, onClose }: AbsenceDialog
   const actionTitle = absence ? 'Edit absence' : newTitle;
 
   async function save(fields: NewRecord<Absence>) {
-    await database.write((writer: RecordWriter) => saveAbsence(writer, fields, absence?.id));
+    const record = await database.write((writer: RecordWriter) => saveAbsence(writer, fields, loadedAbsence));
     onClose();
-    showToast({ message: `Absence saved for ${formatDateRange(fields)}` });
+    showToast({ message: `Absence saved for ${formatDateRange(record)}` });
   }
 
   return (

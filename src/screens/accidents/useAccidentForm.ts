@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions } from '@react-navigation/native';
+import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 
 import { showToast } from '@/components/overlay/toast';
@@ -27,6 +28,7 @@ export function useAccidentForm(accident: Accident | null, childId: Id | undefin
   const { database } = useWorkspace();
   const { clock } = useAdapters();
   const isOnline = useIsOnline();
+  const [loadedAccident] = useState(accident);
   const { control, formState, handleSubmit } = useForm<AccidentFormValues, unknown, AccidentDetails>({
     resolver: zodResolver(createAccidentSchema(() => clock.getNow())),
     defaultValues: accident ? toAccidentValues(accident) : getBlankAccidentValues(childId, clock.getNow()),
@@ -44,8 +46,8 @@ export function useAccidentForm(accident: Accident | null, childId: Id | undefin
     });
   }
 
-  async function saveEdit(accidentId: Id, details: AccidentDetails) {
-    const outcome = await database.write((writer) => editAccident(writer, accidentId, details, clock.getNow()));
+  async function saveEdit(loaded: Accident, details: AccidentDetails) {
+    const outcome = await database.write((writer) => editAccident(writer, loaded, details, clock.getNow()));
     allowRemoval();
     navigation.goBack();
     showToast({
@@ -57,7 +59,9 @@ export function useAccidentForm(accident: Accident | null, childId: Id | undefin
   }
 
   const save = useAsyncAction(
-    handleSubmit((details) => (accident ? saveEdit(accident.id, details) : saveNewAccident(details))),
+    handleSubmit((details) =>
+      accident && loadedAccident ? saveEdit(loadedAccident, details) : saveNewAccident(details),
+    ),
   );
   return { control, save };
 }

@@ -22,8 +22,9 @@ export function useVisitForm(child: Child, record: Attendance | undefined, onClo
   const { database } = useWorkspace();
   const { clock } = useAdapters();
   const today = useToday();
-  const [defaultValues] = useState(() => buildVisitFormValues(clock.getNow(), record));
-  const schema = createVisitFormSchema(today, record);
+  const [loadedRecord] = useState(record);
+  const [defaultValues] = useState(() => buildVisitFormValues(clock.getNow(), loadedRecord));
+  const schema = createVisitFormSchema(today, loadedRecord);
   const form = useForm({ defaultValues, resolver: zodResolver(schema) });
   const { isDirty } = form.formState;
   const values = useWatch({ control: form.control });
@@ -60,7 +61,7 @@ export function useVisitForm(child: Child, record: Attendance | undefined, onClo
     remove: removal.run,
     submit: form.handleSubmit((input) =>
       save((writer, context) =>
-        record ? editVisit(writer, record.id, input, context) : addVisit(writer, child.id, input, context),
+        loadedRecord ? editVisit(writer, loadedRecord, input, context) : addVisit(writer, child.id, input, context),
       ),
     ),
     async close() {

@@ -46,7 +46,7 @@ function saveTerms(
   if (!contract) {
     return createContract(writer, child.id, terms);
   }
-  return (isChange ? changeContract : correctContract)(writer, contract.id, terms);
+  return isChange ? changeContract(writer, contract.id, terms) : correctContract(writer, contract, terms);
 }
 
 export function useContractForm(data: ContractFormData) {

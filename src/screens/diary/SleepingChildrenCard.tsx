@@ -8,7 +8,7 @@ import { DividedList } from '@/components/DividedList';
 import { ErrorState } from '@/components/ErrorState';
 import { Row } from '@/components/layout/Stack';
 import { Text } from '@/components/Text';
-import { addSleepChecks, editDiaryEntry, endOpenNaps } from '@/database/commands/diary';
+import { addSleepChecks, endOpenNaps, reopenNap } from '@/database/commands/diary';
 import { listSleepingChildren, type SleepingChild } from '@/database/queries/diary';
 import { findLastCheckTime, getNapMinutes, isCheckDue } from '@/domain/diary/naps';
 import { formatDuration } from '@/domain/time/formatDate';
@@ -39,7 +39,7 @@ function SleepingChildRow({ child, nap }: SleepingChild) {
   const wake = useAsyncAction(async () => {
     await database.write((writer) => endOpenNaps(writer, child.id, adapters.clock.getNow()));
     showUndoToast(`${child.firstName} is awake`, `${child.firstName} is still asleep`, (writer) =>
-      editDiaryEntry(writer, nap.id, nap),
+      reopenNap(writer, nap.id),
     );
   });
 

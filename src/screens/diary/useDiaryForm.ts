@@ -68,7 +68,7 @@ export function useDiaryForm({ kind: initialKind, date, entry, candidates, onClo
   async function save(newEntries: NewDiaryEntry[]) {
     const [editedEntry] = newEntries;
     if (entry && editedEntry) {
-      await database.write((writer) => editDiaryEntry(writer, entry.id, editedEntry));
+      await database.write((writer) => editDiaryEntry(writer, entry, editedEntry));
       showToast({ message: 'Changes saved' });
     } else {
       await addEntries(newEntries);

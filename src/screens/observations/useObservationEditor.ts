@@ -41,6 +41,7 @@ export function useObservationEditor({ mode, storedValues, initialValues }: Edit
   });
   const values = useWatch({ control: form.control }) as ObservationForm;
   const [savedJson, setSavedJson] = useState(JSON.stringify(storedValues));
+  const lastSavedValues = useRef(storedValues);
   const isClosing = useRef(false);
   const valuesJson = JSON.stringify(values);
   const isChanged = valuesJson !== savedJson;
@@ -52,7 +53,8 @@ export function useObservationEditor({ mode, storedValues, initialValues }: Edit
   async function writeValues(validValues: ObservationForm, status?: ObservationStatus): Promise<void> {
     const writtenJson = JSON.stringify(form.getValues());
     const now = adapters.clock.getNow().toISOString();
-    await database.write((writer) => saveObservations(writer, validValues, now, status));
+    await database.write((writer) => saveObservations(writer, validValues, lastSavedValues.current, now, status));
+    lastSavedValues.current = validValues;
     setSavedJson(writtenJson);
   }
 
@@ -110,7 +112,8 @@ export function useObservationEditor({ mode, storedValues, initialValues }: Edit
 
   const share = useAsyncAction(() =>
     form.handleSubmit(async (validValues) => {
-      await writeValues(validValues, 'shared');
+      // Saving an edit must not share again what another device has unshared.
+      await writeValues(validValues, mode === 'shared' ? undefined : 'shared');
       closeEditor(mode === 'shared' ? 'Changes saved' : 'Shared with parents');
     })(),
   );

@@ -72,7 +72,7 @@ export function ClosureDialog({ date, closure, onClose }: ClosureDialogProps) {
   const [start, end] = useWatch({ control, name: ['start', 'end'] });
 
   async function save(fields: NewRecord<Closure>) {
-    const record = await database.write((writer: RecordWriter) => saveClosure(writer, fields, closure?.id));
+    const record = await database.write((writer: RecordWriter) => saveClosure(writer, fields, closure));
     if (record.end >= today && (await database.read(listActiveChildren)).length > 0) {
       setSavedClosure(record);
     } else {

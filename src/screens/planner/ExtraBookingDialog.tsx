@@ -39,14 +39,14 @@ export function ExtraBookingDialog({ choices, date, booking, onClose }: ExtraBoo
   const [childId, typedDate] = useWatch({ control, name: ['childId', 'date'] });
 
   async function save(fields: NewRecord<ExtraBooking>) {
-    const { clashes } = await database.write(async (writer: RecordWriter) => {
-      await saveExtraBooking(writer, fields, booking?.id);
-      return getPlannerDay(writer, fields.date);
+    const { date: savedDate, clashes } = await database.write(async (writer: RecordWriter) => {
+      const savedBooking = await saveExtraBooking(writer, fields, booking);
+      return getPlannerDay(writer, savedBooking.date);
     });
     const clash = clashes.find(({ occupants }) => occupants.some(({ id }) => id === fields.childId));
     onClose();
     showToast({
-      message: `Booked for ${formatDate(fields.date)}${clash ? `. That makes ${formatClash(clash)}.` : ''}`,
+      message: `Booked for ${formatDate(savedDate)}${clash ? `. That makes ${formatClash(clash)}.` : ''}`,
       isError: clash !== undefined,
     });
   }

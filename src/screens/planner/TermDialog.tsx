@@ -26,9 +26,9 @@ export function TermDialog({ term, onClose }: { term?: Term; onClose: () => void
   const [start, end] = useWatch({ control, name: ['start', 'end'] });
 
   async function save(fields: NewRecord<Term>) {
-    await database.write((writer: RecordWriter) => saveTerm(writer, fields, term?.id));
+    const { name } = await database.write((writer: RecordWriter) => saveTerm(writer, fields, term));
     onClose();
-    showToast({ message: `${fields.name} saved` });
+    showToast({ message: `${name} saved` });
   }
 
   return (

@@ -27,9 +27,9 @@ export function OwnChildDialog({ ownChild, onClose }: { ownChild?: OwnChild; onC
   const isAlwaysPresent = useWatch({ control, name: 'isAlwaysPresent' });
 
   async function save(fields: z.output<typeof ownChildSchema>) {
-    await database.write((writer: RecordWriter) => saveOwnChild(writer, fields, ownChild?.id));
+    const { firstName } = await database.write((writer: RecordWriter) => saveOwnChild(writer, fields, ownChild));
     onClose();
-    showToast({ message: `${fields.firstName} saved` });
+    showToast({ message: `${firstName} saved` });
   }
 
   return (

@@ -55,8 +55,8 @@ export const FEATURE: Feature = {
     },
 
     async editAccident(context) {
-      const { id, childId } = await context.pick('accident');
-      await editAccident(context.writer, id, buildAccidentDetails(context, childId), context.now);
+      const accident = await context.pick('accident');
+      await editAccident(context.writer, accident, buildAccidentDetails(context, accident.childId), context.now);
     },
 
     deleteAccident: async ({ writer, pick }) => deleteAccident(writer, (await pick('accident')).id),

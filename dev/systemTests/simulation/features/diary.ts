@@ -22,7 +22,7 @@ export const FEATURE: Feature = {
 
     async editDiaryEntry({ writer, pick, random }) {
       const entry = await pick('diaryEntry');
-      await editDiaryEntry(writer, entry.id, { ...entry, note: random.createText() });
+      await editDiaryEntry(writer, entry, { ...entry, note: random.createText() });
     },
 
     removeDiaryEntry: async ({ writer, pick }) => removeDiaryEntries(writer, [(await pick('diaryEntry')).id]),

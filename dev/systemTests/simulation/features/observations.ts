@@ -6,6 +6,7 @@ import {
   unshareObservation,
   type Authorship,
 } from '@/database/commands/observations';
+import { createBlankForm } from '@/domain/observation/observationForm';
 import type { RecordWriter } from '@/database/RecordWriter';
 import type { Id } from '@/types/api';
 import type { ActionContext, Feature } from '../Feature';
@@ -18,7 +19,14 @@ function getAuthorship<Catalog>({ userId, displayName, now }: ActionContext<Cata
 function saveNote({ writer, random, today, now }: ActionContext, childId: Id, observationId: Id): Promise<void> {
   const entries = [{ childId, observationId, photoIds: [] }];
   const form = { entries, date: today, note: random.createText(), areas: ['Mathematics'], nextStep: '' };
-  return saveObservations(writer, form, now.toISOString(), random.pick(['draft', 'shared', 'shared', undefined]));
+  const loaded = createBlankForm(today, []);
+  return saveObservations(
+    writer,
+    form,
+    loaded,
+    now.toISOString(),
+    random.pick(['draft', 'shared', 'shared', undefined]),
+  );
 }
 
 function isFeedbackHidden({ observationId }: { observationId: Id }, server: ServerMirror): boolean {

@@ -32,8 +32,8 @@ export const FEATURE: Feature = {
       saveClosure(context.writer, { reason: context.random.createText(), ...createRange(context) }),
 
     async editClosure(context) {
-      const { id, reason } = await context.pick('closure');
-      await saveClosure(context.writer, { reason, ...createRange(context) }, id);
+      const closure = await context.pick('closure');
+      await saveClosure(context.writer, { ...closure, ...createRange(context) }, closure);
     },
 
     removeClosure: async ({ writer, pick }) => writer.delete('closure', (await pick('closure')).id),

@@ -33,7 +33,7 @@ export const FEATURE: Feature = {
 
     async editVisit(context) {
       const { writer, pick, now } = context;
-      await editVisit(writer, (await pick('attendance')).id, pickVisit(context, 5), { now });
+      await editVisit(writer, await pick('attendance'), pickVisit(context, 5), { now });
     },
 
     undoCheckOut: async ({ writer, pick, now }) => undoCheckOut(writer, (await pick('attendance')).id, now),
