@@ -21,17 +21,19 @@ export async function attachSignatures<Entity extends SignableEntity>(
     where: `data ->> 'subjectId' IN (SELECT value FROM json_each(?))`,
     parameters: [JSON.stringify(records.map(({ id }) => id))],
   };
-  const signatures = await reader.list('signature', {
-    ...filter,
-    index: 'signatures_by_subject',
-    excludeRejected: true,
-    orderBy: `data ->> 'signedAt'`,
-  });
-  const corrections = await reader.list('correction', {
-    ...filter,
-    index: 'corrections_by_subject',
-    orderBy: `data ->> 'createdAt'`,
-  });
+  const [signatures, corrections] = await Promise.all([
+    reader.list('signature', {
+      ...filter,
+      index: 'signatures_by_subject',
+      excludeRejected: true,
+      orderBy: `data ->> 'signedAt'`,
+    }),
+    reader.list('correction', {
+      ...filter,
+      index: 'corrections_by_subject',
+      orderBy: `data ->> 'createdAt'`,
+    }),
+  ]);
   return records.map((record) => ({
     entity,
     record,
@@ -53,14 +55,14 @@ export async function findCareRecord<Entity extends SignableEntity>(
 
 /** Returns accidents and doses, newest first. */
 export async function listCareEvents(reader: RecordReader, filter: EventFilter, limit?: number): Promise<CareEvent[]> {
-  const accidents = await reader.list('accident', {
-    ...filter,
-    limit,
-    orderBy: `date DESC, data ->> 'occurredAt' DESC`,
-  });
-  const doses = await reader.list('medicineDose', { ...filter, limit, orderBy: `date DESC, data ->> 'givenAt' DESC` });
-  const accidentRecords = await attachSignatures(reader, 'accident', accidents);
-  const doseRecords = await attachSignatures(reader, 'medicineDose', doses);
+  const [accidents, doses] = await Promise.all([
+    reader.list('accident', { ...filter, limit, orderBy: `date DESC, data ->> 'occurredAt' DESC` }),
+    reader.list('medicineDose', { ...filter, limit, orderBy: `date DESC, data ->> 'givenAt' DESC` }),
+  ]);
+  const [accidentRecords, doseRecords] = await Promise.all([
+    attachSignatures(reader, 'accident', accidents),
+    attachSignatures(reader, 'medicineDose', doses),
+  ]);
   return [
     ...accidentRecords.map((accident) => ({ ...accident, occurredAt: accident.record.occurredAt })),
     ...doseRecords.map((dose) => ({ ...dose, occurredAt: dose.record.givenAt })),

@@ -35,16 +35,14 @@ function listFeedback<Entity extends 'comment' | 'acknowledgement'>(
 
 async function loadDetails(reader: RecordReader, observations: Observation[]): Promise<ObservationDetails[]> {
   const observationIds = observations.map(({ id }) => id);
-  const children = await reader.listByIds(
-    'child',
-    observations.map(({ childId }) => childId),
-  );
-  const photos = await listVisiblePhotos(
-    reader,
-    observations.flatMap(({ photoIds }) => photoIds),
-  );
-  const acknowledgements = await listFeedback(reader, 'acknowledgement', observationIds);
-  const comments = await listFeedback(reader, 'comment', observationIds);
+  const childIds = [...new Set(observations.map(({ childId }) => childId))];
+  const photoIds = observations.flatMap((observation) => observation.photoIds);
+  const [children, photos, acknowledgements, comments] = await Promise.all([
+    reader.listByIds('child', childIds),
+    listVisiblePhotos(reader, photoIds),
+    listFeedback(reader, 'acknowledgement', observationIds),
+    listFeedback(reader, 'comment', observationIds),
+  ]);
 
   return observations.flatMap((observation) => {
     const child = children.find(({ id }) => id === observation.childId);
