@@ -9,6 +9,7 @@ import { VirtualList } from './VirtualList';
 
 const LIST_ROW_HEIGHT = 61;
 
+// A `gap` style would not do: FlatList mounts a whole batch when the viewport ends between two of its cells.
 const SEPARATORS = {
   divider: Divider,
   small: () => <View style={styles.smallGap} />,
@@ -22,10 +23,11 @@ interface PagedListProps<Item> {
   renderItem: (item: Item, index: number) => ReactElement;
   /** Give it for rows that are taller than a ListRow. */
   estimatedRowHeight?: number;
+  /** Give it if more than a ScreenHeader shares the window with the rows. */
+  reservedHeight?: number;
   /** Called near the end of the list, to load the next page. */
   onEndReached?: () => void;
   header?: ReactElement;
-  footer?: ReactElement;
   emptyState?: ReactElement;
   separator?: keyof typeof SEPARATORS;
 }
@@ -36,10 +38,10 @@ export function PagedList<Item>({
   getKey,
   renderItem,
   header,
-  footer,
   emptyState,
   separator = 'small',
   estimatedRowHeight = LIST_ROW_HEIGHT,
+  reservedHeight,
   onEndReached,
 }: PagedListProps<Item>) {
   return (
@@ -50,11 +52,11 @@ export function PagedList<Item>({
       ItemSeparatorComponent={SEPARATORS[separator]}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      ListFooterComponent={footer}
       ListEmptyComponent={items ? <View style={styles.emptyState}>{emptyState}</View> : <SkeletonList />}
       contentContainerStyle={styles.content}
       keyboardDismissMode="on-drag"
       estimatedRowHeight={estimatedRowHeight}
+      reservedHeight={reservedHeight}
       onEndReached={onEndReached}
     />
   );

@@ -11,6 +11,9 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { Child } from '@/types/api';
 import { formatInvoicePeriod, INVOICE_CARD_HEIGHT, InvoiceRow } from './InvoiceRow';
 
+/** The child's header, the tabs and the section header. */
+const HEIGHT_ABOVE_INVOICES = 260;
+
 export function ChildInvoicesTab({ child }: { child: Child }) {
   const navigation = useAppNavigation();
   const today = useToday();
@@ -24,6 +27,7 @@ export function ChildInvoicesTab({ child }: { child: Child }) {
       items={invoices}
       getKey={(invoice) => invoice.id}
       estimatedRowHeight={INVOICE_CARD_HEIGHT}
+      reservedHeight={HEIGHT_ABOVE_INVOICES}
       onEndReached={loadMore}
       header={
         <SectionHeader

@@ -19,6 +19,8 @@ import { ObservationCard } from './ObservationCard';
 import { TimelineList } from './TimelineList';
 
 const CHART_MONTH_COUNT = 3;
+/** The child's header, the tabs and the section header. */
+const HEIGHT_ABOVE_TIMELINE = 280;
 
 export function ChildObservationsTab({ child }: { child: Child }) {
   const navigation = useAppNavigation();
@@ -66,6 +68,7 @@ export function ChildObservationsTab({ child }: { child: Child }) {
     <TimelineList
       filter={{ childId: child.id, areaName }}
       header={header}
+      reservedHeight={HEIGHT_ABOVE_TIMELINE}
       emptyState={emptyState}
       renderCard={(details) => <ObservationCard details={details} />}
     />

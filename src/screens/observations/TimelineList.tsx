@@ -19,12 +19,14 @@ function formatMonth(date: LocalDate, today: LocalDate): string {
 interface TimelineListProps {
   filter: TimelineFilter;
   header?: ReactElement;
+  /** As in PagedList. */
+  reservedHeight?: number;
   emptyState: ReactElement;
   renderCard: (details: ObservationDetails) => ReactElement;
 }
 
 /** Pages through observations, newest first, under a heading for each month. */
-export function TimelineList({ filter, header, emptyState, renderCard }: TimelineListProps) {
+export function TimelineList({ filter, header, reservedHeight, emptyState, renderCard }: TimelineListProps) {
   const today = useToday();
   // The previous page stays on screen while a new filter loads, so that the header does not jump.
   const { latestData: timeline, error, retry, loadMore } = usePagedQuery(listTimeline, filter);
@@ -58,6 +60,7 @@ export function TimelineList({ filter, header, emptyState, renderCard }: Timelin
       emptyState={emptyState}
       separator="large"
       estimatedRowHeight={CARD_HEIGHT}
+      reservedHeight={reservedHeight}
     />
   );
 }

@@ -22,6 +22,9 @@ import { colors } from '@/styles/tokens';
 import type { Id, ParentInvoice } from '@/types/api';
 import { ParentInvoicePane } from './ParentInvoiceScreen';
 
+/** The screen's header and the balance card. */
+const HEIGHT_ABOVE_INVOICES = 245;
+
 function BalanceCard({ invoices }: { invoices: readonly ParentInvoice[] }) {
   const unpaidCount = invoices.filter((invoice) => getBalancePence(invoice) > 0).length;
   return (
@@ -92,6 +95,7 @@ export function ParentInvoicesScreen() {
             getKey={(invoice) => invoice.id}
             renderItem={renderInvoice}
             estimatedRowHeight={INVOICE_CARD_HEIGHT}
+            reservedHeight={HEIGHT_ABOVE_INVOICES}
             onEndReached={loadMore}
           />
         </Screen>
