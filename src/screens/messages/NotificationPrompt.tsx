@@ -7,14 +7,13 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { colors, radii, spacing } from '@/styles/tokens';
 
-import { useNotificationPermission } from './useNotificationPermission';
+import type { NotificationPermissionState } from './useNotificationPermission';
 
 /** A dismissal lasts until the app restarts, because this is the only control that requests the permission. */
 const useIsDismissed = create(() => false);
 
 /** Offers notifications inside a thread, so that the system prompt follows the user's own tap. */
-export function NotificationPrompt() {
-  const { permission, requestPermission } = useNotificationPermission();
+export function NotificationPrompt({ permission, requestPermission }: NotificationPermissionState) {
   const isDismissed = useIsDismissed();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   if (permission !== 'undetermined' || isDismissed || isKeyboardVisible) {

@@ -17,6 +17,7 @@ import type { Id } from '@/types/api';
 import { Composer } from './Composer';
 import { MessageBubble } from './MessageBubble';
 import { NotificationPrompt } from './NotificationPrompt';
+import { useNotificationPermission } from './useNotificationPermission';
 import { useReadTracking } from './useReadTracking';
 import { useThread } from './useThread';
 
@@ -41,6 +42,8 @@ export function ThreadView({ childId }: { childId: Id }) {
   const listRef = useRef<FlatList<ThreadRow>>(null);
   const threadQuery = useThread(childId);
   const messageQuery = usePagedQuery(listMessages, childId);
+  // Read while the messages load, so that the prompt appears with them instead of over them.
+  const notificationPermission = useNotificationPermission();
   const thread = threadQuery.data;
   const messages = messageQuery.data;
   const rows = useMemo(() => messages && buildThreadRows(messages), [messages]);
@@ -77,7 +80,7 @@ export function ThreadView({ childId }: { childId: Id }) {
         </ScrollView>
       ) : (
         <>
-          <NotificationPrompt />
+          <NotificationPrompt {...notificationPermission} />
           <VirtualList
             ref={listRef}
             inverted

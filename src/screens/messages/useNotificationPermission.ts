@@ -20,3 +20,5 @@ export function useNotificationPermission() {
   const request = useAsyncAction(async () => setPermission(await notifications.requestPermission()));
   return { permission, requestPermission: request.run };
 }
+
+export type NotificationPermissionState = ReturnType<typeof useNotificationPermission>;
