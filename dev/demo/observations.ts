@@ -64,7 +64,7 @@ const OBSERVATIONS: DemoObservation[] = [
   {
     childKey: 'amara',
     daysAgo: 41,
-    note: 'When Isla cried, Amara fetched her blanket and sat beside her, saying “it’s all right, baby”.',
+    note: 'When the baby cried, Amara fetched her blanket and sat beside her, saying “it’s all right, baby”.',
     areas: [SOCIAL, LANGUAGE],
     acknowledgedBy: 'ngozi',
   },
