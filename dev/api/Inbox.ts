@@ -23,9 +23,10 @@ export class Inbox {
 
   /** Returns the mail to recipient, newest first. */
   async listMail(recipient: string): Promise<Mail[]> {
-    const response = await fetch(`${this.inboxUrl}/api/email?sort=desc`);
+    // The default is arrival order. The sink's own sort uses the Date header, which ties within a second.
+    const response = await fetch(`${this.inboxUrl}/api/email`);
     const allMail: Mail[] = await response.json();
-    return allMail.filter((mail) => mail.to.some(({ address }) => address === recipient));
+    return allMail.filter((mail) => mail.to.some(({ address }) => address === recipient)).reverse();
   }
 
   /** Returns the newest mail to recipient whose subject or text matches pattern, once there is one. */
