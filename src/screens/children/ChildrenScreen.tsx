@@ -20,6 +20,7 @@ import type { Child } from '@/types/api';
 
 import { ChildDetailPane } from './ChildDetailScreen';
 import { ChildListRow } from './ChildListRow';
+import { selectChild } from './childSelection';
 import { useChildList } from './useChildList';
 
 export function ChildrenScreen() {
@@ -29,22 +30,14 @@ export function ChildrenScreen() {
   const unreadCounts = useUnreadCounts();
   const list = useChildList();
   const { children, selectedChild, searchText, archivedCount } = list;
+  const openForm = () => navigation.navigate('ChildForm', {});
   const openImport = () => navigation.navigate('ChildImport');
   const importProps = { icon: 'download-outline', label: 'Import from a spreadsheet', onPress: openImport } as const;
-
-  function openForm() {
-    list.selectNextAddedChild();
-    navigation.navigate('ChildForm', {});
-  }
 
   function renderChild(child: Child) {
     const rowProps = { child, today, unreadCount: unreadCounts[child.id] };
     return hasTwoPanes ? (
-      <ChildListRow
-        {...rowProps}
-        isSelected={child.id === selectedChild?.id}
-        onPress={() => list.selectChild(child.id)}
-      />
+      <ChildListRow {...rowProps} isSelected={child.id === selectedChild?.id} onPress={() => selectChild(child.id)} />
     ) : (
       <View style={[cardStyles.card, cardStyles.row]}>
         <ChildListRow {...rowProps} onPress={() => navigation.navigate('ChildDetail', { childId: child.id })} />

@@ -7,7 +7,9 @@ import { matchesChildName } from '@/domain/child/childName';
 import { listWeeklyBookings } from '@/domain/schedule/scheduledDay';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useToday } from '@/hooks/useNow';
-import type { Child, Id, LocalDate } from '@/types/api';
+import type { Child, LocalDate } from '@/types/api';
+
+import { useSelectedChildId } from './childSelection';
 
 /** Replaces each child's bookings with the weekly pattern in force today, for display. */
 async function listChildrenWithCurrentBookings(reader: RecordReader, today: LocalDate): Promise<Child[]> {
@@ -22,13 +24,11 @@ export function useChildList() {
   const { data: allChildren, error, retry } = useLiveQuery(listChildrenWithCurrentBookings, useToday());
   const [searchText, setSearchText] = useState('');
   const [isArchiveRequested, setIsArchiveRequested] = useState(false);
-  const [selectedId, setSelectedId] = useState<Id>();
-  const [idsBeforeAdding, setIdsBeforeAdding] = useState<Id[]>();
+  const selectedId = useSelectedChildId();
 
   const archivedCount = allChildren?.filter((child) => child.archived).length ?? 0;
   const isArchiveShown = isArchiveRequested && archivedCount > 0;
   const searchedChildren = allChildren?.filter((child) => child.archived === isArchiveShown);
-  const addedChild = idsBeforeAdding && searchedChildren?.find(({ id }) => !idsBeforeAdding.includes(id));
 
   return {
     error,
@@ -39,15 +39,6 @@ export function useChildList() {
     isArchiveShown,
     setIsArchiveRequested,
     children: searchedChildren?.filter((child) => matchesChildName(child, searchText)),
-    selectedChild: addedChild ?? searchedChildren?.find(({ id }) => id === selectedId) ?? searchedChildren?.[0],
-    selectChild(childId: Id) {
-      setSelectedId(childId);
-      setIdsBeforeAdding(undefined);
-    },
-    /** Selects the next child who is added, so that a contract or contact goes to them and not to the last selection. */
-    selectNextAddedChild() {
-      setSelectedId(addedChild?.id ?? selectedId);
-      setIdsBeforeAdding(allChildren?.map(({ id }) => id));
-    },
+    selectedChild: searchedChildren?.find(({ id }) => id === selectedId) ?? searchedChildren?.[0],
   };
 }

@@ -23,6 +23,8 @@ import { useTermsOffer } from '@/screens/attendance/useTermsOffer';
 import { useDeleteChildPhotos } from '@/screens/photos/useDeleteChildPhotos';
 import type { Child } from '@/types/api';
 
+import { selectChild } from '../childSelection';
+
 export function useChildForm(stored: StoredChild | null) {
   const navigation = useAppNavigation();
   const { database } = useWorkspace();
@@ -46,6 +48,9 @@ export function useChildForm(stored: StoredChild | null) {
     }
     if (loaded) {
       await offerTermsChange(getChildTermsChange(loaded.child, child));
+    } else {
+      // The next contract or contact is then added to this child, and not to the one who was selected before.
+      selectChild(child.id);
     }
     navigation.goBack();
   });
